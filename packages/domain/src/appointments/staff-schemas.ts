@@ -1,0 +1,61 @@
+import * as v from 'valibot';
+import { InstantInputSchema, PlainDateSchema } from '../fields/dates';
+import { createIntegerSchema } from '../fields/numbers';
+import { IdSchema } from '../fields/text';
+import { PageQuerySchema } from '../http/pagination';
+import { ChartSchema } from '../patients/schemas';
+import {
+  APPOINTMENT_STATUSES,
+  AppointmentSchema,
+  OptionalReasonSchema,
+  VisitTypeSchema,
+} from './schemas';
+
+export const DEFAULT_VISIT_MINUTES = 20;
+export const MAX_VISIT_MINUTES = 720;
+
+export const StaffAppointmentSchema = v.object({
+  ...AppointmentSchema.entries,
+  patient: ChartSchema,
+  overdue: v.pipe(v.boolean(), v.description('The request is unanswered and its time has passed.')),
+});
+export type StaffAppointment = v.InferOutput<typeof StaffAppointmentSchema>;
+
+export const StaffAppointmentQuerySchema = v.object({
+  date: v.optional(PlainDateSchema),
+  status: v.optional(v.picklist(APPOINTMENT_STATUSES)),
+  providerId: v.optional(IdSchema),
+  patientId: v.optional(IdSchema),
+  ...PageQuerySchema.entries,
+});
+export type StaffAppointmentQuery = v.InferOutput<typeof StaffAppointmentQuerySchema>;
+
+const SlotSchema = v.object({
+  startsAt: InstantInputSchema,
+  durationMinutes: v.optional(createIntegerSchema(1, MAX_VISIT_MINUTES)),
+  allowOverlap: v.optional(v.boolean(), false),
+});
+
+export const BookingSchema = v.object({
+  patientId: IdSchema,
+  providerId: IdSchema,
+  visitType: VisitTypeSchema,
+  reason: OptionalReasonSchema,
+  ...SlotSchema.entries,
+});
+export type Booking = v.InferOutput<typeof BookingSchema>;
+
+export const StaffActionSchema = v.object({
+  note: OptionalReasonSchema,
+  expectedVersion: v.optional(
+    v.pipe(v.number(), v.description('Refuses the action if the appointment changed since.')),
+  ),
+});
+export type StaffActionInput = v.InferOutput<typeof StaffActionSchema>;
+
+export const SchedulingSchema = v.object({
+  ...SlotSchema.entries,
+  providerId: v.optional(IdSchema),
+  ...StaffActionSchema.entries,
+});
+export type Scheduling = v.InferOutput<typeof SchedulingSchema>;

@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+import { EmailSchema } from '../fields/contact';
+import { failWith } from '../fields/field-errors';
+import { createRequiredTextSchema, StorableStringSchema } from '../fields/text';
+import { InviteCodeSchema } from '../patients/invite-code';
+
+export const MIN_PASSWORD_LENGTH = 10;
+const MAX_PASSWORD_LENGTH = 256;
+
+const PasswordSchema = v.pipe(
+  StorableStringSchema,
+  v.nonEmpty(failWith('required')),
+  v.maxCodePoints(MAX_PASSWORD_LENGTH, failWith('too_long')),
+);
+
+const NewPasswordSchema = v.pipe(
+  PasswordSchema,
+  v.minCodePoints(MIN_PASSWORD_LENGTH, failWith('too_short')),
+);
+
+export const SignInSchema = v.object({ email: EmailSchema, password: PasswordSchema });
+export type SignIn = v.InferOutput<typeof SignInSchema>;
+
+export const SignUpSchema = v.object({
+  email: EmailSchema,
+  password: NewPasswordSchema,
+  inviteCode: InviteCodeSchema,
+});
+export type SignUp = v.InferOutput<typeof SignUpSchema>;
+
+export const RefreshTokenBodySchema = v.object({ refresh_token: createRequiredTextSchema(2048) });
+
+export const SessionSchema = v.object({
+  access_token: v.string(),
+  refresh_token: v.string(),
+  user: v.object({ id: v.string(), email: v.string() }),
+});
+export type Session = v.InferOutput<typeof SessionSchema>;

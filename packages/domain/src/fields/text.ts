@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { failWith } from './field-errors';
+
+// PostgreSQL rejects NUL, and an unpaired surrogate has no UTF-8 encoding.
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+const VISIBLE_CHARACTER = /[^\s\u200B-\u200F\u2060]/;
+
+export const StorableStringSchema = v.pipe(
+  v.string(),
+  v.check((text) => !UNSTORABLE_CHARACTER.test(text), failWith('invalid_characters')),
+);
+
+/** Counts code points, the unit of every length limit in the app, the API and PostgreSQL. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Trimmed text that may be empty. */
+export function createTextSchema(maxLength: number) {
+  return v.pipe(StorableStringSchema, v.trim(), v.maxCodePoints(maxLength, failWith('too_long')));
+}
+
+/** Trimmed text with at least one visible character. */
+export function createRequiredTextSchema(maxLength: number) {
+  return v.pipe(
+    createTextSchema(maxLength),
+    v.check((text) => VISIBLE_CHARACTER.test(text), failWith('required')),
+  );
+}
+
+export const MAX_NAME_LENGTH = 200;
+export const NameSchema = createRequiredTextSchema(MAX_NAME_LENGTH);
+export const IdSchema = createRequiredTextSchema(128);
+export const SearchTextSchema = v.optional(createTextSchema(MAX_NAME_LENGTH), '');

@@ -1,0 +1,78 @@
+import * as v from 'valibot';
+import { InstantSchema } from '../fields/dates';
+import { createIntegerSchema } from '../fields/numbers';
+import { createRequiredTextSchema, IdSchema } from '../fields/text';
+import { PageQuerySchema } from '../http/pagination';
+import { ChartSchema } from '../patients/schemas';
+import { PracticeSchema } from '../practices/schemas';
+
+export const MAX_MESSAGE_LENGTH = 1000;
+export const MESSAGE_SENDERS = ['patient', 'staff'] as const;
+export const MESSAGE_KINDS = ['text', 'your_turn'] as const;
+
+const SequenceSchema = createIntegerSchema(0, 2 ** 31 - 1);
+
+export const MessageSchema = v.object({
+  id: v.string(),
+  threadId: v.string(),
+  sequence: v.pipe(v.number(), v.description('Counts from 1 in each thread, without gaps.')),
+  sender: v.picklist(MESSAGE_SENDERS),
+  senderAccountId: v.nullable(v.string()),
+  staffName: v.nullable(v.string()),
+  kind: v.picklist(MESSAGE_KINDS),
+  body: v.string(),
+  sentAt: InstantSchema,
+  state: v.pipe(v.picklist(['sent', 'read']), v.description('Whether the other side has read it.')),
+  possibleEmergency: v.boolean(),
+});
+export type Message = v.InferOutput<typeof MessageSchema>;
+
+export const MessageBodySchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH);
+
+export const NewMessageSchema = v.object({
+  id: v.pipe(IdSchema, v.description('Client-generated. A resend returns the stored message.')),
+  body: MessageBodySchema,
+});
+export type NewMessage = v.InferOutput<typeof NewMessageSchema>;
+
+export const MessageListQuerySchema = v.object({
+  afterSequence: v.optional(SequenceSchema, 0),
+  ...PageQuerySchema.entries,
+});
+export type MessageListQuery = v.InferOutput<typeof MessageListQuerySchema>;
+
+export const ReadMarkSchema = v.object({
+  sequence: v.optional(
+    v.pipe(SequenceSchema, v.description('The newest message seen. Defaults to the last one.')),
+  ),
+});
+
+const ThreadBaseSchema = v.object({
+  id: v.string(),
+  patientId: v.string(),
+  practiceId: v.string(),
+  lastMessageAt: v.nullable(InstantSchema),
+  lastMessage: v.nullable(v.object({ sender: v.picklist(MESSAGE_SENDERS), body: v.string() })),
+  unreadCount: v.number(),
+});
+
+export const ThreadSchema = v.object({
+  ...ThreadBaseSchema.entries,
+  shared: v.pipe(v.boolean(), v.description('Another account can read this thread too.')),
+  practice: PracticeSchema,
+});
+export type Thread = v.InferOutput<typeof ThreadSchema>;
+
+export const StaffThreadSchema = v.object({
+  ...ThreadBaseSchema.entries,
+  awaitingReplySince: v.nullable(InstantSchema),
+  possibleEmergency: v.boolean(),
+  patient: ChartSchema,
+});
+export type StaffThread = v.InferOutput<typeof StaffThreadSchema>;
+
+export const StaffThreadQuerySchema = v.object({
+  patientId: v.optional(IdSchema),
+  ...PageQuerySchema.entries,
+});
+export type StaffThreadQuery = v.InferOutput<typeof StaffThreadQuerySchema>;
