@@ -5,7 +5,7 @@ import type { Appointment, AppointmentStatus } from './schemas';
 import { type AppointmentAction, findNextStatus } from './transitions';
 
 const CANCEL_CUTOFF_MS = 2 * HOUR_MS;
-const LATE_ARRIVAL_LIMIT_MS = 15 * MINUTE_MS;
+export const LATE_ARRIVAL_LIMIT_MS = 15 * MINUTE_MS;
 const PREREGISTRATION_LEAD_MS = 7 * DAY_MS;
 /** Wide enough for any early arrival, and narrow enough to catch a click on the wrong day. */
 const STAFF_ACTION_LEAD_MS = 12 * HOUR_MS;

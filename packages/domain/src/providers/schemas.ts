@@ -28,3 +28,5 @@ export const NewProviderSchema = v.object({
   subscribed: v.optional(v.boolean(), true),
 });
 export type NewProvider = v.InferOutput<typeof NewProviderSchema>;
+
+export const SpecialtySchema = v.object({ name: v.string() });

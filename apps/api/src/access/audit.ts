@@ -1,0 +1,85 @@
+import { type AppointmentAction, MINUTE_MS } from '@portal/domain';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { auditEvents } from '../db/schema/audit';
+import { bind } from '../db/statements';
+import type { ActorContext, ChartScope, PracticeScope } from './scopes';
+
+const READ_PERIOD_MS = 15 * MINUTE_MS;
+
+export type AuditAction =
+  | `appointment.${AppointmentAction | 'request' | 'book'}`
+  | 'chart.create'
+  | 'demographics.update'
+  | 'grant.create'
+  | 'grant.revoke'
+  | 'invite.create'
+  | 'key.create'
+  | 'key.revoke'
+  | 'message.send'
+  | 'practice.create'
+  | 'practice.setLicense'
+  | 'preregistration.review'
+  | 'provider.create'
+  | 'staff.create';
+
+function getActorValues({ actor, now }: ActorContext) {
+  return { occurredAt: now.toISOString(), actorKind: actor.kind, actorId: actor.id };
+}
+
+/** The values of a change's audit row, which are also the parameters of `buildChangeAudit`. */
+export function getChangeAuditValues(
+  scope: ChartScope | PracticeScope,
+  action: AuditAction,
+  subjectId: string,
+) {
+  const chartId = 'chartId' in scope ? scope.chartId : null;
+  return { ...getActorValues(scope), action, practiceId: scope.practiceId, chartId, subjectId };
+}
+
+/** Call this in the transaction of the change, so that both commit or neither does. */
+export async function recordChange(
+  transaction: Database,
+  scope: ChartScope | PracticeScope,
+  action: AuditAction,
+  subjectId: string,
+): Promise<void> {
+  await transaction.insert(auditEvents).values(getChangeAuditValues(scope, action, subjectId));
+}
+
+/** For a single-statement write: a CTE that records the change if `changedRows` has a row. */
+export function buildChangeAudit(db: Database, changedRows: SQLWrapper) {
+  return db.$with('change_audit', {}).as(sql`
+    insert into ${auditEvents}
+      (occurred_at, actor_kind, actor_id, action, practice_id, chart_id, subject_id)
+    select ${bind('occurredAt')}, ${bind('actorKind')}, ${bind('actorId')}, ${bind('action')},
+      ${bind('practiceId')}, ${bind('chartId')}, ${bind('subjectId')}
+    from ${changedRows}`);
+}
+
+/** The parameters of `buildReadAudit`. */
+export function getReadAuditValues(context: ActorContext) {
+  const periodStartMs = Math.floor(context.now.getTime() / READ_PERIOD_MS) * READ_PERIOD_MS;
+  return { ...getActorValues(context), readPeriod: new Date(periodStartMs).toISOString() };
+}
+
+/**
+ * A CTE that records one read per actor, chart and quarter hour. `readCharts` selects
+ * `practice_id` and `chart_id`. NOT EXISTS keeps a repeated read from writing anything, and
+ * ORDER BY keeps concurrent inserts from deadlocking.
+ */
+export function buildReadAudit(db: Database, readCharts: SQL) {
+  return db.$with('read_audit', {}).as(sql`
+    insert into ${auditEvents}
+      (occurred_at, actor_kind, actor_id, action, practice_id, chart_id, read_period)
+    select ${bind('occurredAt')}::timestamptz, ${bind('actorKind')}::text, ${bind('actorId')}::text,
+      'chart.read', chart.practice_id, chart.chart_id, ${bind('readPeriod')}::timestamptz
+    from (${readCharts}) as chart (practice_id, chart_id)
+    where not exists (
+      select from ${auditEvents}
+      where ${auditEvents.chartId} = chart.chart_id
+        and ${auditEvents.actorId} = ${bind('actorId')}
+        and ${auditEvents.readPeriod} = ${bind('readPeriod')})
+    order by chart.chart_id
+    on conflict do nothing`);
+}

@@ -1,0 +1,22 @@
+import { eq } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { practices } from '../db/schema/practices';
+import { ApiError } from '../http/api-error';
+import type { PracticeScope } from './scopes';
+import { sealScope } from './seal';
+import { practiceScopeColumns } from './staff-access';
+
+/** For admin commands. Whoever holds DATABASE_URL may manage any practice. */
+export async function authorizeOperator(
+  db: Database,
+  practiceId: string,
+  now: Date,
+): Promise<PracticeScope> {
+  const [practice] = await db
+    .select(practiceScopeColumns)
+    .from(practices)
+    .where(eq(practices.id, practiceId));
+  if (!practice) throw new ApiError('not_found', `No practice has the id "${practiceId}".`);
+  const actor = { kind: 'operator', id: 'operator' } as const;
+  return sealScope({ actor, now, role: 'manager', ...practice });
+}

@@ -1,0 +1,118 @@
+import { and, eq, getTableName, inArray, type SQL } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import type { Database } from '../db/database';
+import { sessions } from '../db/schema/auth';
+import { grants } from '../db/schema/patients';
+import { bind, defineStatement } from '../db/statements';
+import { ApiError } from '../http/api-error';
+import { isGrantActive } from './active-grant';
+import { createUnauthenticatedError } from './credentials';
+import { defineChartLoader, isSessionCurrent } from './held-charts';
+import {
+  type AccessPolicy,
+  type ChartItemTable,
+  createNotFoundError,
+  type ItemRequest,
+} from './policy';
+import type { AccountScope, ActorContext, ChartScope, FamilyScope, PatientScope } from './scopes';
+import { sealScope } from './seal';
+
+/** The app removes the patient from the device when it receives this error. */
+function createPatientDeniedError(): ApiError {
+  return new ApiError('patient_access_denied', 'The account has no access to this patient.');
+}
+
+const selectSession = defineStatement((db) =>
+  db.select({ id: sessions.id }).from(sessions).where(isSessionCurrent).prepare('select_session'),
+);
+
+/** Any signed-in patient account. For routes that touch no chart. */
+export const accountAccess: AccessPolicy<AccountScope> = {
+  audience: 'patient',
+  async authorize(db, caller) {
+    if (caller.type !== 'session') throw createUnauthenticatedError();
+    const { accountId, sessionId, now } = caller;
+    const [session] = await selectSession(db).execute({ sessionId, now });
+    if (!session) throw createUnauthenticatedError();
+    return sealScope({ actor: { kind: 'patient', id: accountId }, sessionId, now });
+  },
+};
+
+const loadFamilyCharts = defineChartLoader('authorize_family');
+
+/** Every chart that the account holds. */
+export const familyAccess: AccessPolicy<FamilyScope> = {
+  audience: 'patient',
+  authorize: (db, caller) => loadFamilyCharts(db, caller),
+};
+
+const loadPatientCharts = defineChartLoader(
+  'authorize_patient',
+  eq(grants.patientId, bind('targetId')),
+);
+
+/** The patient whom `patientId` names in the given part of the request. */
+export function requirePatient<Part extends 'params' | 'query' | 'body'>(
+  part: Part,
+): AccessPolicy<PatientScope, Record<NoInfer<Part>, { patientId: string }>> {
+  return {
+    audience: 'patient',
+    async authorize(db, caller, request) {
+      const { patientId } = request[part];
+      const held = await loadPatientCharts(db, caller, patientId);
+      if (held.charts.length === 0) throw createPatientDeniedError();
+      return { ...held, patientId };
+    },
+  };
+}
+
+function isGrantOfItem(table: ChartItemTable, itemId: SQL | string): SQL {
+  return eq(
+    grants.chartId,
+    new QueryBuilder({ casing: 'snake_case' })
+      .select({ chartId: table.chartId })
+      .from(table)
+      .where(eq(table.id, itemId)),
+  );
+}
+
+/** True when the account once held the item's chart and now holds no chart of that patient. */
+async function hasLostPatient(db: Database, { actor, now }: ActorContext, grantFilter: SQL) {
+  const isOwnGrant = eq(grants.accountId, actor.id);
+  const formerPatientIds = db
+    .select({ patientId: grants.patientId })
+    .from(grants)
+    .where(and(isOwnGrant, grantFilter));
+  const patientGrants = await db
+    .select({ isActive: isGrantActive(now) })
+    .from(grants)
+    .where(and(isOwnGrant, inArray(grants.patientId, formerPatientIds)));
+  return patientGrants.length > 0 && patientGrants.every((grant) => !grant.isActive);
+}
+
+/** The chart that owns the row of `table` named by the path's `id`. */
+export function requirePatientItem(table: ChartItemTable): AccessPolicy<ChartScope, ItemRequest> {
+  const loadItemChart = defineChartLoader(
+    `authorize_patient_${getTableName(table)}`,
+    isGrantOfItem(table, bind('targetId')),
+  );
+  return {
+    audience: 'patient',
+    async authorize(db, caller, { params }) {
+      const held = await loadItemChart(db, caller, params.id);
+      const [chart] = held.charts;
+      if (chart) return chart;
+      const isPatientLost = await hasLostPatient(db, held, isGrantOfItem(table, params.id));
+      throw isPatientLost ? createPatientDeniedError() : createNotFoundError('id');
+    },
+  };
+}
+
+/** Narrows a patient to the chart at `practiceId`, or to the first chart when it is omitted. */
+export function selectChart(scope: PatientScope, practiceId?: string): ChartScope {
+  const chart = scope.charts.find(
+    (candidate) => practiceId === undefined || candidate.practiceId === practiceId,
+  );
+  if (!chart) throw createNotFoundError('practiceId');
+  return chart;
+}

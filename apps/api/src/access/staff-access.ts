@@ -1,0 +1,166 @@
+import { type Page, type Role, STAFF_ROLES } from '@portal/domain';
+import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from '../db/database';
+import { sessions } from '../db/schema/auth';
+import { charts } from '../db/schema/patients';
+import { practiceKeys, practices, staffMembers } from '../db/schema/practices';
+import { bind, defineStatement } from '../db/statements';
+import { ApiError } from '../http/api-error';
+import { buildReadAudit, getReadAuditValues } from './audit';
+import { createUnauthenticatedError } from './credentials';
+import { isSessionCurrent } from './held-charts';
+import {
+  type AccessPolicy,
+  type Caller,
+  type ChartItemTable,
+  createNotFoundError,
+  type ItemRequest,
+} from './policy';
+import type { ChartScope, PracticeScope } from './scopes';
+import { sealScope } from './seal';
+
+export const practiceScopeColumns = {
+  practiceId: practices.id,
+  timeZone: practices.timeZone,
+  isSubscribed: practices.subscribed,
+};
+
+const selectStaffMember = defineStatement((db) =>
+  db
+    .select({
+      id: staffMembers.accountId,
+      name: staffMembers.name,
+      role: staffMembers.role,
+      ...practiceScopeColumns,
+    })
+    .from(sessions)
+    .innerJoin(staffMembers, eq(staffMembers.accountId, sessions.accountId))
+    .innerJoin(practices, eq(practices.id, staffMembers.practiceId))
+    .where(isSessionCurrent)
+    .prepare('authorize_staff_member'),
+);
+
+const selectActiveKey = defineStatement((db) =>
+  db
+    .select({
+      id: practiceKeys.id,
+      name: practiceKeys.name,
+      role: practiceKeys.role,
+      ...practiceScopeColumns,
+    })
+    .from(practiceKeys)
+    .innerJoin(practices, eq(practices.id, practiceKeys.practiceId))
+    .where(and(eq(practiceKeys.id, bind('keyId')), isNull(practiceKeys.revokedAt)))
+    .prepare('authorize_key'),
+);
+
+async function authorizeStaff(
+  db: Database,
+  caller: Caller,
+  roles: readonly Role[],
+): Promise<PracticeScope> {
+  if (caller.type === 'anonymous') throw createUnauthenticatedError();
+  const isKey = caller.type === 'key';
+  const [row] = await (isKey ? selectActiveKey(db) : selectStaffMember(db)).execute({ ...caller });
+  if (!row) throw createUnauthenticatedError();
+
+  const { id, name, role, ...practice } = row;
+  if (!roles.includes(role)) {
+    throw new ApiError('role_not_permitted', `role is ${role}; expected ${roles.join(' or ')}.`);
+  }
+  const actor = { kind: isKey ? 'key' : 'staff', id, name } as const;
+  return sealScope({ actor, now: caller.now, role, ...practice });
+}
+
+/** The caller's own practice. */
+export function requireStaff(roles: readonly Role[] = STAFF_ROLES): AccessPolicy<PracticeScope> {
+  return { audience: 'staff', authorize: (db, caller) => authorizeStaff(db, caller, roles) };
+}
+
+/** For a chart that a query restricted to `scope.practiceId` has returned or inserted. */
+export function narrowToChart(scope: PracticeScope, chartId: string): ChartScope {
+  const { actor, now, practiceId, isSubscribed } = scope;
+  return sealScope({ actor, now, practiceId, isSubscribed, chartId, patientId: chartId });
+}
+
+function defineChartAuthorizer(
+  table: PgTable,
+  { id, chartId, practiceId }: Pick<ChartItemTable, 'id' | 'chartId' | 'practiceId'>,
+) {
+  const selectItemChart = defineStatement((db) => {
+    const isOwnItem = and(eq(id, bind('targetId')), eq(practiceId, bind('practiceId')));
+    const readCharts = sql`select ${practiceId}, ${chartId} from ${table} where ${isOwnItem}`;
+    return db
+      .with(buildReadAudit(db, readCharts))
+      .select({ chartId })
+      .from(table)
+      .where(isOwnItem)
+      .prepare(`authorize_staff_${getTableName(table)}`);
+  });
+
+  return async (db: Database, caller: Caller, targetId: string, parameterName: string) => {
+    const scope = await authorizeStaff(db, caller, STAFF_ROLES);
+    const [item] = await selectItemChart(db).execute({
+      ...getReadAuditValues(scope),
+      practiceId: scope.practiceId,
+      targetId,
+    });
+    if (!item) throw createNotFoundError(parameterName);
+    return narrowToChart(scope, item.chartId);
+  };
+}
+
+/** The chart that owns the row of `table` named by the path's `id`. */
+export function requireStaffItem(table: ChartItemTable): AccessPolicy<ChartScope, ItemRequest> {
+  const authorizeItem = defineChartAuthorizer(table, table);
+  return {
+    audience: 'staff',
+    authorize: (db, caller, { params }) => authorizeItem(db, caller, params.id, 'id'),
+  };
+}
+
+const authorizeChart = defineChartAuthorizer(charts, {
+  id: charts.id,
+  chartId: charts.id,
+  practiceId: charts.practiceId,
+});
+
+/** The chart named by the path's `id`. */
+export const staffChartInPath: AccessPolicy<ChartScope, ItemRequest> = {
+  audience: 'staff',
+  authorize: (db, caller, { params }) => authorizeChart(db, caller, params.id, 'id'),
+};
+
+/** The chart named by the body's `patientId`. */
+export const staffChartInBody: AccessPolicy<ChartScope, { body: { patientId: string } }> = {
+  audience: 'staff',
+  authorize: (db, caller, { body }) => authorizeChart(db, caller, body.patientId, 'patientId'),
+};
+
+const insertListReads = defineStatement((db) => {
+  const readCharts = sql`select ${bind('practiceId')}::text, unnest(${bind('chartIds')}::text[])`;
+  return db
+    .with(buildReadAudit(db, readCharts))
+    .select({ id: practices.id })
+    .from(practices)
+    .where(sql`false`)
+    .prepare('insert_list_reads');
+});
+
+/** Every staff list that spans charts returns its page through this function. */
+export async function recordPageReads<Item>(
+  db: Database,
+  scope: PracticeScope,
+  page: Page<Item>,
+  getChartId: (item: Item) => string,
+): Promise<Page<Item>> {
+  if (page.items.length > 0) {
+    await insertListReads(db).execute({
+      ...getReadAuditValues(scope),
+      practiceId: scope.practiceId,
+      chartIds: page.items.map(getChartId),
+    });
+  }
+  return page;
+}

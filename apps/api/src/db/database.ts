@@ -1,0 +1,30 @@
+import { userInfo } from 'node:os';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+/** The connection pool or a transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export function createClientConfig(databaseUrl: string): pg.ClientConfig {
+  // pg reads its default user from $USER, which containers and services often leave unset.
+  pg.defaults.user ??= userInfo().username;
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+  };
+}
+
+export function createPool(databaseUrl: string, onError: (error: Error) => void): pg.Pool {
+  const pool = new pg.Pool(createClientConfig(databaseUrl));
+  // An unhandled `error` event ends the process. The pool forwards only those of idle clients.
+  pool.on('connect', (client) => client.on('error', onError));
+  pool.on('error', () => undefined);
+  return pool;
+}
+
+export function createDatabase(client: pg.Pool | pg.Client): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}

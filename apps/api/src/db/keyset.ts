@@ -1,0 +1,78 @@
+import {
+  InstantInputSchema,
+  type Page,
+  type PageQuery,
+  StorableStringSchema,
+} from '@portal/domain';
+import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import * as v from 'valibot';
+import { InvalidInputError } from '../http/api-error';
+import { bind } from './statements';
+
+const KEY_TYPES = {
+  bigint: {
+    schema: v.pipe(v.number(), v.safeInteger()),
+    firstPage: { asc: Number.MIN_SAFE_INTEGER, desc: Number.MAX_SAFE_INTEGER },
+  },
+  timestamptz: { schema: InstantInputSchema, firstPage: { asc: '-infinity', desc: 'infinity' } },
+  // No text sorts after all others, so a descending order cannot lead with a text key.
+  text: { schema: StorableStringSchema, firstPage: { asc: '', desc: '' } },
+};
+
+type SortKey = [expression: SQLWrapper, type: keyof typeof KEY_TYPES];
+type PageParameters = Record<string, unknown>;
+
+/** The SQL fragments of a paged query, and the method that runs it. */
+export interface Keyset {
+  /** Select this as `position`. */
+  position: SQL<string>;
+  isAfterCursor: SQL;
+  orderBy: SQL[];
+  limit: ReturnType<typeof sql.placeholder>;
+  readPage<Row extends { position: string }>(
+    page: PageQuery,
+    runQuery: (parameters: PageParameters) => Promise<Row[]>,
+  ): Promise<Page<Row>>;
+}
+
+/** Keyset pagination: a deep page costs the same as the first. The last key must be unique. */
+export function defineKeyset(direction: 'asc' | 'desc', ...keys: SortKey[]): Keyset {
+  const expressions = keys.map(([expression]) => expression);
+  const columns = sql.join(expressions, sql`, `);
+  const cursorParameters = sql.join(
+    keys.map(([, type], index) => sql`${bind(`cursor${index}`)}::${sql.raw(type)}`),
+    sql`, `,
+  );
+  const firstPageValues = keys.map(([, type]) => KEY_TYPES[type].firstPage[direction]);
+  const PositionSchema = v.pipe(
+    v.string(),
+    v.parseJson(),
+    v.strictTuple(keys.map(([, type]) => KEY_TYPES[type].schema)),
+  );
+
+  function decodeCursor(cursor: string): unknown[] {
+    const result = v.safeParse(PositionSchema, Buffer.from(cursor, 'base64url').toString());
+    if (!result.success) throw new InvalidInputError([{ field: 'cursor', code: 'invalid_value' }]);
+    return result.output;
+  }
+
+  return {
+    position: sql<string>`json_build_array(${columns})::text`,
+    isAfterCursor: sql`(${columns}) ${direction === 'asc' ? sql`>` : sql`<`} (${cursorParameters})`,
+    orderBy: expressions.map(direction === 'asc' ? asc : desc),
+    limit: sql.placeholder('limit'),
+    async readPage({ cursor, limit }, runQuery) {
+      const values = cursor ? decodeCursor(cursor) : firstPageValues;
+      const rows = await runQuery({
+        ...Object.fromEntries(values.map((value, index) => [`cursor${index}`, value])),
+        // One extra row shows whether another page follows.
+        limit: limit + 1,
+      });
+      const lastItem = rows.length > limit ? rows[limit - 1] : undefined;
+      return {
+        items: rows.slice(0, limit),
+        nextCursor: lastItem ? Buffer.from(lastItem.position).toString('base64url') : null,
+      };
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { sql } from 'drizzle-orm';
+import { bigint, check, index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { id, instant, isOneOf } from '../columns';
+
+const ACCOUNT_KINDS = ['patient', 'staff'] as const;
+export type AccountKind = (typeof ACCOUNT_KINDS)[number];
+
+/** A sign-in identity. One address can have a patient account and a separate staff account. */
+export const accounts = pgTable(
+  'accounts',
+  {
+    id: id().primaryKey(),
+    kind: text({ enum: ACCOUNT_KINDS }).notNull(),
+    email: text().notNull(),
+    passwordHash: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique('accounts_email_unique').on(table.email, table.kind),
+    check('accounts_kind', isOneOf(table.kind, ACCOUNT_KINDS)),
+    check('accounts_email_lowercase', sql`${table.email} = lower(${table.email})`),
+  ],
+);
+
+/** One sign-in on one device. Deleting the row signs the device out. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: id().primaryKey(),
+    accountId: id()
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    lastUsedTokenHash: text(),
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('sessions_by_account').on(table.accountId)],
+);
+
+export const refreshTokens = pgTable(
+  'refresh_tokens',
+  {
+    hash: id().primaryKey(),
+    sessionId: id()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    predecessorHash: text(),
+  },
+  (table) => [index('refresh_tokens_by_session').on(table.sessionId)],
+);
+
+/** The layout that rate-limiter-flexible expects. */
+export const rateLimits = pgTable('rate_limits', {
+  key: id().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

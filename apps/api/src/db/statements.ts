@@ -1,0 +1,35 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Database } from './database';
+
+/**
+ * Builds a prepared statement once per pool or transaction. Building the SQL of a query costs
+ * Drizzle about as much as PostgreSQL needs to run it.
+ */
+export function defineStatement<Statement>(
+  buildStatement: (db: Database) => Statement,
+): (db: Database) => Statement {
+  const statements = new WeakMap<Database, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? buildStatement(db);
+    statements.set(db, statement);
+    return statement;
+  };
+}
+
+/** A named parameter of a prepared statement. Its value reaches the driver unconverted. */
+export function bind(name: string): SQL {
+  return sql`${sql.placeholder(name)}`;
+}
+
+export function isAnyOf(value: SQLWrapper, arrayParameter: SQL): SQL {
+  return sql`${value} = any(${arrayParameter})`;
+}
+
+/** For queries whose row is guaranteed by a foreign key, a scope or a RETURNING clause. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected exactly 1 row, received ${rows.length}`);
+  }
+  return row;
+}

@@ -1,0 +1,109 @@
+import type { Appointment, AppointmentListQuery, Page } from '@portal/domain';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import type { ChartScope, PatientScope } from '../../access/scopes';
+import type { Database } from '../../db/database';
+import { defineKeyset, type Keyset } from '../../db/keyset';
+import { appointments } from '../../db/schema/appointments';
+import { practices } from '../../db/schema/practices';
+import { providers } from '../../db/schema/providers';
+import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
+import { practiceColumns } from '../practices/practices';
+
+/** Every field of an Appointment but `patientId`, which depends on the caller. */
+export const appointmentColumns = {
+  id: appointments.id,
+  providerId: appointments.providerId,
+  practiceId: appointments.practiceId,
+  startsAt: appointments.startsAt,
+  durationMinutes: appointments.durationMinutes,
+  visitType: appointments.visitType,
+  reason: appointments.reason,
+  preferredWindows: appointments.preferredWindows,
+  requestedChange: appointments.requestedChange,
+  status: appointments.status,
+  preregStatus: appointments.preregStatus,
+  checkedInAt: appointments.checkedInAt,
+  calledAt: appointments.calledAt,
+  cancelCause: appointments.cancelCause,
+  cancelReason: appointments.cancelReason,
+  staffNote: appointments.staffNote,
+  version: appointments.version,
+  updatedAt: appointments.updatedAt,
+  provider: { name: providers.name, specialty: providers.specialty },
+  practice: practiceColumns,
+};
+
+/** Takes the parameter `patientId`. */
+export function selectAppointments(db: Database, position = sql<string>`''`) {
+  return db
+    .select({ ...appointmentColumns, patientId: sql<string>`${bind('patientId')}::text`, position })
+    .from(appointments)
+    .innerJoin(providers, eq(providers.id, appointments.providerId))
+    .innerJoin(practices, eq(practices.id, appointments.practiceId));
+}
+
+const selectAppointmentById = defineStatement((db) =>
+  selectAppointments(db)
+    .where(and(eq(appointments.id, bind('id')), eq(appointments.chartId, bind('chartId'))))
+    .prepare('select_appointment'),
+);
+
+export async function getAppointment(
+  db: Database,
+  { chartId, patientId }: ChartScope,
+  id: string,
+): Promise<Appointment> {
+  return getOnlyRow(await selectAppointmentById(db).execute({ id, chartId, patientId }));
+}
+
+/**
+ * A request for a time stays upcoming until staff answer it. A visit stays for a while after its
+ * start, for a patient who is late or still waiting. Takes the parameter `now`.
+ */
+export const isUpcoming = sql<boolean>`case
+  when ${appointments.status} in ('requested', 'reschedule_requested') then true
+  when ${appointments.status} in ('confirmed', 'cancel_requested')
+    then ${appointments.startsAt} + interval '1 hour' > ${bind('now')}
+  when ${appointments.status} = 'checked_in'
+    then ${appointments.startsAt} + interval '8 hours' > ${bind('now')}
+  else false end`;
+
+const newestFirst = defineKeyset(
+  'desc',
+  [appointments.sortAt, 'timestamptz'],
+  [appointments.id, 'text'],
+);
+const requestsThenSoonest = defineKeyset(
+  'asc',
+  [sql`(${appointments.startsAt} is not null)::int`, 'bigint'],
+  [appointments.sortAt, 'timestamptz'],
+  [appointments.id, 'text'],
+);
+
+function defineList(statementName: string, keyset: Keyset, filter?: SQL) {
+  const selectPage = defineStatement((db) =>
+    selectAppointments(db, keyset.position)
+      .where(and(isAnyOf(appointments.chartId, bind('chartIds')), filter, keyset.isAfterCursor))
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.limit)
+      .prepare(statementName),
+  );
+  return { keyset, selectPage };
+}
+
+const LISTS_BY_PERIOD = {
+  all: defineList('select_all_appointments', newestFirst),
+  upcoming: defineList('select_upcoming_appointments', requestsThenSoonest, isUpcoming),
+  past: defineList('select_past_appointments', newestFirst, not(isUpcoming)),
+};
+
+export function listAppointments(
+  db: Database,
+  { chartIds, patientId, now }: PatientScope,
+  query: AppointmentListQuery,
+): Promise<Page<Appointment>> {
+  const { keyset, selectPage } = LISTS_BY_PERIOD[query.period];
+  return keyset.readPage(query, (page) =>
+    selectPage(db).execute({ ...page, chartIds, patientId, now }),
+  );
+}

@@ -1,0 +1,101 @@
+import {
+  type Appointment,
+  HOUR_MS,
+  type Scheduling,
+  type StaffAction,
+  type StaffActionInput,
+  type StaffAppointment,
+} from '@portal/domain';
+import type { ChartScope } from '../../access/scopes';
+import { ApiError } from '../../http/api-error';
+import type { Services } from '../../services';
+import { appendYourTurnMessage, publishMessage } from '../messages/send-message';
+import { reserveSlot } from './provider-slots';
+import { toStaffAppointment } from './staff-queries';
+import { applyTransition, type AppointmentChanges, publishAppointmentChange } from './transition';
+
+type ActionServices = Pick<Services, 'db' | 'live'>;
+export type SchedulingAction = Extract<StaffAction, 'confirm' | 'move'>;
+export type StatusAction = Exclude<StaffAction, SchedulingAction>;
+
+/** Staff may record a visit that began earlier in the day. An older start is a typing error. */
+const MAX_BACKDATING_HOURS = 12;
+
+/** Gives an appointment its time. Confirming also applies what a reschedule request asked for. */
+export async function scheduleAppointment(
+  { db, live }: ActionServices,
+  scope: ChartScope,
+  id: string,
+  action: SchedulingAction,
+  input: Scheduling,
+): Promise<StaffAppointment> {
+  if (scope.now.getTime() - Date.parse(input.startsAt) > MAX_BACKDATING_HOURS * HOUR_MS) {
+    throw new ApiError('too_late', `startsAt is more than ${MAX_BACKDATING_HOURS} hours ago.`);
+  }
+  const appointment = await db.transaction((transaction) =>
+    applyTransition(transaction, scope, id, {
+      action,
+      expectedVersion: input.expectedVersion,
+      async getChanges(current) {
+        const requested = { ...current, ...current.requestedChange };
+        const slot = {
+          providerId: input.providerId ?? requested.providerId,
+          startsAt: input.startsAt,
+          durationMinutes: input.durationMinutes ?? current.durationMinutes,
+        };
+        await reserveSlot(transaction, scope, id, { ...slot, allowOverlap: input.allowOverlap });
+        return { ...current.requestedChange, ...slot, staffNote: input.note || null };
+      },
+    }),
+  );
+  publishAppointmentChange(live, appointment);
+  return toStaffAppointment(db, scope, appointment);
+}
+
+function getStatusChanges(
+  action: StatusAction,
+  current: Appointment,
+  staffNote: string | null,
+  now: string,
+): AppointmentChanges {
+  switch (action) {
+    case 'cancelByStaff':
+      return {
+        cancelCause: current.cancelCause ?? 'practice',
+        cancelReason: current.cancelReason,
+        staffNote,
+      };
+    case 'markNoShow':
+      return { cancelCause: 'no_show', staffNote };
+    case 'checkInByStaff':
+      return { checkedInAt: now };
+    case 'undoCheckIn':
+      return { checkedInAt: null, calledAt: null };
+    case 'callIn':
+      return { calledAt: now, staffNote };
+    case 'decline':
+    case 'complete':
+      return { staffNote };
+  }
+}
+
+export async function changeAppointmentStatus(
+  { db, live }: ActionServices,
+  scope: ChartScope,
+  id: string,
+  action: StatusAction,
+  { note, expectedVersion }: StaffActionInput,
+): Promise<StaffAppointment> {
+  const { appointment, message } = await db.transaction(async (transaction) => ({
+    appointment: await applyTransition(transaction, scope, id, {
+      action,
+      expectedVersion,
+      getChanges: (current) =>
+        getStatusChanges(action, current, note || null, scope.now.toISOString()),
+    }),
+    message: action === 'callIn' ? await appendYourTurnMessage(transaction, scope, note) : null,
+  }));
+  publishAppointmentChange(live, appointment);
+  if (message) publishMessage(live, scope, message);
+  return toStaffAppointment(db, scope, appointment);
+}

@@ -1,0 +1,128 @@
+import {
+  type Appointment,
+  type AppointmentAction,
+  type AppointmentRefusal,
+  evaluateAction,
+} from '@portal/domain';
+import { and, eq } from 'drizzle-orm';
+import { buildChangeAudit, getChangeAuditValues } from '../../access/audit';
+import type { ChartScope } from '../../access/scopes';
+import type { Database } from '../../db/database';
+import { appointments } from '../../db/schema/appointments';
+import { bind, defineStatement } from '../../db/statements';
+import { ApiError } from '../../http/api-error';
+import type { LiveHub } from '../../live/live-hub';
+import { getPracticeTopic } from '../../live/topics';
+import { getAppointment } from './queries';
+
+const MUTABLE_FIELDS = [
+  'providerId',
+  'startsAt',
+  'durationMinutes',
+  'visitType',
+  'reason',
+  'preferredWindows',
+  'requestedChange',
+  'preregStatus',
+  'checkedInAt',
+  'calledAt',
+  'cancelCause',
+  'cancelReason',
+  'staffNote',
+] as const;
+export type AppointmentChanges = Partial<Pick<Appointment, (typeof MUTABLE_FIELDS)[number]>>;
+
+/** Any action answers or replaces a pending request to move or cancel. */
+const NO_PENDING_CHANGE = { requestedChange: null, cancelCause: null, cancelReason: null };
+
+export interface Transition {
+  action: AppointmentAction;
+  /** Runs once the rules allow the action. It may run again after a concurrent change. */
+  getChanges: (current: Appointment) => AppointmentChanges | Promise<AppointmentChanges>;
+  expectedVersion?: number;
+}
+
+const updateIfUnchanged = defineStatement((db) => {
+  const updated = db.$with('updated').as(
+    db
+      .update(appointments)
+      .set({
+        ...Object.fromEntries(MUTABLE_FIELDS.map((field) => [field, bind(field)])),
+        status: bind('status'),
+        version: bind('version'),
+        updatedAt: bind('updatedAt'),
+      })
+      .where(and(eq(appointments.id, bind('id')), eq(appointments.version, bind('readVersion'))))
+      .returning({ id: appointments.id }),
+  );
+  return db
+    .with(updated, buildChangeAudit(db, updated))
+    .select()
+    .from(updated)
+    .prepare('update_appointment');
+});
+
+function describeRefusal(refusal: AppointmentRefusal, { status }: Appointment): string {
+  switch (refusal.reason) {
+    case 'wrong_status':
+      return `The action does not apply to an appointment whose status is ${status}.`;
+    case 'too_early':
+      return `The action is not allowed before ${refusal.opensAt}.`;
+    case 'too_late':
+      return 'The time window for this action has closed.';
+    case 'cancel_too_late':
+      return 'Cancellation is blocked within 2 hours of startsAt. Please call the office.';
+    case 'not_in_person':
+      return 'Check-in requires visitType in_person.';
+    case 'not_subscribed':
+      return 'The practice has no active license.';
+    case 'already_checked_in':
+      return 'The patient is already checked in.';
+    case 'already_called':
+      return 'The patient has already been called in.';
+  }
+}
+
+/**
+ * The only code that changes an appointment's status. The update and its audit row are one
+ * statement, conditional on the version that was read. A lost race is evaluated again.
+ */
+export async function applyTransition(
+  db: Database,
+  scope: ChartScope,
+  id: string,
+  transition: Transition,
+): Promise<Appointment> {
+  const { action, getChanges, expectedVersion } = transition;
+  const current = await getAppointment(db, scope, id);
+  if (expectedVersion !== undefined && expectedVersion !== current.version) {
+    throw new ApiError(
+      'version_conflict',
+      `expectedVersion is outdated: version is ${current.version} and status is ${current.status}.`,
+    );
+  }
+  const verdict = evaluateAction(action, current, scope.now);
+  if (!verdict.allowed) throw new ApiError(verdict.reason, describeRefusal(verdict, current));
+
+  const next: Appointment = {
+    ...current,
+    ...NO_PENDING_CHANGE,
+    ...(await getChanges(current)),
+    status: verdict.nextStatus,
+    version: current.version + 1,
+    updatedAt: scope.now.toISOString(),
+  };
+  const updatedRows = await updateIfUnchanged(db).execute({
+    ...next,
+    preferredWindows: JSON.stringify(next.preferredWindows),
+    readVersion: current.version,
+    ...getChangeAuditValues(scope, `appointment.${action}`, id),
+  });
+  if (updatedRows.length === 0) return applyTransition(db, scope, id, transition);
+  return next.providerId === current.providerId ? next : getAppointment(db, scope, id);
+}
+
+/** Tells the practice's consoles. Call it after the commit. */
+export function publishAppointmentChange(live: LiveHub, { id, practiceId }: Appointment): void {
+  live.publish(getPracticeTopic(practiceId), { event: 'appointment', id });
+}

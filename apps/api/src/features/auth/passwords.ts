@@ -1,0 +1,18 @@
+import { hash, verify } from '@node-rs/argon2';
+
+// The library's defaults are argon2id with OWASP's minimum cost: 19 MiB, 2 passes, 1 lane.
+// Keyboards encode accented letters in more than one way, hence the normalization.
+
+export function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize());
+}
+
+/** Takes as long without a stored hash, so that timing does not reveal which accounts exist. */
+export async function verifyPassword(
+  password: string,
+  passwordHash: string | undefined,
+): Promise<boolean> {
+  if (passwordHash !== undefined) return verify(passwordHash, password.normalize());
+  await hashPassword(password);
+  return false;
+}

@@ -1,0 +1,56 @@
+import { RefreshTokenBodySchema, SessionSchema, SignInSchema, SignUpSchema } from '@portal/domain';
+import { publicAccess } from '../../access/policy';
+import type { AccountKind } from '../../db/schema/auth';
+import { defineRoute, type Route } from '../../http/route';
+import { endSession, refreshSession } from './sessions';
+import { signIn } from './sign-in';
+import { signUp } from './sign-up';
+
+function defineSessionRoutes(kind: AccountKind, pathPrefix: string): Route[] {
+  return [
+    defineRoute({
+      method: 'POST',
+      path: `${pathPrefix}/login`,
+      summary: 'Sign in',
+      access: publicAccess,
+      body: SignInSchema,
+      response: SessionSchema,
+      handle: (services, { body, clientAddress }) => signIn(services, kind, body, clientAddress),
+    }),
+    defineRoute({
+      method: 'POST',
+      path: `${pathPrefix}/refresh`,
+      summary: 'Exchange a refresh token for new tokens',
+      description:
+        'A refresh token works until its successor is first used. Reuse after that ends the session.',
+      access: publicAccess,
+      body: RefreshTokenBodySchema,
+      response: SessionSchema,
+      handle: (services, { body }) => refreshSession(services, kind, body.refresh_token),
+    }),
+    defineRoute({
+      method: 'POST',
+      path: `${pathPrefix}/logout`,
+      summary: 'Sign out',
+      access: publicAccess,
+      body: RefreshTokenBodySchema,
+      handle: (services, { body }) => endSession(services, kind, body.refresh_token),
+    }),
+  ];
+}
+
+export const patientAuthRoutes = [
+  defineRoute({
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Create an account from an invite code',
+    access: publicAccess,
+    body: SignUpSchema,
+    response: SessionSchema,
+    status: 201,
+    handle: (services, { body, clientAddress }) => signUp(services, body, clientAddress),
+  }),
+  ...defineSessionRoutes('patient', '/auth'),
+];
+
+export const staffAuthRoutes = defineSessionRoutes('staff', '/staff/auth');

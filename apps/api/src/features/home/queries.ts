@@ -1,0 +1,42 @@
+import { addMilliseconds, type Home, LATE_ARRIVAL_LIMIT_MS } from '@portal/domain';
+import { and, sql } from 'drizzle-orm';
+import type { PatientScope } from '../../access/scopes';
+import type { Database } from '../../db/database';
+import { appointments } from '../../db/schema/appointments';
+import { threads } from '../../db/schema/messages';
+import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
+import { isUpcoming, selectAppointments } from '../appointments/queries';
+import { accountUnreadCount } from '../messages/thread-queries';
+
+/** A visit that was missed or has begun must not hide the check-in of the next one. */
+const isBehindPatient = sql`coalesce(
+  ${appointments.startsAt} < ${bind('lateCutoff')}
+    and (${appointments.status} <> 'checked_in' or ${appointments.calledAt} < ${bind('lateCutoff')}),
+  false)`;
+
+const selectNextAppointment = defineStatement((db) =>
+  selectAppointments(db)
+    .where(and(isAnyOf(appointments.chartId, bind('chartIds')), isUpcoming))
+    .orderBy(sql`${appointments.startsAt} is null`, isBehindPatient, appointments.sortAt)
+    .limit(1)
+    .prepare('select_next_appointment'),
+);
+
+const selectUnreadCounts = defineStatement((db) =>
+  db
+    .select({ messages: sql<number>`sum(${accountUnreadCount})::int` })
+    .from(threads)
+    .where(isAnyOf(threads.chartId, bind('chartIds')))
+    .prepare('select_unread_counts'),
+);
+
+export async function getHome(db: Database, scope: PatientScope): Promise<Home> {
+  const { actor, chartIds, patientId, now } = scope;
+  const lateCutoff = addMilliseconds(now, -LATE_ARRIVAL_LIMIT_MS);
+  const [[nextAppointment = null], unreadCounts] = await Promise.all([
+    selectNextAppointment(db).execute({ chartIds, patientId, now, lateCutoff }),
+    selectUnreadCounts(db).execute({ chartIds, accountId: actor.id }),
+  ]);
+  // No route publishes alerts or documents, so none can be unread.
+  return { nextAppointment, unread: { ...getOnlyRow(unreadCounts), alerts: 0, documents: 0 } };
+}

@@ -1,0 +1,60 @@
+import type { Message, NewMessage } from '@portal/domain';
+import { eq } from 'drizzle-orm';
+import { assertSubscribed } from '../../access/license';
+import type { ChartScope } from '../../access/scopes';
+import type { Database } from '../../db/database';
+import { createId } from '../../db/ids';
+import { threads } from '../../db/schema/messages';
+import { getOnlyRow } from '../../db/statements';
+import { ApiError } from '../../http/api-error';
+import type { LiveHub } from '../../live/live-hub';
+import { getPracticeTopic, getThreadTopic } from '../../live/topics';
+import type { Services } from '../../services';
+import { appendMessage } from './append-message';
+import { findOwnMessage } from './message-queries';
+
+const YOUR_TURN_TEXT = "It's your turn. Please come to the front desk.";
+
+/** Call it after the commit. */
+export function publishMessage(live: LiveHub, scope: ChartScope, message: Message): void {
+  live.publish(getThreadTopic(message.threadId), { event: 'message', id: message.id });
+  live.publish(getPracticeTopic(scope.practiceId), { event: 'thread', id: message.threadId });
+}
+
+/** Sends as the scope's actor. A resend returns the stored message, even if the license lapsed. */
+export async function sendMessage(
+  { db, live }: Pick<Services, 'db' | 'live'>,
+  scope: ChartScope,
+  threadId: string,
+  newMessage: NewMessage,
+): Promise<Message> {
+  if (scope.isSubscribed) {
+    const appended = await appendMessage(db, scope, threadId, { ...newMessage, kind: 'text' });
+    if (appended) {
+      publishMessage(live, scope, appended);
+      return appended;
+    }
+  }
+  const stored = await findOwnMessage(db, scope, threadId, newMessage.id);
+  if (stored) return stored;
+  assertSubscribed(scope);
+  throw new ApiError('message_id_taken', "id belongs to another sender's message.");
+}
+
+export async function appendYourTurnMessage(
+  transaction: Database,
+  scope: ChartScope,
+  note: string,
+): Promise<Message | undefined> {
+  const thread = getOnlyRow(
+    await transaction
+      .select({ id: threads.id })
+      .from(threads)
+      .where(eq(threads.chartId, scope.chartId)),
+  );
+  return appendMessage(transaction, scope, thread.id, {
+    id: createId('message'),
+    kind: 'your_turn',
+    body: note ? `${YOUR_TURN_TEXT}\n${note}` : YOUR_TURN_TEXT,
+  });
+}

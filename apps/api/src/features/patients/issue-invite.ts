@@ -1,0 +1,53 @@
+import {
+  addMilliseconds,
+  DAY_MS,
+  evaluateRelationship,
+  getDefaultRelationship,
+  type Invite,
+  INVITE_CODE_ALPHABET,
+  INVITE_CODE_LENGTH,
+  type Relationship,
+} from '@portal/domain';
+import { customAlphabet } from 'nanoid';
+import { recordChange } from '../../access/audit';
+import { assertSubscribed } from '../../access/license';
+import type { ChartScope } from '../../access/scopes';
+import { createId } from '../../db/ids';
+import { invites } from '../../db/schema/patients';
+import { ApiError } from '../../http/api-error';
+import type { Services } from '../../services';
+import { getChart } from './charts';
+
+const INVITE_LIFETIME_MS = 14 * DAY_MS;
+
+const createInviteCode = customAlphabet(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
+
+/** Returns the only copy of the code. */
+export async function issueInvite(
+  { db, hashInviteCode }: Pick<Services, 'db' | 'hashInviteCode'>,
+  scope: ChartScope,
+  chosenRelationship: Relationship | undefined,
+): Promise<Invite> {
+  assertSubscribed(scope);
+  const { chartId, practiceId, now } = scope;
+  const chart = await getChart(db, scope);
+  const relationship = chosenRelationship ?? getDefaultRelationship(chart, now);
+  const verdict = evaluateRelationship(relationship, chart, now);
+  if (!verdict.allowed) {
+    throw new ApiError(
+      verdict.reason,
+      `relationship ${relationship} requires a patient younger than ${chart.childAccessEndAge}.`,
+    );
+  }
+
+  const id = createId('invite');
+  const code = createInviteCode();
+  const expiresAt = addMilliseconds(now, INVITE_LIFETIME_MS);
+  await db.transaction(async (transaction) => {
+    await transaction
+      .insert(invites)
+      .values({ id, chartId, practiceId, codeHash: hashInviteCode(code), relationship, expiresAt });
+    await recordChange(transaction, scope, 'invite.create', id);
+  });
+  return { code, relationship, expiresAt };
+}

@@ -1,0 +1,90 @@
+import { IdSchema } from '@portal/domain';
+import * as v from 'valibot';
+import type { Audience, Credential } from '../access/credentials';
+import type { AccessPolicy } from '../access/policy';
+import type { Services } from '../services';
+import { parseInput } from './validation';
+
+export const IdParamsSchema = v.object({ id: IdSchema });
+export const PatientIdSchema = v.object({ patientId: IdSchema });
+
+export interface RequestParts<Params, Query, Headers, Body> {
+  params: Params;
+  query: Query;
+  headers: Headers;
+  body: Body;
+}
+
+interface RouteDescription<Params, Query, Headers, Body, Result> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** In OpenAPI form, such as `/appointments/{id}`. */
+  path: string;
+  summary: string;
+  description?: string;
+  params?: v.GenericSchema<unknown, Params>;
+  query?: v.GenericSchema<unknown, Query>;
+  headers?: v.GenericSchema<unknown, Headers>;
+  body?: v.GenericSchema<unknown, Body>;
+  /** A route without a response schema answers 204. */
+  response?: v.GenericSchema<unknown, Result>;
+  status?: number;
+}
+
+interface RouteDefinition<Params, Query, Headers, Body, Result, Scope> extends RouteDescription<
+  Params,
+  Query,
+  Headers,
+  Body,
+  Result
+> {
+  access: AccessPolicy<Scope, NoInfer<RequestParts<Params, Query, Headers, Body>>>;
+  handle: (
+    services: Services,
+    request: NoInfer<
+      RequestParts<Params, Query, Headers, Body> & { scope: Scope; clientAddress: string }
+    >,
+  ) => Promise<NoInfer<Result>>;
+}
+
+export interface RawRequest extends RequestParts<unknown, unknown, unknown, unknown> {
+  credential: Credential;
+  clientAddress: string;
+}
+
+export interface Route extends RouteDescription<unknown, unknown, unknown, unknown, unknown> {
+  audience: Audience;
+  status: number;
+  execute: (services: Services, request: RawRequest) => Promise<unknown>;
+}
+
+function parsePart<Output>(schema: v.GenericSchema<unknown, Output> | undefined, input: unknown) {
+  // Without a schema, `Output` is inferred as unknown, so a handler cannot read the part.
+  return (schema && parseInput(schema, input ?? {})) as Output;
+}
+
+/**
+ * The only way to declare an HTTP route. It requires an access policy, and the handler runs only
+ * after validation and authorization, with the scope that the policy produced.
+ */
+export function defineRoute<Params, Query, Headers, Body, Scope, Result = void>({
+  access,
+  handle,
+  ...description
+}: RouteDefinition<Params, Query, Headers, Body, Result, Scope>): Route {
+  return {
+    ...description,
+    audience: access.audience,
+    status: description.status ?? (description.response ? 200 : 204),
+    async execute(services, { credential, clientAddress, ...raw }) {
+      const parts = {
+        params: parsePart(description.params, raw.params),
+        query: parsePart(description.query, raw.query),
+        headers: parsePart(description.headers, raw.headers),
+        body: parsePart(description.body, raw.body),
+      };
+      const caller = { ...credential, now: services.clock.now() };
+      const scope = await access.authorize(services.db, caller, parts);
+      return handle(services, { ...parts, scope, clientAddress });
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import websocket from '@fastify/websocket';
+import { BEARER_PROTOCOL_PREFIX, LIVE_PROTOCOL } from '@portal/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { authenticateToken } from '../access/credentials';
+import { ApiError } from '../http/api-error';
+import { findBearerToken, toFastifyUrl } from '../http/register-route';
+import type { Services } from '../services';
+import { forwardHints } from './forward-hints';
+import type { SocketRoute } from './socket-route';
+import type { Topic } from './topics';
+
+/** Clients have nothing to send. */
+const MAX_FRAME_BYTES = 1024;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    topics: Topic[];
+  }
+}
+
+function findSocketToken({ headers }: FastifyRequest): string | undefined {
+  const protocols = headers['sec-websocket-protocol']?.split(',').map((name) => name.trim());
+  const bearerProtocol = protocols?.find((name) => name.startsWith(BEARER_PROTOCOL_PREFIX));
+  return (
+    bearerProtocol?.slice(BEARER_PROTOCOL_PREFIX.length) ?? findBearerToken(headers.authorization)
+  );
+}
+
+export async function registerSocketRoutes(
+  server: FastifyInstance,
+  services: Services,
+  socketRoutes: SocketRoute[],
+): Promise<void> {
+  const { db, clock, live } = services;
+  server.decorateRequest('topics');
+  await server.register(websocket, {
+    options: {
+      maxPayload: MAX_FRAME_BYTES,
+      // The default echoes the first subprotocol offered, which could be the token.
+      handleProtocols: (offered) => offered.has(LIVE_PROTOCOL) && LIVE_PROTOCOL,
+    },
+  });
+
+  for (const route of socketRoutes) {
+    const authorizeRequest = ({ credential, params }: FastifyRequest) =>
+      route.authorize(db, { ...credential, now: clock.now() }, params);
+
+    server.route({
+      method: 'GET',
+      url: toFastifyUrl(route.path),
+      async preHandler(request) {
+        const token = findSocketToken(request);
+        request.credential = await authenticateToken(services, route.audience, token);
+        request.topics = await authorizeRequest(request);
+        if (!live.isConnected()) throw new ApiError('unavailable', 'Live hints are interrupted.');
+      },
+      handler() {
+        throw new ApiError('upgrade_required', 'This route accepts only WebSocket connections.');
+      },
+      wsHandler(socket, request) {
+        forwardHints(socket, live, request.topics, () => authorizeRequest(request));
+      },
+    });
+  }
+}

@@ -1,0 +1,18 @@
+import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+import { findErrorCode, unwrapQueryError } from './db/errors';
+
+/** Omits the message: database and parser errors quote the values that caused them. */
+function serializeError(error: unknown) {
+  const cause = unwrapQueryError(error);
+  if (!(cause instanceof Error)) return { type: typeof cause };
+  const messageLineCount = cause.message.split('\n').length;
+  return {
+    type: cause.constructor.name,
+    code: findErrorCode(cause),
+    stack: cause.stack?.split('\n').slice(messageLineCount).join('\n'),
+  };
+}
+
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}

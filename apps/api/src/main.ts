@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+import { systemClock } from './clock';
+import { createLogger } from './logger';
+import { AppSecretSchema, DatabaseUrlSchema, PortSchema, readSetting } from './settings';
+import { startServer } from './start-server';
+import { runCommand } from './startup-error';
+
+await runCommand(() =>
+  startServer({
+    databaseUrl: readSetting('DATABASE_URL', DatabaseUrlSchema),
+    appSecret: readSetting('APP_SECRET', AppSecretSchema),
+    host: readSetting('HOST', v.string(), '127.0.0.1'),
+    port: readSetting('PORT', PortSchema, '3000'),
+    allowedOrigins: [],
+    clock: systemClock,
+    logger: createLogger('info'),
+  }),
+);

@@ -1,0 +1,29 @@
+import * as v from 'valibot';
+import { StartupError } from './startup-error';
+
+export const DatabaseUrlSchema = v.message(
+  v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//), v.url()),
+  'a URL such as postgres://ROLE:PASSWORD@HOST:5432/DATABASE',
+);
+
+export const PortSchema = v.message(
+  v.pipe(v.string(), v.digits(), v.toNumber(), v.maxValue(65_535)),
+  'a port number from 0 to 65535',
+);
+
+export const AppSecretSchema = v.message(
+  v.pipe(v.string(), v.minLength(32)),
+  'a random value of at least 32 characters',
+);
+
+/** Reads one environment variable. The schema's message completes "Set NAME to". */
+export function readSetting<Output>(
+  name: string,
+  schema: v.GenericSchema<unknown, Output>,
+  defaultValue?: string,
+): Output {
+  const value = process.env[name];
+  const result = v.safeParse(schema, value === undefined || value === '' ? defaultValue : value);
+  if (!result.success) throw new StartupError(`Set ${name} to ${result.issues[0].message}.`);
+  return result.output;
+}

@@ -1,0 +1,6 @@
+export * from './backoff';
+export * from './client';
+export * from './errors';
+export * from './live-socket';
+export * from './read-response';
+export * from './token-source';
