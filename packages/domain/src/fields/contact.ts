@@ -2,10 +2,12 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 import { postcodeValidator, postcodeValidatorExistsForCountry } from 'postcode-validator';
 import * as v from 'valibot';
 import { failWith } from './field-errors';
-import { createRequiredTextSchema } from './text';
+import { createRequiredTextSchema, normalizeIdentifier, removeSeparators } from './text';
 
 export const EmailSchema = v.pipe(
   createRequiredTextSchema(254),
+  v.description('An e-mail address, in any letter case.'),
+  v.transform(normalizeIdentifier),
   v.toLowerCase(),
   // `v.email` would refuse valid addresses such as o'brien@example.com.
   v.rfcEmail(failWith('invalid_email')),
@@ -21,7 +23,7 @@ export const CountrySchema = v.pipe(
 /** Returns the number as `country` writes it, or undefined when it is not a valid number. */
 export function normalizePhone(phone: string, country: string): string | undefined {
   const parsed = parsePhoneNumberFromString(
-    phone,
+    normalizeIdentifier(phone),
     isSupportedCountry(country) ? country : undefined,
   );
   if (!parsed?.isValid()) return undefined;
@@ -46,9 +48,9 @@ const POSTAL_CODE_LAYOUTS: Partial<Record<string, { pattern: RegExp; replacement
 /** Returns the code as `country` writes it, or undefined when it does not fit the pattern. */
 export function normalizePostalCode(postalCode: string, country: string): string | undefined {
   const layout = POSTAL_CODE_LAYOUTS[country];
-  const upperCase = postalCode.toUpperCase();
+  const upperCase = normalizeIdentifier(postalCode).toUpperCase();
   const normalized = layout
-    ? upperCase.replace(/[\s\u2010-\u2015-]/g, '').replace(layout.pattern, layout.replacement)
+    ? removeSeparators(upperCase).replace(layout.pattern, layout.replacement)
     : upperCase.replace(/\s+/g, ' ');
   if (!postcodeValidatorExistsForCountry(country)) return normalized;
   return postcodeValidator(normalized, country) ? normalized : undefined;

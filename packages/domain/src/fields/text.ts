@@ -3,7 +3,22 @@ import { failWith } from './field-errors';
 
 // PostgreSQL rejects NUL, and an unpaired surrogate has no UTF-8 encoding.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
-const VISIBLE_CHARACTER = /[^\s\u200B-\u200F\u2060]/;
+// Soft hyphens, zero-width characters and direction marks.
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const SEPARATORS = /[\s\u2010-\u2015\u2212-]/g;
+
+function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').trim();
+}
+
+/** For codes and addresses: undoes full-width input and the invisible marks that pasting adds. */
+export function normalizeIdentifier(text: string): string {
+  return removeInvisibleCharacters(text.normalize('NFKC'));
+}
+
+export function removeSeparators(text: string): string {
+  return text.replace(SEPARATORS, '');
+}
 
 export const StorableStringSchema = v.pipe(
   v.string(),
@@ -24,7 +39,7 @@ export function createTextSchema(maxLength: number) {
 export function createRequiredTextSchema(maxLength: number) {
   return v.pipe(
     createTextSchema(maxLength),
-    v.check((text) => VISIBLE_CHARACTER.test(text), failWith('required')),
+    v.check((text) => removeInvisibleCharacters(text) !== '', failWith('required')),
   );
 }
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createRequiredTextSchema } from '../fields/text';
+import { createRequiredTextSchema, normalizeIdentifier, removeSeparators } from '../fields/text';
 
 /** Omits the look-alikes 0, O, 1, I and L. */
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -8,7 +8,7 @@ export const INVITE_CODE_LENGTH = 8;
 /** Normalizes only. A malformed code gets the same refusal as an unknown one. */
 export const InviteCodeSchema = v.pipe(
   createRequiredTextSchema(64),
-  v.transform((code) => code.replace(/[\s\u200B-\u2015-]/g, '').toUpperCase()),
+  v.transform((code) => removeSeparators(normalizeIdentifier(code)).toUpperCase()),
 );
 
 export function formatInviteCode(code: string): string {
