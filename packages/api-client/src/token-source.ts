@@ -17,27 +17,31 @@ interface TokenSourceOptions {
 
 export function createTokenSource(options: TokenSourceOptions): TokenSource {
   let { session } = options;
-  let pendingRefresh: Promise<void> | undefined;
+  let sharedRefresh: Promise<void> | undefined;
 
   async function refreshTokens(): Promise<void> {
-    try {
-      const refreshed = await options.refreshSession(session.refresh_token);
-      // Stored before use: once a successor is used, the stored predecessor would end the session.
-      await options.saveSession(refreshed);
-      session = refreshed;
-    } catch (error) {
-      if (hasProblemCode(error, 'unauthenticated')) options.onSessionExpired();
-      throw error;
-    } finally {
-      pendingRefresh = undefined;
-    }
+    const refreshed = await options.refreshSession(session.refresh_token);
+    // Stored before use: once a successor is used, the stored predecessor would end the session.
+    await options.saveSession(refreshed);
+    session = refreshed;
+    sharedRefresh = undefined;
+  }
+
+  function handleRefreshError(error: unknown): never {
+    // An expiry stays shared, so that a late 401 cannot report it again after the next sign-in.
+    if (hasProblemCode(error, 'unauthenticated')) options.onSessionExpired();
+    else sharedRefresh = undefined;
+    throw error;
   }
 
   return {
     getAccessToken: () => session.access_token,
     async renewAccessToken(refusedToken) {
       // Parallel 401s share one refresh, and a late one finds the token already replaced.
-      if (refusedToken === session.access_token) await (pendingRefresh ??= refreshTokens());
+      if (refusedToken === session.access_token) {
+        sharedRefresh ??= refreshTokens().catch(handleRefreshError);
+        await sharedRefresh;
+      }
       return session.access_token;
     },
   };
