@@ -1,0 +1,17 @@
+import { createPatientAuthClient } from '@portal/api-client';
+import type { AppServices } from '@portal/patient/src/ports/app-services';
+import { browserCryptography } from './cryptography';
+import { browserNetworkMonitor } from './network-monitor';
+import { tabStore } from './tab-store';
+
+export function createBrowserServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    linking: { prefixes: [], basePath: 'app' },
+    auth: createPatientAuthClient(apiUrl),
+    secretStore: tabStore,
+    keyValueStore: tabStore,
+    cryptography: browserCryptography,
+    networkMonitor: browserNetworkMonitor,
+  };
+}

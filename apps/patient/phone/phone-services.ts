@@ -1,0 +1,21 @@
+import { createPatientAuthClient } from '@portal/api-client';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createURL } from 'expo-linking';
+import type { AppServices } from '../src/ports/app-services';
+import { phoneCryptography } from './cryptography';
+import { phoneNetworkMonitor } from './network-monitor';
+import { keychainSecretStore } from './secret-store';
+
+export function createPhoneServices(): AppServices {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+  return {
+    apiUrl,
+    linking: { prefixes: [createURL('/')] },
+    auth: createPatientAuthClient(apiUrl),
+    secretStore: keychainSecretStore,
+    keyValueStore: AsyncStorage,
+    cryptography: phoneCryptography,
+    networkMonitor: phoneNetworkMonitor,
+  };
+}

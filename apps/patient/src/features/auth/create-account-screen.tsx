@@ -1,0 +1,52 @@
+import { MIN_PASSWORD_LENGTH, SignUpSchema } from '@portal/domain';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../forms/use-schema-form';
+import { useSubmit } from '../../forms/use-submit';
+import { ScreenHeader } from '../../layout/screen-header';
+import type { ScreenProps } from '../../navigation/screen-params';
+import { useServices } from '../../session/services-context';
+import { Button } from '../../ui/button';
+import { Screen, ScrollContent } from '../../ui/screen';
+import { InviteCodeField } from '../patients/invite-code-field';
+import { AuthErrorNotice } from './auth-error-notice';
+import { EmailField, PasswordField } from './credential-fields';
+
+export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>) {
+  const { t } = useTranslation();
+  const { auth, sessionManager } = useServices();
+  const form = useSchemaForm(SignUpSchema, { email: '', password: '', inviteCode: '' });
+  const { submit, error, isSubmitting } = useSubmit(
+    form,
+    async (values) => sessionManager.startSession(await auth.signUp(values)),
+    { email_taken: 'email', invalid_invite_code: 'inviteCode' },
+  );
+  // A deep link opens this screen with no Sign in screen under it.
+  const openSignIn = () => navigation.popTo('SignIn');
+
+  return (
+    <Screen header={<ScreenHeader title={t('auth.createAccount')} onBack={openSignIn} />}>
+      <ScrollContent>
+        <EmailField
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
+          autoComplete="new-password"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('inviteCode')}
+        />
+        <InviteCodeField control={form.control} name="inviteCode" onSubmitEditing={submit} />
+        <AuthErrorNotice error={error} />
+        <Button label={t('auth.createAccount')} isBusy={isSubmitting} onPress={submit} />
+        <Button variant="plain" label={t('auth.haveAccount')} onPress={openSignIn} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { SignInSchema } from '@portal/domain';
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../forms/use-schema-form';
+import { useSubmit } from '../../forms/use-submit';
+import type { ScreenProps } from '../../navigation/screen-params';
+import { useServices } from '../../session/services-context';
+import { sessionStateAtom } from '../../session/session-manager';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Notice } from '../../ui/notice';
+import { Screen, ScrollContent } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { AuthErrorNotice } from './auth-error-notice';
+import { EmailField, PasswordField } from './credential-fields';
+import { WelcomeHeading } from './welcome-heading';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const { auth, sessionManager } = useServices();
+  const hasExpired = useAtomValue(sessionStateAtom).status === 'expired';
+  const form = useSchemaForm(SignInSchema, { email: '', password: '' });
+  const { submit, error, isSubmitting } = useSubmit(form, async (credentials) => {
+    await sessionManager.startSession(await auth.signIn(credentials));
+  });
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <WelcomeHeading />
+        <Notice
+          tone="urgent"
+          title={t('auth.emergencyTitle')}
+          message={t('auth.emergencyMessage')}
+        />
+        {hasExpired && <Notice tone="primary" message={t('auth.sessionExpired')} isAnnounced />}
+        <EmailField
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          autoComplete="current-password"
+          enterKeyHint="done"
+          onSubmitEditing={submit}
+        />
+        <AuthErrorNotice error={error} />
+        <Button label={t('auth.signIn')} isBusy={isSubmitting} onPress={submit} />
+        <Card>
+          <Text color="muted">{t('auth.newHere')}</Text>
+          <Button
+            variant="secondary"
+            label={t('auth.createAccount')}
+            onPress={() => navigation.navigate('CreateAccount')}
+          />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}

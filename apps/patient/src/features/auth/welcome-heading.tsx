@@ -1,0 +1,34 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/stack';
+import { Heading, Text } from '../../ui/text';
+import { createThemedStyles, radius, spacing } from '../../ui/theme';
+
+export function WelcomeHeading() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column gap="xs" style={styles.container}>
+      <Row style={styles.brand}>
+        <View style={styles.logo}>
+          <Icon source={CalendarHeart} color="onFill" size={28} />
+        </View>
+        <Text variant="title" color="primary">
+          {t('common.appName')}
+        </Text>
+      </Row>
+      <Heading level={1} variant="display">
+        {t('auth.welcome')}
+      </Heading>
+      <Text color="muted">{t('auth.tagline')}</Text>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+  brand: { marginBottom: spacing.xl },
+  logo: { padding: 10, borderRadius: radius.control, backgroundColor: colors.primary },
+}));

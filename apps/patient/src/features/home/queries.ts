@@ -1,0 +1,16 @@
+import { type ApiClient, readResponse } from '@portal/api-client';
+import { HomeSchema } from '@portal/domain';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useAccount } from '../../session/account-context';
+import { useScreenRefresh } from '../../session/use-screen-refresh';
+
+export function createHomeQuery(api: ApiClient, patientId: string) {
+  return queryOptions({
+    queryKey: ['home', patientId],
+    queryFn: () => readResponse(HomeSchema, api.GET('/home', { params: { query: { patientId } } })),
+  });
+}
+
+export function useHome(patientId: string) {
+  return useQuery({ ...createHomeQuery(useAccount().api, patientId), ...useScreenRefresh() });
+}

@@ -1,0 +1,20 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField, type FormTextFieldProps } from '../../forms/form-text-field';
+
+export function InviteCodeField<Values extends FieldValues, Output>(
+  props: Omit<FormTextFieldProps<Values, Output>, 'label'>,
+) {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      label={t('patients.inviteCode')}
+      hint={t('patients.inviteCodeHint')}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../ui/icon-button';
+
+export function SettingsButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={Settings}
+      spokenLabel={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { findEmergencyNumbers } from '@portal/domain';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { useSelectedPatient } from '../features/patients/selected-patient-context';
+import { spellOutCharacters } from '../locales/spell-out';
+import { Icon } from '../ui/icon';
+import { Row } from '../ui/stack';
+import { Text } from '../ui/text';
+import { MIN_TOUCH_SIZE, PRESSED_STYLE } from '../ui/theme';
+import { dialNumber } from './dial-number';
+
+export function EmergencyLine() {
+  const { t } = useTranslation();
+  const [practice] = useSelectedPatient().practices;
+  const number = practice && findEmergencyNumbers(practice.country)?.emergency;
+  return (
+    <Row gap="sm" style={styles.line}>
+      <Icon source={Phone} color="muted" size={20} />
+      <Text color="muted">{t('common.notForEmergencies')}</Text>
+      {number === undefined ? (
+        <Text color="urgent">{t('common.callEmergencyServices')}</Text>
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={t('common.callNumber', { number: spellOutCharacters(number) })}
+          onPress={() => dialNumber(number)}
+          style={({ pressed }) => [styles.link, pressed && PRESSED_STYLE]}
+        >
+          <Text variant="label" color="urgent" style={styles.underlined}>
+            {t('common.callNumber', { number })}
+          </Text>
+        </Pressable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: MIN_TOUCH_SIZE, flexWrap: 'wrap', rowGap: 0 },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,17 @@
+export const auth = {
+  welcome: 'Welcome',
+  tagline: 'Book visits, check in and message your clinic, without the phone call.',
+  emergencyTitle: 'This app is not for emergencies',
+  emergencyMessage: 'In an emergency, call local emergency services instead.',
+  signIn: 'Sign in',
+  createAccount: 'Create account',
+  newHere: 'New here? You need an invite code from your practice.',
+  haveAccount: 'I already have an account',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least {{limit}} characters. A short phrase works well.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  unreachable: "Can't reach sign-in, try again",
+  sessionExpired: 'Please sign in again. Anything you were writing is saved.',
+} as const;

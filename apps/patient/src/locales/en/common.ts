@@ -1,0 +1,70 @@
+export const common = {
+  appName: 'Patient Portal',
+  back: 'Back',
+  close: 'Close',
+  loading: 'Loading',
+  tryAgain: 'Try again',
+  offline: 'Offline — showing saved data',
+  callOffice: 'Call the office {{number}}',
+  callNumber: 'Call {{number}}',
+  callOfficeSpoken: 'Call the office, {{practice}}, {{digits}}',
+  notForEmergencies: 'Not for emergencies.',
+  callEmergencyServices: 'Call local emergency services.',
+  characterCount: '{{used}} of {{limit}} characters',
+} as const;
+
+export const dates = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  dayAndTime: '{{day}}, {{time}}',
+  plainDate: '{{month}} {{day}}, {{year}}',
+} as const;
+
+export const validation = {
+  required: '{{label}} is required',
+  too_short: '{{label}} must be at least {{limit}} characters',
+  too_long: '{{label}} can be at most {{limit}} characters',
+  too_many: 'Choose at most {{limit}}',
+  too_small: '{{label}} must be at least {{limit}}',
+  too_large: '{{label}} can be at most {{limit}}',
+  invalid_value: 'Check this entry and try again',
+  invalid_characters: "{{label}} has a character that we can't save",
+  invalid_email: 'Enter an e-mail address like name@example.com',
+  invalid_phone: 'Enter a valid phone number, with its area code',
+  invalid_postal_code: 'Enter a valid postal code',
+  invalid_date: 'Enter a real date',
+  invalid_instant: 'Enter a real date and time',
+  invalid_time_zone: 'Choose a time zone from the list',
+  invalid_country: 'Choose a country from the list',
+  future_date: "{{label}} can't be in the future",
+  reversed_window: 'A preferred time must end after it starts',
+  past_window: 'One of these times has passed. Remove it or choose another.',
+} as const;
+
+export const errors = {
+  loadFailedTitle: "We couldn't load this",
+  loadFailed: 'Please try again. If it keeps happening, the office can help by phone.',
+  offlineTitle: "You're offline",
+  offline: "This isn't saved on your device yet. It will load when you're back online.",
+  notFoundTitle: "This isn't available",
+  notFound: 'It may have been removed, or it may belong to another account.',
+  goHome: 'Go to Home',
+  unreachable: "We couldn't reach the office's system. Check your connection and try again.",
+  unexpected: "That didn't work. Please try again, or call the office.",
+  /** By the API's problem code. */
+  problems: {
+    cancel_too_late: 'Please call the office',
+    email_taken: 'This e-mail address already has an account. Sign in instead.',
+    invalid_credentials: 'The e-mail or password is incorrect',
+    invalid_invite_code: 'Ask your practice for a new code',
+    not_subscribed: 'Not available in the app — contact the office directly',
+    patient_access_denied: 'You no longer have access to this patient.',
+    patient_already_linked: 'This patient is already on your account',
+    practice_not_linked: 'Ask this practice for an invite code',
+    rate_limited: 'Too many attempts. Please wait a few minutes and try again.',
+    too_early: "It's too early for this. Please try again closer to the visit.",
+    too_late: "It's too late to do this in the app. Please call the office.",
+    wrong_status: 'This appointment has just changed. Please check its details.',
+  },
+} as const;

@@ -1,0 +1,5 @@
+export const settings = {
+  title: 'Settings',
+  signedInAs: 'Signed in as',
+  signOut: 'Sign out',
+} as const;

@@ -1,0 +1,32 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../session/services-context';
+import { PALETTES, useThemeName } from '../ui/theme';
+import { createLinkingOptions } from './linking';
+import { RootNavigator } from './root-navigator';
+
+function setBackground(theme: Theme, background: string): Theme {
+  return { ...theme, colors: { ...theme.colors, background } };
+}
+
+const NAVIGATION_THEMES = {
+  light: setBackground(DefaultTheme, PALETTES.light.page),
+  dark: setBackground(DarkTheme, PALETTES.dark.page),
+};
+
+export function AppNavigation() {
+  const { t } = useTranslation();
+  const { linking } = useServices();
+  const linkingOptions = useMemo(() => createLinkingOptions(linking), [linking]);
+  return (
+    <NavigationContainer
+      linking={linkingOptions}
+      theme={NAVIGATION_THEMES[useThemeName()]}
+      // A browser's history keeps page titles after sign-out, so they name only the app.
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Params appear in URLs, so they hold only ids. */
+interface ParamsByScreen {
+  SignIn: undefined;
+  CreateAccount: undefined;
+
+  Settings: undefined;
+  AddPatient: undefined;
+
+  Home: undefined;
+  PatientSwitcher: undefined;
+  Providers: undefined;
+  Provider: { providerId: string };
+  Appointments: undefined;
+  RequestAppointment: { providerId?: string } | undefined;
+  Appointment: { appointmentId: string };
+  Reschedule: { appointmentId: string };
+  Preregistration: { appointmentId: string };
+  CheckIn: { appointmentId: string };
+  Messages: undefined;
+  Thread: { threadId: string };
+}
+
+export type ScreenName = keyof ParamsByScreen;
+export type ScreenParams = Pick<ParamsByScreen, ScreenName>;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types its hooks
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges declarations
+    interface RootParamList extends ScreenParams {}
+  }
+}

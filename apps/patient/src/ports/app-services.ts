@@ -1,0 +1,21 @@
+import type { Auth } from './auth';
+import type { Cryptography } from './cryptography';
+import type { KeyValueStore } from './key-value-store';
+import type { NetworkMonitor } from './network-monitor';
+import type { SecretStore } from './secret-store';
+
+/** Everything that an entry point hands to `createApp`. A service that a platform lacks is absent. */
+export interface AppServices {
+  apiUrl: string;
+  linking: {
+    /** What precedes the path of a deep link on a phone, such as `patientportal://`. */
+    prefixes: string[];
+    /** The path segment under which a browser serves the app. */
+    basePath?: string;
+  };
+  auth: Auth;
+  secretStore: SecretStore;
+  keyValueStore: KeyValueStore;
+  cryptography: Cryptography;
+  networkMonitor: NetworkMonitor;
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from './card';
+import { Heading } from './text';
+import { createThemedStyles, spacing } from './theme';
+
+interface DialogProps {
+  title: string;
+  /** Called by the Android back button and the Escape key. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Open while it is rendered. */
+export function Dialog({ title, onDismiss, children }: DialogProps) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centering}>
+          <Card style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
+            <Heading variant="title">{title}</Heading>
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  centering: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  card: { width: '100%', maxWidth: 440, gap: spacing.md, padding: spacing.xl },
+}));

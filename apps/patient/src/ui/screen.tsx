@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_COLUMN, createThemedStyles, spacing } from './theme';
+
+/** Leaves room for a field's error between the field and the keyboard. */
+const KEYBOARD_OFFSET = 64;
+
+interface ScreenProps {
+  header?: ReactNode;
+  children: ReactNode;
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+}
+
+/** Keeps the header, content and footer clear of the system bars. */
+export function Screen({ header, children, footer }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <View role="main" style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={[styles.body, sideInsets, !footer && { paddingBottom: insets.bottom }]}>
+        {header ? <View style={styles.header}>{header}</View> : null}
+        {children}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/** The scrolling content of a screen. It keeps the focused field above the keyboard. */
+export function ScrollContent({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={useStyles().scrollContent}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 },
+  header: {
+    ...CONTENT_COLUMN,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  scrollContent: {
+    ...CONTENT_COLUMN,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+  footer: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
+  footerContent: {
+    ...CONTENT_COLUMN,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+}));

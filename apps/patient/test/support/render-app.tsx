@@ -1,0 +1,28 @@
+import { jest } from '@jest/globals';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createApp } from '../../src/create-app';
+import { writeStoredSession } from '../../src/session/stored-session';
+import { buildSession } from './auth-stand-in';
+import { createTestServices } from './test-services';
+
+/** Starts the whole app cold, from a deep link to `path`. */
+export function renderApp(path = '', services = createTestServices()) {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`patientportal://${path}`);
+  const App = createApp(services);
+  render(<App />);
+  return services;
+}
+
+export async function renderSignedIn(path = '', services = createTestServices()) {
+  await writeStoredSession(services, buildSession());
+  return renderApp(path, services);
+}
+
+export async function pressControl(name, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillField(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
