@@ -11,6 +11,10 @@ export function createInvalidInviteError(): ApiError {
   return new ApiError('invalid_invite_code', 'inviteCode is unknown, expired or already used.');
 }
 
+export function isInvalidInviteError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'invalid_invite_code';
+}
+
 /** A condition on `invites` and `practices`. */
 export function isInviteRedeemable(codeHash: string, now: Date): SQL | undefined {
   return and(

@@ -1,6 +1,7 @@
 import type { Page, PageQuery, Patient } from '@portal/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import { isGrantActive } from '../../access/active-grant';
+import { isInvalidInviteError } from '../../access/invite-access';
 import type { FamilyScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { charts, grants } from '../../db/schema/patients';
@@ -9,7 +10,12 @@ import { bind, defineStatement, getOnlyRow } from '../../db/statements';
 import { InvalidInputError } from '../../http/api-error';
 import type { Services } from '../../services';
 import { practiceColumns } from '../practices/practices';
-import { assertInviteValid, redeemInvite } from './redeem-invite';
+import {
+  assertInviteValid,
+  createAlreadyLinkedError,
+  findInviteHolder,
+  redeemInvite,
+} from './redeem-invite';
 
 const selectPatientCharts = defineStatement((db) =>
   db
@@ -65,10 +71,17 @@ export async function addPatient(
 ): Promise<Patient> {
   const { actor, now } = scope;
   const codeHash = services.hashInviteCode(inviteCode);
-  await assertInviteValid(services, { codeHash, guesser: actor.id, clientAddress, now });
-  return services.db.transaction(async (transaction) => {
-    const patientId = await redeemInvite(transaction, { accountId: actor.id, codeHash, now });
-    const patients = await loadPatients(transaction, scope);
-    return getOnlyRow(patients.filter((patient) => patient.id === patientId));
-  });
+  try {
+    await assertInviteValid(services, { codeHash, guesser: actor.id, clientAddress, now });
+    return await services.db.transaction(async (transaction) => {
+      const patientId = await redeemInvite(transaction, { accountId: actor.id, codeHash, now });
+      const patients = await loadPatients(transaction, scope);
+      return getOnlyRow(patients.filter((patient) => patient.id === patientId));
+    });
+  } catch (error) {
+    if (!isInvalidInviteError(error)) throw error;
+    // A retry after a lost response should not lead to a request for a new code.
+    const holder = await findInviteHolder(services.db, codeHash, now);
+    throw holder?.id === actor.id ? createAlreadyLinkedError() : error;
+  }
 }

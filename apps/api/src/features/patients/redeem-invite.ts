@@ -46,6 +46,21 @@ export async function assertInviteValid(
   if (!invite) throw createInvalidInviteError();
 }
 
+/** Returns the account that holds a chart through this code, to recognize a repeated request. */
+export async function findInviteHolder(db: Database, codeHash: string, now: Date) {
+  const [holder] = await db
+    .select({ id: accounts.id, email: accounts.email })
+    .from(invites)
+    .innerJoin(grants, eq(grants.inviteId, invites.id))
+    .innerJoin(accounts, eq(accounts.id, grants.accountId))
+    .where(and(eq(invites.codeHash, codeHash), isGrantActive(now)));
+  return holder;
+}
+
+export function createAlreadyLinkedError(): ApiError {
+  return new ApiError('patient_already_linked', 'The account already holds this patient.');
+}
+
 function listHeldCharts(db: Database, scope: ChartScope, person: Chart) {
   return db
     .select({
@@ -86,7 +101,7 @@ export async function redeemInvite(
 
   const heldCharts = await listHeldCharts(transaction, scope, chart);
   if (heldCharts.some((held) => held.chartId === chartId && held.relationship === relationship)) {
-    throw new ApiError('patient_already_linked', 'The account already holds this patient.');
+    throw createAlreadyLinkedError();
   }
 
   // The new grant replaces one that has run out or that names another relationship.

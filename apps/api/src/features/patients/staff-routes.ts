@@ -71,6 +71,7 @@ export const staffPatientRoutes = [
     method: 'DELETE',
     path: '/staff/grants/{id}',
     summary: "Revoke an account's access",
+    description: "Also invalidates the patient's unused invite codes for the same relationship.",
     access: requireStaffItem(grants),
     params: IdParamsSchema,
     handle: (services, { scope, params }) => revokeGrant(services, scope, params.id),
