@@ -4,7 +4,7 @@ import {
   type PageQuery,
   StorableStringSchema,
 } from '@portal/domain';
-import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import * as v from 'valibot';
 import { InvalidInputError } from '../http/api-error';
 import { bind } from './statements';
@@ -35,12 +35,16 @@ export interface Keyset {
   ): Promise<Page<Row>>;
 }
 
+function bindCursorKey(index: number, type: keyof typeof KEY_TYPES): SQL {
+  return sql`${bind(`cursor${index}`)}::${sql.raw(type)}`;
+}
+
 /** Keyset pagination: a deep page costs the same as the first. The last key must be unique. */
 export function defineKeyset(direction: 'asc' | 'desc', ...keys: SortKey[]): Keyset {
   const expressions = keys.map(([expression]) => expression);
   const columns = sql.join(expressions, sql`, `);
   const cursorParameters = sql.join(
-    keys.map(([, type], index) => sql`${bind(`cursor${index}`)}::${sql.raw(type)}`),
+    keys.map(([, type], index) => bindCursorKey(index, type)),
     sql`, `,
   );
   const firstPageValues = keys.map(([, type]) => KEY_TYPES[type].firstPage[direction]);
@@ -74,5 +78,27 @@ export function defineKeyset(direction: 'asc' | 'desc', ...keys: SortKey[]): Key
         nextCursor: lastItem ? Buffer.from(lastItem.position).toString('base64url') : null,
       };
     },
+  };
+}
+
+interface PrivateOrder {
+  table: SQLWrapper;
+  sortText: SQLWrapper;
+  id: SQLWrapper;
+  /** The rows that the caller may read. No other row can serve as a cursor. */
+  isInScope: SQL;
+}
+
+/**
+ * An ascending order by patient data, such as a name. A cursor travels in a URL, so it holds only
+ * the row's id, and the query looks up that row's `sortText`.
+ */
+export function definePrivateKeyset({ table, sortText, id, isInScope }: PrivateOrder): Keyset {
+  const cursorId = bindCursorKey(0, 'text');
+  const cursorText = sql`select ${sortText} from ${table} where ${and(eq(id, cursorId), isInScope)}`;
+  return {
+    ...defineKeyset('asc', [id, 'text']),
+    isAfterCursor: sql`(${sortText}, ${id}) > (coalesce((${cursorText}), ''), ${cursorId})`,
+    orderBy: [asc(sortText), asc(id)],
   };
 }

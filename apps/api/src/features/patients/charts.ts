@@ -13,12 +13,12 @@ import type { ChartScope, PracticeScope } from '../../access/scopes';
 import { narrowToChart, recordPageReads } from '../../access/staff-access';
 import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
-import { defineKeyset } from '../../db/keyset';
+import { definePrivateKeyset } from '../../db/keyset';
 import { threads } from '../../db/schema/messages';
 import { charts } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
 import { demographics } from '../../db/schema/preregistration';
-import { getOnlyRow } from '../../db/statements';
+import { bind, getOnlyRow } from '../../db/statements';
 import { containsEveryWord } from '../../db/text-search';
 import { ApiError, InvalidInputError } from '../../http/api-error';
 
@@ -44,7 +44,14 @@ export async function getChart(
   );
 }
 
-const byName = defineKeyset('asc', [charts.searchText, 'text'], [charts.id, 'text']);
+const isOwnChart = eq(charts.practiceId, bind('practiceId'));
+
+const byName = definePrivateKeyset({
+  table: charts,
+  sortText: charts.searchText,
+  id: charts.id,
+  isInScope: isOwnChart,
+});
 
 export async function searchCharts(
   db: Database,
@@ -58,10 +65,10 @@ export async function searchCharts(
     db
       .select({ ...chartColumns, position: byName.position })
       .from(charts)
-      .where(and(eq(charts.practiceId, scope.practiceId), matchesQuery, byName.isAfterCursor))
+      .where(and(isOwnChart, matchesQuery, byName.isAfterCursor))
       .orderBy(...byName.orderBy)
       .limit(byName.limit)
-      .execute(page),
+      .execute({ ...page, practiceId: scope.practiceId }),
   );
   return recordPageReads(db, scope, results, (chart) => chart.id);
 }
