@@ -13,6 +13,8 @@ export function createClientConfig(databaseUrl: string): pg.ClientConfig {
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // The system default of 2 hours would leave a dead LISTEN connection unnoticed for that long.
+    keepAliveInitialDelayMillis: 10_000,
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
   };
 }

@@ -28,17 +28,17 @@ export async function sendMessage(
   threadId: string,
   newMessage: NewMessage,
 ): Promise<Message> {
-  if (scope.isSubscribed) {
-    const appended = await appendMessage(db, scope, threadId, { ...newMessage, kind: 'text' });
-    if (appended) {
-      publishMessage(live, scope, appended);
-      return appended;
-    }
+  const appended = scope.isSubscribed
+    ? await appendMessage(db, scope, threadId, { ...newMessage, kind: 'text' })
+    : undefined;
+  const message = appended ?? (await findOwnMessage(db, scope, threadId, newMessage.id));
+  if (!message) {
+    assertSubscribed(scope);
+    throw new ApiError('message_id_taken', "id belongs to another sender's message.");
   }
-  const stored = await findOwnMessage(db, scope, threadId, newMessage.id);
-  if (stored) return stored;
-  assertSubscribed(scope);
-  throw new ApiError('message_id_taken', "id belongs to another sender's message.");
+  // A resend publishes too: the first attempt may have ended between its commit and its hint.
+  publishMessage(live, scope, message);
+  return message;
 }
 
 export async function appendYourTurnMessage(
