@@ -1,8 +1,10 @@
+import { maxHeaderSize } from 'node:http';
 import cors from '@fastify/cors';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { ApiError } from './http/api-error';
 import { registerApiReference } from './http/api-reference';
-import { sendProblem } from './http/error-handler';
+import { closeMalformedConnection, sendProblem } from './http/error-handler';
+import { registerJsonBodyParser } from './http/json-body';
 import { buildOpenApiDocument } from './http/openapi';
 import { registerRoute } from './http/register-route';
 import { registerSocketRoutes } from './live/register-socket-routes';
@@ -26,11 +28,14 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     exposeHeadRoutes: false,
+    // Each route's schema limits its path parameters, and names the one that is too long.
+    routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: sendProblem,
+    clientErrorHandler: closeMalformedConnection,
   });
 
   server.decorateRequest('credential');
-  server.removeContentTypeParser('text/plain');
+  registerJsonBodyParser(server);
   server.setErrorHandler(sendProblem);
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches this method and path.');

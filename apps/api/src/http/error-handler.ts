@@ -1,7 +1,10 @@
-import { STATUS_CODES } from 'node:http';
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import type { Problem } from '@portal/domain';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, RateLimitError } from './api-error';
+
+const PROBLEM_MEDIA_TYPE = 'application/problem+json';
 
 function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
@@ -13,11 +16,10 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
       );
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
       return new ApiError('unsupported_media_type', 'Content-Type must be application/json.');
-    case 'FST_ERR_CTP_EMPTY_JSON_BODY':
     case 'FST_ERR_CTP_INVALID_JSON_BODY':
       return new ApiError('malformed_request', 'body must be valid JSON.');
     case 'FST_ERR_CTP_INVALID_CONTENT_LENGTH':
-      return new ApiError('malformed_request', 'body must be UTF-8 and match Content-Length.');
+      return new ApiError('malformed_request', 'body must match Content-Length.');
     case 'FST_ERR_BAD_URL':
       return new ApiError('malformed_request', 'The URL has an invalid percent-encoding.');
   }
@@ -28,14 +30,8 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
   return new ApiError('internal_error', `Request ${request.id} failed on the server.`);
 }
 
-/** Answers every error as an RFC 9457 problem. */
-export function sendProblem(
-  error: FastifyError | ApiError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
-  const { status, code, message, fieldErrors } = toApiError(error, request);
-  const problem: Problem = {
+function toProblem({ status, code, message, fieldErrors }: ApiError): Problem {
+  return {
     type: 'about:blank',
     title: STATUS_CODES[status] ?? 'Error',
     status,
@@ -43,7 +39,36 @@ export function sendProblem(
     detail: message,
     errors: fieldErrors,
   };
+}
+
+/** Answers every error as an RFC 9457 problem. */
+export function sendProblem(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const problem = toProblem(toApiError(error, request));
   if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
-  if (status === 401) reply.header('www-authenticate', 'Bearer');
-  reply.status(status).type('application/problem+json').send(problem);
+  if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
+  reply.status(problem.status).type(PROBLEM_MEDIA_TYPE).send(problem);
+}
+
+/** Answers a request that Node's HTTP parser refused, such as one with a NUL in a header. */
+export function closeMalformedConnection(error: Partial<ConnectionError>, socket: Socket): void {
+  const isParseError = error.code?.startsWith('HPE_');
+  if (isParseError && socket.writable) {
+    const detail =
+      error.code === 'HPE_HEADER_OVERFLOW'
+        ? `The URL and headers must be at most ${maxHeaderSize} bytes.`
+        : 'The URL, a header or the message framing is not valid HTTP.';
+    const body = JSON.stringify(toProblem(new ApiError('malformed_request', detail)));
+    const head = [
+      'HTTP/1.1 400 Bad Request',
+      'Connection: close',
+      `Content-Type: ${PROBLEM_MEDIA_TYPE}`,
+      `Content-Length: ${Buffer.byteLength(body)}`,
+    ];
+    socket.write([...head, '', body].join('\r\n'));
+  }
+  socket.destroy();
 }

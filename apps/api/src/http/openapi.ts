@@ -62,7 +62,7 @@ export function buildOpenApiDocument(routes: Route[], socketRoutes: SocketRoute[
         ...listProperties(operation.headers).map((property) => ({ in: 'header', ...property })),
       ],
       requestBody: body && {
-        required: true,
+        required: listProperties(body).some((property) => property.required),
         content: { 'application/json': registerComponent(body, `${operationId}Body`) },
       },
       responses: {
