@@ -132,3 +132,20 @@ export function sendPatientMessage(account, body) {
 export function sendStaffMessage(staff, threadId, body) {
   return staff.post(`/staff/threads/${threadId}/messages`, { id: randomUUID(), body });
 }
+
+/** Adds a new chart of `clinic` to `account`. Returns the chart's id and the account's patient. */
+export async function linkNewChart(clinic, account, chartFields) {
+  const { id: chartId } = await createChart(clinic, chartFields);
+  const inviteCode = await createInviteCode(clinic, chartId);
+  return { chartId, patient: await account.post('/patients', { inviteCode }) };
+}
+
+export async function findGrant(clinic, account, chartId = account.patientId) {
+  const grants = await clinic.staff.get(`/staff/patients/${chartId}/grants`);
+  return grants.items.find((grant) => grant.email === account.email);
+}
+
+export async function revokeAccess(clinic, account, chartId) {
+  const grant = await findGrant(clinic, account, chartId);
+  await clinic.staff.delete(`/staff/grants/${grant.id}`);
+}

@@ -13,6 +13,10 @@ export const test = baseTest.extend({
     },
     { scope: 'file' },
   ],
+  secondInstance: [
+    async ({ sharedApi }, provide) => provide(await sharedApi.startSecondInstance()),
+    { scope: 'file' },
+  ],
   api: async ({ sharedApi }, provide) => {
     sharedApi.clock.setTime(START_TIME);
     await provide(sharedApi);

@@ -1,0 +1,202 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createAccount,
+  createEmail,
+  createKeyClient,
+  findGrant,
+  PASSWORD,
+  sendPatientMessage,
+} from '../support/factories';
+import {
+  buildChartRequest,
+  buildPatientQuery,
+  buildThreadRequest,
+  createSiblingCode,
+  createUsedCode,
+  defineAccountCase,
+  defineInviteCase,
+  definePatientCase,
+  definePatientItemCase,
+  definePublicCase,
+  defineStaffCreateCase,
+  defineStaffItemCase,
+  defineStaffListCase,
+  defineStaffSocketCase,
+  defineVisitRequest,
+} from './case-builders';
+import { MARKED_DEMOGRAPHICS, MARKER } from './victim';
+
+const NO_PATIENT_DATA = { hasPatientData: false };
+const SLOT = { startsAt: '2027-02-10T15:00:00Z', allowOverlap: true };
+
+const buildEmptyRequest = () => ({});
+
+function buildSignUpRequest(inviteCode) {
+  return { body: { email: createEmail(), password: PASSWORD, inviteCode } };
+}
+
+function buildMessageRequest(victim) {
+  return { ...buildThreadRequest(victim), body: { id: randomUUID(), body: 'Hello' } };
+}
+
+async function buildReadMarkRequest(victim) {
+  await sendPatientMessage(victim.account, MARKER);
+  return buildThreadRequest(victim);
+}
+
+/** An intruder knows the user's e-mail address and id, but no password or refresh token. */
+function defineSessionCases(pathPrefix, getUser) {
+  const buildSignInRequest = (victim, password = PASSWORD) => ({
+    body: { email: getUser(victim).email, password },
+  });
+  async function buildTokenRequest(victim) {
+    const { body } = buildSignInRequest(victim);
+    const { refresh_token } = await victim.api.createClient().post(`${pathPrefix}/login`, body);
+    return { body: { refresh_token } };
+  }
+  const guessedToken = {
+    buildIntruderRequest: (victim) => ({ body: { refresh_token: getUser(victim).id } }),
+  };
+  return {
+    [`POST ${pathPrefix}/login`]: definePublicCase(401, buildSignInRequest, {
+      buildIntruderRequest: (victim) => buildSignInRequest(victim, 'a guessed password'),
+    }),
+    [`POST ${pathPrefix}/refresh`]: definePublicCase(401, buildTokenRequest, guessedToken),
+    [`POST ${pathPrefix}/logout`]: definePublicCase(204, buildTokenRequest, guessedToken),
+  };
+}
+
+/**
+ * One entry for each operation of the OpenAPI document. The access matrix sends each request as
+ * unauthorized callers, and the bad-input tests corrupt it one field at a time.
+ */
+export const ACCESS_CASES = {
+  'GET /health': definePublicCase(200, buildEmptyRequest, NO_PATIENT_DATA),
+
+  // Auth
+  'POST /auth/signup': definePublicCase(
+    422,
+    async (victim) => buildSignUpRequest(await createSiblingCode(victim)),
+    { buildIntruderRequest: async (victim) => buildSignUpRequest(await createUsedCode(victim)) },
+  ),
+  ...defineSessionCases('/auth', ({ account }) => account.session.user),
+  ...defineSessionCases('/staff/auth', ({ manager }) => manager.session.user),
+
+  // Patients
+  'GET /patients': defineAccountCase(),
+  'POST /patients': defineInviteCase(
+    async (victim) => ({ body: { inviteCode: await createSiblingCode(victim) } }),
+    {
+      buildIntruderRequest: async (victim) => ({
+        body: { inviteCode: await createUsedCode(victim) },
+      }),
+    },
+  ),
+  'GET /staff/patients': defineStaffListCase(() => ({ query: { q: MARKER } })),
+  'POST /staff/patients': defineStaffCreateCase(() => ({
+    body: { firstName: 'Noah', lastName: 'Kim', dateOfBirth: '1990-05-01' },
+  })),
+  'GET /staff/patients/{id}': defineStaffItemCase(buildChartRequest),
+  'POST /staff/patients/{id}/invites': defineStaffItemCase(buildChartRequest),
+  'GET /staff/patients/{id}/grants': defineStaffItemCase(buildChartRequest),
+  'DELETE /staff/grants/{id}': defineStaffItemCase(async ({ clinic, patientId }) => {
+    const grant = await findGrant(clinic, await createAccount(clinic, { chartId: patientId }));
+    return { params: { id: grant.id } };
+  }),
+
+  // Home
+  'GET /home': definePatientCase(buildPatientQuery),
+
+  // Providers
+  'GET /providers': defineAccountCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'GET /providers/specialties': defineAccountCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'GET /providers/{id}': defineAccountCase(
+    ({ clinic }) => ({ params: { id: clinic.provider.id } }),
+    NO_PATIENT_DATA,
+  ),
+  'GET /staff/providers': defineStaffListCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'POST /staff/providers': defineStaffCreateCase(() => ({
+    body: { name: 'Dr. Lena Park', specialty: 'Cardiology' },
+  })),
+
+  // Appointments
+  'GET /appointments': definePatientCase(buildPatientQuery),
+  'POST /appointments': definePatientCase(({ patientId, clinic }) => ({
+    body: { patientId, providerId: clinic.provider.id, reason: 'Cough', visitType: 'phone' },
+  })),
+  'GET /appointments/{id}': definePatientItemCase(defineVisitRequest()),
+  'POST /appointments/{id}/checkin': definePatientItemCase(defineVisitRequest({ startsInMs: 0 })),
+  'POST /appointments/{id}/cancel': definePatientItemCase(defineVisitRequest()),
+  'POST /appointments/{id}/reschedule': definePatientItemCase(defineVisitRequest()),
+  'POST /appointments/{id}/withdraw': definePatientItemCase(
+    defineVisitRequest({ priorAction: 'cancel' }),
+  ),
+  'GET /staff/appointments': defineStaffListCase(buildPatientQuery),
+  'POST /staff/appointments': defineStaffItemCase(({ patientId, clinic }) => ({
+    body: { patientId, providerId: clinic.provider.id, visitType: 'phone', ...SLOT },
+  })),
+  'GET /staff/appointments/{id}': defineStaffItemCase(defineVisitRequest()),
+  'POST /staff/appointments/{id}/confirm': defineStaffItemCase(
+    defineVisitRequest({ priorAction: 'reschedule', body: SLOT }),
+  ),
+  'POST /staff/appointments/{id}/move': defineStaffItemCase(defineVisitRequest({ body: SLOT })),
+  'POST /staff/appointments/{id}/decline': defineStaffItemCase(
+    defineVisitRequest({ priorAction: 'reschedule' }),
+  ),
+  'POST /staff/appointments/{id}/cancel': defineStaffItemCase(defineVisitRequest()),
+  'POST /staff/appointments/{id}/checkin': defineStaffItemCase(
+    defineVisitRequest({ startsInMs: 0 }),
+  ),
+  'POST /staff/appointments/{id}/undo-checkin': defineStaffItemCase(
+    defineVisitRequest({ startsInMs: 0, priorAction: 'checkin' }),
+  ),
+  'POST /staff/appointments/{id}/call': defineStaffItemCase(
+    defineVisitRequest({ startsInMs: 0, priorAction: 'checkin' }),
+  ),
+  'POST /staff/appointments/{id}/complete': defineStaffItemCase(
+    defineVisitRequest({ startsInMs: 0 }),
+  ),
+  'POST /staff/appointments/{id}/no-show': defineStaffItemCase(
+    defineVisitRequest({ startsInMs: 0 }),
+  ),
+
+  // Preregistration
+  'POST /appointments/{id}/preregistration': definePatientItemCase(
+    defineVisitRequest({ body: MARKED_DEMOGRAPHICS }),
+  ),
+  'GET /demographics/{patientId}': definePatientCase(({ patientId }) => ({
+    params: { patientId },
+  })),
+  'PUT /demographics/{patientId}': definePatientCase(({ patientId }) => ({
+    params: { patientId },
+    body: { ...MARKED_DEMOGRAPHICS, groupNumber: randomUUID() },
+  })),
+  'GET /staff/patients/{id}/demographics': defineStaffItemCase(buildChartRequest),
+  'GET /staff/preregistrations': defineStaffListCase(),
+  'POST /staff/preregistrations/{id}/review': defineStaffItemCase(async (victim) => {
+    const correction = { ...MARKED_DEMOGRAPHICS, groupNumber: randomUUID() };
+    await victim.account.put(`/demographics/${victim.patientId}`, correction);
+    const submissions = await victim.manager.get('/staff/preregistrations');
+    return { params: { id: submissions.items[0].id } };
+  }),
+
+  // Messages
+  'GET /threads': definePatientCase(buildPatientQuery),
+  'GET /threads/{id}': definePatientItemCase(buildThreadRequest),
+  'GET /threads/{id}/live': definePatientItemCase(buildThreadRequest),
+  'GET /threads/{id}/messages': definePatientItemCase(buildThreadRequest),
+  'POST /threads/{id}/messages': definePatientItemCase(buildMessageRequest),
+  'POST /threads/{id}/read': definePatientItemCase(buildReadMarkRequest),
+  'GET /staff/threads': defineStaffListCase(buildPatientQuery),
+  'GET /staff/threads/{id}/messages': defineStaffItemCase(buildThreadRequest),
+  'POST /staff/threads/{id}/messages': defineStaffItemCase(buildMessageRequest),
+  'POST /staff/threads/{id}/read': defineStaffItemCase(buildReadMarkRequest),
+
+  // Practices
+  'GET /staff/me': defineStaffListCase(),
+  'GET /staff/live': defineStaffSocketCase(),
+  'DELETE /staff/keys/{id}': defineStaffItemCase(async ({ clinic }) => {
+    const key = await createKeyClient(clinic, 'desk');
+    return { params: { id: key.id } };
+  }),
+};

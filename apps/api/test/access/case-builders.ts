@@ -1,0 +1,81 @@
+import { DAY_MS } from '@portal/domain';
+import { bookVisit, createChart, createInviteCode } from '../support/factories';
+import { MARKER } from './victim';
+
+// A case has:
+// - `statuses`: the status that each unauthorized caller receives.
+// - `buildRequest(victim)`: a valid request, which succeeds for the rightful caller.
+// - `buildIntruderRequest(victim)`, only where the request holds the credential itself.
+// - `hasPatientData: false`, only where the rightful caller reads and changes none.
+
+function defineCaseType(statuses) {
+  return (buildRequest = () => ({}), options = {}) => ({
+    statuses,
+    buildRequest,
+    hasPatientData: true,
+    ...options,
+  });
+}
+
+function definePatientCaseType(otherFamily, revokedGuardian) {
+  return defineCaseType({ stranger: 401, otherFamily, revokedGuardian, otherStaff: 401 });
+}
+
+function defineStaffCaseType(otherStaff) {
+  return defineCaseType({ stranger: 401, otherFamily: 401, revokedGuardian: 401, otherStaff });
+}
+
+/** The request names a `patientId`. */
+export const definePatientCase = definePatientCaseType(403, 403);
+/** The request names an item of a chart. */
+export const definePatientItemCase = definePatientCaseType(404, 403);
+/** Any account may ask, and receives only its own or public data. */
+export const defineAccountCase = definePatientCaseType(200, 200);
+/** The request holds an invite code. */
+export const defineInviteCase = definePatientCaseType(422, 422);
+/** The request names an item of a practice. */
+export const defineStaffItemCase = defineStaffCaseType(404);
+/** Any staff may ask, and receive only their own practice's data. */
+export const defineStaffListCase = defineStaffCaseType(200);
+/** Any staff may create the item, in their own practice. */
+export const defineStaffCreateCase = defineStaffCaseType(201);
+/** Any staff may connect, and receive only their own practice's hints. */
+export const defineStaffSocketCase = defineStaffCaseType(101);
+
+/** The route takes no bearer token, so every unauthorized caller receives `status`. */
+export function definePublicCase(status, buildRequest, options) {
+  const statuses = {
+    stranger: status,
+    otherFamily: status,
+    revokedGuardian: status,
+    otherStaff: status,
+  };
+  return defineCaseType(statuses)(buildRequest, options);
+}
+
+export const buildPatientQuery = ({ patientId }) => ({ query: { patientId } });
+export const buildChartRequest = ({ patientId }) => ({ params: { id: patientId } });
+export const buildThreadRequest = ({ threadId }) => ({ params: { id: threadId } });
+
+/** Returns a builder for a request on a new visit, after the patient's `priorAction` on it. */
+export function defineVisitRequest({ startsInMs = DAY_MS, priorAction, body } = {}) {
+  return async ({ clinic, account, patientId }) => {
+    const { id } = await bookVisit(clinic, patientId, startsInMs, {
+      reason: MARKER,
+      allowOverlap: true,
+    });
+    if (priorAction) await account.post(`/appointments/${id}/${priorAction}`);
+    return { params: { id }, body };
+  };
+}
+
+export async function createSiblingCode({ clinic }) {
+  const sibling = await createChart(clinic, { lastName: MARKER });
+  return createInviteCode(clinic, sibling.id);
+}
+
+export async function createUsedCode(victim) {
+  const inviteCode = await createSiblingCode(victim);
+  await victim.account.post('/patients', { inviteCode });
+  return inviteCode;
+}
