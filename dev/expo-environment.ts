@@ -7,3 +7,6 @@ export const EXPO_ENVIRONMENT = {
   // Disables the DevTools download and Bonjour advertisements.
   EXPO_UNSTABLE_HEADLESS: '1',
 };
+
+/** Matches the warnings with which Expo's CLI acknowledges EXPO_ENVIRONMENT. */
+export const EXPO_SETUP_NOTICE = /Skipping \w+ setup: EXPO_NO_/;

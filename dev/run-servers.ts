@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
 import { StartupError } from '../apps/api/src/startup-error';
+import { EXPO_SETUP_NOTICE } from './expo-environment';
 import type { DevServer } from './servers';
 import { LOOPBACK_ADDRESS } from './settings';
 
@@ -14,13 +15,19 @@ interface RunOptions {
   onReady: () => void;
 }
 
+function* omitSetupNotice(line: unknown) {
+  if (!EXPO_SETUP_NOTICE.test(String(line))) yield line;
+}
+
 /** Resolves once `signal` has stopped the server, and rejects if it exits for another reason. */
 async function runServer(server: DevServer, verbose: boolean, signal: AbortSignal): Promise<void> {
   const [file, ...args] = server.command;
   const result = await execa(file, args, {
     env: server.environment,
     preferLocal: true,
-    stdio: ['ignore', verbose ? 'inherit' : 'ignore', 'inherit'],
+    stdin: 'ignore',
+    stdout: verbose ? 'inherit' : 'ignore',
+    stderr: [omitSetupNotice, 'inherit'],
     cancelSignal: signal,
     reject: false,
   });

@@ -69,3 +69,11 @@ test.each([
     `Port ${port} is in use: stop the program that holds it, or set ${setting} to a free one.`,
   ]);
 });
+
+test(`${TEST_REQUIREMENTS_SCRIPT} reports a missing Chromium`, async () => {
+  const env = { CHROMIUM_PATH: 'no-such-directory/chromium' };
+
+  expect(await readErrorLines(TEST_REQUIREMENTS_SCRIPT, env)).toEqual([
+    expect.stringContaining('install it, or set CHROMIUM_PATH'),
+  ]);
+});
