@@ -1,3 +1,4 @@
+export * from './appointments/arrival';
 export * from './appointments/overdue';
 export * from './appointments/preferred-windows';
 export * from './appointments/rules';

@@ -9,6 +9,8 @@ const DATE_STYLES = {
   shortDay: { weekday: 'short', month: 'short', day: 'numeric' },
   shortDayWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
   month: { month: 'short' },
+  monthWithYear: { month: 'long', year: 'numeric' },
+  weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Constructing a formatter costs milliseconds on a phone, and lists format many dates.

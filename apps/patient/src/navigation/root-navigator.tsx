@@ -1,11 +1,21 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
+import { AppointmentScreen } from '../features/appointments/appointment-screen';
+import { AppointmentsScreen } from '../features/appointments/appointments-screen';
+import { CheckInScreen } from '../features/appointments/check-in-screen';
+import { RequestAppointmentScreen } from '../features/appointments/request/request-appointment-screen';
+import { RescheduleScreen } from '../features/appointments/request/reschedule-screen';
 import { CreateAccountScreen } from '../features/auth/create-account-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { HomeScreen } from '../features/home/home-screen';
+import { MessagesScreen } from '../features/messages/messages-screen';
+import { ThreadScreen } from '../features/messages/thread-screen';
 import { AddPatientScreen } from '../features/patients/add-patient-screen';
 import { PatientSwitcherScreen } from '../features/patients/patient-switcher-screen';
 import { SelectedPatientProvider } from '../features/patients/selected-patient-provider';
+import { PreregistrationScreen } from '../features/preregistration/preregistration-screen';
+import { ProviderScreen } from '../features/providers/provider-screen';
+import { ProvidersScreen } from '../features/providers/providers-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import type { Account } from '../session/account';
 import { AccountProvider } from '../session/account-context';
@@ -35,6 +45,16 @@ function renderPatientScreens(account: Account) {
     >
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="PatientSwitcher" component={PatientSwitcherScreen} />
+      <Stack.Screen name="Messages" component={MessagesScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
+      <Stack.Screen name="Appointments" component={AppointmentsScreen} />
+      <Stack.Screen name="RequestAppointment" component={RequestAppointmentScreen} />
+      <Stack.Screen name="Appointment" component={AppointmentScreen} />
+      <Stack.Screen name="Reschedule" component={RescheduleScreen} />
+      <Stack.Screen name="CheckIn" component={CheckInScreen} />
+      <Stack.Screen name="Providers" component={ProvidersScreen} />
+      <Stack.Screen name="Provider" component={ProviderScreen} />
+      <Stack.Screen name="Preregistration" component={PreregistrationScreen} />
     </Stack.Group>
   );
 }

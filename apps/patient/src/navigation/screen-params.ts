@@ -12,7 +12,7 @@ interface ParamsByScreen {
   PatientSwitcher: undefined;
   Providers: undefined;
   Provider: { providerId: string };
-  Appointments: undefined;
+  Appointments: { period?: 'upcoming' | 'past'; sentId?: string } | undefined;
   RequestAppointment: { providerId?: string } | undefined;
   Appointment: { appointmentId: string };
   Reschedule: { appointmentId: string };

@@ -1,0 +1,56 @@
+import { type Appointment, evaluateAction } from '@portal/domain';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useDateFormatter } from '../../locales/use-date-formatter';
+import { useNow } from '../../session/use-now';
+import { Card } from '../../ui/card';
+import { Column } from '../../ui/stack';
+import { Text } from '../../ui/text';
+
+/** Lists what a reschedule request changes besides the time. */
+function describeRequestedChange(t: TFunction, current: Appointment): string | undefined {
+  if (!current.requestedChange) return undefined;
+  const { providerId, visitType, reason } = current.requestedChange;
+  const lines = [
+    providerId !== current.providerId && t('appointmentDetail.newProvider'),
+    visitType !== current.visitType && t(`appointmentDetail.newVisitType.${visitType}`),
+    reason !== current.reason && t('appointmentDetail.newReason', { reason }),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+export function AppointmentFacts({ appointment }: { appointment: Appointment }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useDateFormatter();
+  const now = useNow();
+  const { reason, cancelReason, preregStatus, practice } = appointment;
+
+  function describePreregistration(): string | undefined {
+    if (preregStatus !== 'not_started') return t(`appointmentDetail.preregStatus.${preregStatus}`);
+    const verdict = evaluateAction('preregister', appointment, now);
+    if (verdict.allowed || verdict.reason !== 'too_early') return undefined;
+    const time = formatDayAndTime(verdict.opensAt, practice.timeZone);
+    return t('appointmentDetail.preregistrationOpens', { time });
+  }
+
+  const facts = [
+    { label: t('appointmentDetail.reason'), text: reason },
+    { label: t('appointmentDetail.request'), text: describeRequestedChange(t, appointment) },
+    { label: t('appointmentDetail.cancelReason'), text: cancelReason },
+    { label: t('appointmentDetail.preregistration'), text: describePreregistration() },
+  ].filter(({ text }) => text);
+
+  if (facts.length === 0) return null;
+  return (
+    <Card>
+      {facts.map(({ label, text }) => (
+        <Column key={label} gap="xs">
+          <Text variant="smallLabel" color="muted">
+            {label}
+          </Text>
+          <Text>{text}</Text>
+        </Column>
+      ))}
+    </Card>
+  );
+}

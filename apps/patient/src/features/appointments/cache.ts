@@ -1,0 +1,69 @@
+import type { Appointment, AppointmentListQuery, Home, Page } from '@portal/domain';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+export type Period = AppointmentListQuery['period'];
+type AppointmentPages = InfiniteData<Page<Appointment>>;
+
+export const ITEM_QUERIES = { queryKey: ['appointment'] };
+const LIST_QUERIES = { queryKey: ['appointments'] };
+const HOME_QUERIES = { queryKey: ['home'] };
+
+export function getListKey(patientId: string, period: Period) {
+  return [...LIST_QUERIES.queryKey, patientId, period];
+}
+
+export function getItemKey(appointmentId: string) {
+  return [...ITEM_QUERIES.queryKey, appointmentId];
+}
+
+/** Returns the newest copy that any list or Home holds. */
+export function findListedAppointment(
+  queryClient: QueryClient,
+  appointmentId: string,
+): Appointment | undefined {
+  const inLists = queryClient
+    .getQueriesData<AppointmentPages>(LIST_QUERIES)
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
+  const onHome = queryClient
+    .getQueriesData<Home>(HOME_QUERIES)
+    .flatMap(([, home]) => home?.nextAppointment ?? []);
+  return [...inLists, ...onHome]
+    .filter(({ id }) => id === appointmentId)
+    .sort((first, second) => second.version - first.version)[0];
+}
+
+function prependIfMissing(list: AppointmentPages, added: Appointment): AppointmentPages {
+  if (list.pages.some(({ items }) => items.some(({ id }) => id === added.id))) return list;
+  const pages = list.pages.map((page, index) =>
+    index === 0 ? { ...page, items: [added, ...page.items] } : page,
+  );
+  return { ...list, pages };
+}
+
+/** Replaces every cached copy. The API decides order and membership, so lists also refetch. */
+export async function storeAppointment(queryClient: QueryClient, changed: Appointment) {
+  const replaceCopy = (cached: Appointment) => (cached.id === changed.id ? changed : cached);
+
+  // A fetch that began before the change would overwrite it.
+  await queryClient.cancelQueries({ queryKey: getItemKey(changed.id) });
+  queryClient.setQueryData(getItemKey(changed.id), changed);
+  queryClient.setQueriesData<AppointmentPages>(
+    LIST_QUERIES,
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({ ...page, items: page.items.map(replaceCopy) })),
+      },
+  );
+  queryClient.setQueriesData<Home>(HOME_QUERIES, (home) =>
+    home?.nextAppointment ? { ...home, nextAppointment: replaceCopy(home.nextAppointment) } : home,
+  );
+  if (changed.status === 'requested') {
+    queryClient.setQueryData<AppointmentPages>(
+      getListKey(changed.patientId, 'upcoming'),
+      (list) => list && prependIfMissing(list, changed),
+    );
+  }
+  void queryClient.invalidateQueries(LIST_QUERIES);
+  void queryClient.invalidateQueries(HOME_QUERIES);
+}

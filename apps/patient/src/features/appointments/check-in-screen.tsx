@@ -1,0 +1,39 @@
+import type { Appointment } from '@portal/domain';
+import { useTranslation } from 'react-i18next';
+import { CallOfficeButton } from '../../layout/call-office-button';
+import { EmergencyLine } from '../../layout/emergency-line';
+import type { ScreenProps } from '../../navigation/screen-params';
+import { useNow } from '../../session/use-now';
+import { AppointmentFrame } from './appointment-frame';
+import { AppointmentSummary } from './appointment-summary';
+import { ArrivalButton } from './arrival-button';
+import { CheckedInBanner } from './checked-in-banner';
+import { StaffNote } from './staff-note';
+import { getVisitStage } from './visit-stage';
+
+function CheckInContent({ appointment }: { appointment: Appointment }) {
+  const stage = getVisitStage(appointment, useNow());
+  const isCheckedIn = stage === 'waiting' || stage === 'called';
+  return (
+    <>
+      {isCheckedIn && <CheckedInBanner stage={stage} />}
+      {stage === 'called' && <StaffNote appointment={appointment} />}
+      <AppointmentSummary appointment={appointment} />
+      {!isCheckedIn && <ArrivalButton appointment={appointment} />}
+      <CallOfficeButton practice={appointment.practice} />
+    </>
+  );
+}
+
+export function CheckInScreen({ route }: ScreenProps<'CheckIn'>) {
+  const { t } = useTranslation();
+  return (
+    <AppointmentFrame
+      appointmentId={route.params.appointmentId}
+      title={t('checkIn.title')}
+      footer={<EmergencyLine />}
+    >
+      {(appointment) => <CheckInContent appointment={appointment} />}
+    </AppointmentFrame>
+  );
+}

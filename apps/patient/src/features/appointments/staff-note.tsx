@@ -1,0 +1,17 @@
+import type { Appointment } from '@portal/domain';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../ui/notice';
+
+export function StaffNote({ appointment: { staffNote } }: { appointment: Appointment }) {
+  const { t } = useTranslation();
+  if (staffNote === null) return null;
+  return (
+    <Notice
+      tone="primary"
+      icon={MessageCircle}
+      title={t('appointmentDetail.staffNote')}
+      message={staffNote}
+    />
+  );
+}

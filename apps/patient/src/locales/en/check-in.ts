@@ -1,0 +1,16 @@
+export const checkIn = {
+  title: 'Check-in',
+  arrive: 'I have arrived',
+  keepTimeAndArrive: 'Keep this time and check in',
+  hint: "Tap when you get to the office. There's no need to wait in line.",
+  opensToday: 'Check-in opens at {{time}}',
+  opensLater: 'Check-in opens on {{day}} at {{time}}',
+  opensHint: "That's {{minutes}} minutes before the visit. The button will turn on by itself.",
+  offlineTitle: 'Connect to check in',
+  offline: 'Turn on Wi-Fi or mobile data, or check in at the front desk.',
+  lateTitle: 'Please see the front desk',
+  waiting: "You're checked in — we'll message you when it's your turn",
+  waitingHint: 'The office knows {{name}} is here. Wait wherever you like.',
+  called: "It's your turn",
+  calledHint: 'The office is ready for {{name}}. Please come in.',
+} as const;
