@@ -12,15 +12,17 @@ interface ScreenProps {
   children: ReactNode;
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;
+  /** Omits the main landmark, which the screen under the modal already has. */
+  isModal?: boolean;
 }
 
 /** Keeps the header, content and footer clear of the system bars. */
-export function Screen({ header, children, footer }: ScreenProps) {
+export function Screen({ header, children, footer, isModal }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <View role="main" style={[styles.screen, { paddingTop: insets.top }]}>
+    <View role={isModal ? undefined : 'main'} style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.body, sideInsets, !footer && { paddingBottom: insets.bottom }]}>
         {header ? <View style={styles.header}>{header}</View> : null}
         {children}

@@ -1,0 +1,97 @@
+import { type ApiClient, readAllPages, readResponse } from '@portal/api-client';
+import {
+  createPageSchema,
+  HOUR_MS,
+  MAX_PAGE_SIZE,
+  MINUTE_MS,
+  type Page,
+  type Provider,
+  ProviderSchema,
+  type ProviderSearch,
+  SpecialtySchema,
+} from '@portal/domain';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryClient,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { useAccount } from '../../session/account-context';
+import { useHasNetwork } from '../../session/connectivity';
+import { CURSOR_PAGING } from '../../session/paging';
+
+const SEARCH_QUERY_KEY = ['providerSearch'] as const;
+/** Every search adds a cache entry, so unused directory entries expire, unlike a patient's data. */
+const DIRECTORY_GC_TIME_MS = 5 * MINUTE_MS;
+
+type DirectoryFilters = Partial<Pick<ProviderSearch, 'q' | 'specialty' | 'subscribed'>>;
+
+function readProviderPage(api: ApiClient, query: Partial<ProviderSearch>) {
+  return readResponse(
+    createPageSchema(ProviderSchema),
+    api.GET('/providers', { params: { query } }),
+  );
+}
+
+export function useProviderSearch(filters: DirectoryFilters) {
+  const { api } = useAccount();
+  const hasNetwork = useHasNetwork();
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: [...SEARCH_QUERY_KEY, filters],
+    queryFn: ({ pageParam }) => readProviderPage(api, { ...filters, cursor: pageParam }),
+    // Offline, the previous results would stay on screen as if they matched `filters`.
+    placeholderData: hasNetwork ? keepPreviousData : undefined,
+    gcTime: DIRECTORY_GC_TIME_MS,
+  });
+}
+
+/** All subscribed providers of `practiceIds`, grouped by practice. */
+export function usePracticeProviders(practiceIds: readonly string[]) {
+  const { api } = useAccount();
+  const listProviders = (practiceId: string) =>
+    readAllPages((cursor) =>
+      readProviderPage(api, { practiceId, subscribed: true, cursor, limit: MAX_PAGE_SIZE }),
+    );
+  return useQuery({
+    queryKey: ['practiceProviders', practiceIds],
+    queryFn: async () => (await Promise.all(practiceIds.map(listProviders))).flat(),
+  });
+}
+
+function findSearchResult(queryClient: QueryClient, providerId: string): Provider | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Provider>>>({ queryKey: SEARCH_QUERY_KEY, type: 'active' })
+    .flatMap(([, results]) => results?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((provider) => provider.id === providerId);
+}
+
+export function useProvider(providerId: string) {
+  const { api, queryClient } = useAccount();
+  const params = { path: { id: providerId } };
+  return useQuery({
+    queryKey: ['provider', providerId],
+    queryFn: () => readResponse(ProviderSchema, api.GET('/providers/{id}', { params })),
+    initialData: () => findSearchResult(queryClient, providerId),
+    gcTime: DIRECTORY_GC_TIME_MS,
+  });
+}
+
+export function useSpecialties() {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: ['specialties'],
+    queryFn: () =>
+      readAllPages((cursor) =>
+        readResponse(
+          createPageSchema(SpecialtySchema),
+          api.GET('/providers/specialties', {
+            params: { query: { cursor, limit: MAX_PAGE_SIZE } },
+          }),
+        ),
+      ),
+    staleTime: HOUR_MS,
+  });
+}

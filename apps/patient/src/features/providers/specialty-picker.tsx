@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { QueryFallback } from '../../layout/query-fallback';
+import { ScreenHeader } from '../../layout/screen-header';
+import { EmptyState } from '../../ui/content-states';
+import { Icon } from '../../ui/icon';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { CONTENT_COLUMN, createThemedStyles, spacing } from '../../ui/theme';
+import { useSpecialties } from './queries';
+import { SearchField } from './search-field';
+import { containsEveryWord } from './text-search';
+
+interface OptionRowProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function OptionRow({ label, isSelected, onPress }: OptionRowProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [styles.option, pressed && styles.pressed]}
+    >
+      <Text variant={isSelected ? 'label' : 'body'} color={isSelected ? 'primary' : 'text'}>
+        {label}
+      </Text>
+      {isSelected && <Icon source={Check} color="primary" />}
+    </Pressable>
+  );
+}
+
+interface SpecialtyPickerProps {
+  selected: string | undefined;
+  onSelect: (specialty: string | undefined) => void;
+  onDismiss: () => void;
+}
+
+/** Open while it is rendered. */
+export function SpecialtyPicker({ selected, onSelect, onDismiss }: SpecialtyPickerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const query = useSpecialties();
+  const [searchText, setSearchText] = useState('');
+  const matches = query.data
+    ?.map(({ name }) => name)
+    .filter((name) => containsEveryWord(name, searchText));
+  const title = t('providers.chooseSpecialty');
+
+  const renderOption = (specialty: string | undefined) => (
+    <OptionRow
+      label={specialty ?? t('providers.allSpecialties')}
+      isSelected={specialty === selected}
+      onPress={() => onSelect(specialty)}
+    />
+  );
+  const header = (
+    <>
+      <ScreenHeader title={title} onBack={onDismiss} />
+      <SearchField
+        label={t('providers.searchSpecialties')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon={SearchX}
+      title={t('providers.noSpecialtyTitle')}
+      message={t('providers.noSpecialty')}
+    />
+  );
+
+  return (
+    <Modal
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onDismiss}
+    >
+      <Screen header={header} isModal>
+        <KeyboardAvoidingView
+          role="radiogroup"
+          aria-label={t('providers.specialty')}
+          behavior="padding"
+          automaticOffset
+          style={styles.list}
+        >
+          <FlashList
+            data={matches}
+            keyExtractor={(specialty) => specialty}
+            renderItem={({ item }) => renderOption(item)}
+            ListHeaderComponent={searchText === '' ? renderOption(undefined) : null}
+            ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+          />
+        </KeyboardAvoidingView>
+      </Screen>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { ...CONTENT_COLUMN, flex: 1 },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  pressed: { backgroundColor: colors.mutedTint },
+}));

@@ -1,0 +1,75 @@
+import { expect } from '@playwright/test';
+import { createClinic } from '../../apps/api/test/support/factories';
+import { expectAccessibleScreen } from '../support/accessibility';
+import { test } from '../support/fixtures';
+
+// The tests of a worker share one directory, so each test searches for names of its own.
+
+function addProvider(clinic, name, specialty, subscribed = true) {
+  return clinic.staff.post('/staff/providers', { name, specialty, subscribed });
+}
+
+test('acceptance check 3: Unsubscribed provider', async ({ app, page, api, account }) => {
+  const unsubscribed = await createClinic(api, { name: 'Hilltop Heart', subscribed: false });
+  await addProvider(unsubscribed, 'Dr. Ingrid Solberg', 'Cardiology');
+  await app.signIn(account);
+
+  await app.pressButton('Providers');
+  await app.getField('Search providers').fill('solberg');
+  await app.pressButton(/Dr. Ingrid Solberg/);
+
+  await expect(app.getText('Not available in the app — contact the office directly')).toBeVisible();
+  await expect(app.getButton(/^Call the office, Hilltop Heart/)).toContainText('(212) 555-0100');
+  await expect(app.getButton(/Request|Message/)).toHaveCount(0);
+  await expectAccessibleScreen(page, 'provider-unsubscribed');
+});
+
+test('search ignores case and accents, with both filters and paging', async ({
+  app,
+  page,
+  clinic,
+  account,
+}) => {
+  await addProvider(clinic, 'Dr. Ana Núñez', 'Rheumatology', false);
+  await addProvider(clinic, 'Dr. Bea Núñez', 'Nephrology');
+  for (let index = 10; index < 45; index++) {
+    await addProvider(clinic, `Dr. José ${index} Núñez`, 'Rheumatology');
+  }
+  await app.signIn(account, 'providers');
+
+  await app.getField('Search providers').fill('NUNEZ');
+  await expect(app.getText('Dr. Ana Núñez')).toBeVisible();
+  await expect(app.getText('Dr. Amara Osei')).toHaveCount(0);
+  await expectAccessibleScreen(page, 'providers');
+
+  await page.getByRole('checkbox', { name: 'Subscribed only' }).click();
+  await expect(app.getText('Dr. Ana Núñez')).toBeHidden();
+  await expect(app.getText('Dr. Bea Núñez')).toBeVisible();
+
+  await app.pressButton('Specialty: All specialties');
+  await expect(page.getByRole('radio', { name: 'Nephrology' })).toBeVisible();
+  await expectAccessibleScreen(page, 'specialty-picker');
+  await app.getField('Search specialties').fill('rheum');
+  await page.getByRole('radio', { name: 'Rheumatology' }).click();
+  await expect(app.getText('Dr. Bea Núñez')).toBeHidden();
+
+  await app.getText('Dr. José 10 Núñez').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(app.getText('Dr. José 44 Núñez')).toBeVisible({ timeout: 250 });
+  }).toPass({ timeout: 20_000 });
+});
+
+test("a linked provider's Message button opens the practice's thread", async ({
+  app,
+  page,
+  clinic,
+  account,
+}) => {
+  await app.signIn(account, `providers/${clinic.provider.id}`);
+  await expect(app.getButton('Message')).toHaveAttribute('aria-busy', 'false');
+  await expectAccessibleScreen(page, 'provider');
+
+  await app.pressButton('Message');
+  await expect(page).toHaveURL(new RegExp(`/messages/${account.threadId}$`));
+});
