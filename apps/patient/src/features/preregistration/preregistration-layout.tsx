@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PatientScreen } from '../../layout/patient-screen';
+import { ScrollContent } from '../../ui/screen';
+
+export function PreregistrationLayout(props: { footer?: ReactNode; children: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <PatientScreen title={t('preregistration.title')} footer={props.footer}>
+      <ScrollContent>{props.children}</ScrollContent>
+    </PatientScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { type Appointment, evaluateAction } from '@portal/domain';
+import { memo, useState } from 'react';
+import { isItemGone, QueryFallback } from '../../layout/query-fallback';
+import type { ScreenProps } from '../../navigation/screen-params';
+import { useAccount } from '../../session/account-context';
+import { useNow } from '../../session/use-now';
+import { useAppointment } from '../appointments/queries';
+import { useSelectItemPatient } from '../patients/patient-switching';
+import { getDraftKey } from './draft-key';
+import { EditsSchema } from './edits';
+import { PreregistrationConfirmation } from './preregistration-confirmation';
+import { PreregistrationForm } from './preregistration-form';
+import { PreregistrationLayout } from './preregistration-layout';
+import { PreregistrationUnavailable } from './preregistration-unavailable';
+
+// Memoized, because the screen renders on every tick of the clock.
+const OpenPreregistration = memo(function OpenPreregistration(props: { appointment: Appointment }) {
+  const { appointment } = props;
+  const { drafts } = useAccount();
+  // Decided once, so that a submission from another device cannot close a form with unsent edits.
+  const [isEditing, setIsEditing] = useState(
+    () =>
+      appointment.preregStatus === 'not_started' ||
+      drafts.find(getDraftKey(appointment), EditsSchema) !== undefined,
+  );
+  return isEditing ? (
+    <PreregistrationForm appointment={appointment} onSubmitted={() => setIsEditing(false)} />
+  ) : (
+    <PreregistrationConfirmation appointment={appointment} onReview={() => setIsEditing(true)} />
+  );
+});
+
+export function PreregistrationScreen({ route }: ScreenProps<'Preregistration'>) {
+  const query = useAppointment(route.params.appointmentId);
+  const appointment = isItemGone(query.error) ? undefined : query.data;
+  const now = useNow();
+  useSelectItemPatient(appointment);
+
+  if (!appointment) {
+    return (
+      <PreregistrationLayout>
+        <QueryFallback query={query} />
+      </PreregistrationLayout>
+    );
+  }
+  const verdict = evaluateAction('preregister', appointment, now);
+  return verdict.allowed ? (
+    <OpenPreregistration key={appointment.id} appointment={appointment} />
+  ) : (
+    <PreregistrationUnavailable appointment={appointment} refusal={verdict} />
+  );
+}
