@@ -1,4 +1,4 @@
-import { findEmergencyNumbers } from '@portal/domain';
+import { findEmergencyNumbers, type Practice } from '@portal/domain';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
@@ -10,9 +10,11 @@ import { Text } from '../ui/text';
 import { MIN_TOUCH_SIZE, PRESSED_STYLE } from '../ui/theme';
 import { dialNumber } from './dial-number';
 
-export function EmergencyLine() {
+/** The number follows the country of `practice`, by default the selected patient's first one. */
+export function EmergencyLine(props: { practice?: Practice }) {
   const { t } = useTranslation();
-  const [practice] = useSelectedPatient().practices;
+  const { practices } = useSelectedPatient();
+  const practice = props.practice ?? practices[0];
   const number = practice && findEmergencyNumbers(practice.country)?.emergency;
   return (
     <Row gap="sm" style={styles.line}>

@@ -2,6 +2,8 @@ import { type ApiClient, createApiClient, type TokenSource } from '@portal/api-c
 import type { Session } from '@portal/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'jotai';
+import { openOutbox, type Outbox } from '../features/messages/outbox/outbox';
+import { createSendMessage } from '../features/messages/send-message';
 import type { AppServices } from '../ports/app-services';
 import { type AccountStorage, openAccountStorage } from '../storage/account-storage';
 import { type DraftStore, loadDraftStore } from '../storage/draft-store';
@@ -20,6 +22,7 @@ export interface Account {
   atomStore: ReturnType<typeof createStore>;
   storage: AccountStorage;
   drafts: DraftStore;
+  outbox: Outbox;
   close(): Promise<void>;
 }
 
@@ -39,10 +42,18 @@ export async function openAccount(
   const storage = await openAccountStorage(services, user.id);
   const drafts = await loadDraftStore(storage);
   await restoreSelectedPatient(atomStore, storage);
+  const outbox = await openOutbox({
+    storage,
+    clock,
+    cryptography: services.cryptography,
+    networkMonitor: services.networkMonitor,
+    sendMessage: createSendMessage(api, queryClient),
+  });
 
   async function close(): Promise<void> {
+    outbox.close();
     await storage.close();
     queryClient.clear();
   }
-  return { user, api, tokenSource, clock, queryClient, atomStore, storage, drafts, close };
+  return { user, api, tokenSource, clock, queryClient, atomStore, storage, drafts, outbox, close };
 }

@@ -1,3 +1,43 @@
 export const messages = {
   title: 'Messages',
+  newMessage: 'New message',
+  choosePractice: 'Which practice is it for?',
+  unreadSpoken: '{{unreadCount}} unread',
+  emptyTitle: 'No messages yet',
+  emptyList: "Have a question about {{name}}'s care? Message the office instead of calling.",
+  emptyThread: "Ask {{practice}} about {{name}}'s care. Their reply will appear here.",
+  shared: "Others with access to {{name}}'s record can read these messages.",
+  historyMissing: "Earlier messages haven't loaded yet.",
+  showEarlier: 'Show earlier messages',
+
+  you: 'You',
+  otherAccount: 'Another account',
+  yourTurn: "We're ready for you",
+  state: {
+    pending: 'Waiting to send',
+    failed: 'Not sent',
+    sent: 'Sent · {{time}}',
+    read: 'Read · {{time}}',
+  },
+  caption: '{{sender}} · {{status}}',
+  spoken: '{{sender}}: {{body}}, {{status}}',
+  newMessageSpoken: 'New message. {{sender}}: {{body}}',
+
+  retry: 'Tap to retry',
+  retrySpoken: 'Not sent: {{body}}, Tap to retry',
+  notSentReason: 'Not sent. {{reason}}',
+  unreachable: "We couldn't reach the office.",
+  deleteSpoken: 'Delete unsent message',
+  deleteTitle: 'Delete this unsent message?',
+  delete: 'Delete',
+  keep: 'Keep it',
+
+  field: 'Message',
+  send: 'Send',
+  storageFailed: "Not sent. We couldn't save it on this device. Free up some space and try again.",
+  outboxFull: 'Not sent. Too many messages are waiting. Send or delete those first.',
+
+  emergencyTitle: 'This may be an emergency',
+  emergency: "Don't wait for a reply. Messages are not read right away.",
+  crisisLine: 'Crisis line {{number}}',
 } as const;

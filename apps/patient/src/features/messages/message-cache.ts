@@ -1,0 +1,29 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { MessageHistory } from './message-history';
+
+export const THREAD_LISTS_KEY = ['threads'];
+export const getThreadListKey = (patientId: string) => [...THREAD_LISTS_KEY, patientId];
+export const getThreadKey = (threadId: string) => ['thread', threadId];
+export const getHistoryKey = (threadId: string) => ['messages', threadId];
+
+/** Does nothing for a thread whose history is not loaded. */
+export function updateHistory(
+  queryClient: QueryClient,
+  threadId: string,
+  update: (history: MessageHistory) => MessageHistory,
+): void {
+  queryClient.setQueryData<MessageHistory>(
+    getHistoryKey(threadId),
+    (history) => history && update(history),
+  );
+}
+
+/**
+ * Refetches after a change on the server. A fetch in flight may predate the change, so one more
+ * follows it, shared by all callers. Canceling it instead would starve the query during a burst.
+ */
+export async function refreshQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const joinRunningFetch = { cancelRefetch: false };
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, joinRunningFetch);
+  await queryClient.invalidateQueries({ queryKey }, joinRunningFetch);
+}

@@ -1,0 +1,99 @@
+import { type ApiClient, readAllPages, readResponse } from '@portal/api-client';
+import {
+  createPageSchema,
+  MAX_PAGE_SIZE,
+  MessageSchema,
+  type Thread,
+  ThreadSchema,
+} from '@portal/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useAccount } from '../../session/account-context';
+import { POLL_INTERVAL_MS } from '../../session/query-client';
+import { useScreenRefresh } from '../../session/use-screen-refresh';
+import {
+  getHistoryKey,
+  getThreadKey,
+  getThreadListKey,
+  THREAD_LISTS_KEY,
+  updateHistory,
+} from './message-cache';
+import { appendOlderPage, mergeNewestPage, type MessageHistory } from './message-history';
+
+export function useThreads(patientId: string) {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: getThreadListKey(patientId),
+    queryFn: () =>
+      readAllPages((cursor) =>
+        readResponse(
+          createPageSchema(ThreadSchema),
+          api.GET('/threads', { params: { query: { patientId, cursor, limit: MAX_PAGE_SIZE } } }),
+        ),
+      ),
+    ...useScreenRefresh(),
+  });
+}
+
+export function createThreadQuery(api: ApiClient, threadId: string) {
+  return queryOptions({
+    queryKey: getThreadKey(threadId),
+    queryFn: () =>
+      readResponse(ThreadSchema, api.GET('/threads/{id}', { params: { path: { id: threadId } } })),
+  });
+}
+
+export function useThread(threadId: string) {
+  const { api, queryClient } = useAccount();
+  return useQuery({
+    ...createThreadQuery(api, threadId),
+    // The copy in a list lets a thread that was never opened accept a message offline.
+    initialData: () =>
+      queryClient
+        .getQueriesData<Thread[]>({ queryKey: THREAD_LISTS_KEY })
+        .flatMap(([, threads = []]) => threads)
+        .find(({ id }) => id === threadId),
+    subscribed: useIsFocused(),
+  });
+}
+
+function fetchMessagePage(api: ApiClient, threadId: string, cursor?: string) {
+  return readResponse(
+    createPageSchema(MessageSchema),
+    api.GET('/threads/{id}/messages', { params: { path: { id: threadId }, query: { cursor } } }),
+  );
+}
+
+/** Each sync is one request for the newest page, however many pages are loaded. */
+export function useMessageHistory(threadId: string, isSocketConnected: boolean) {
+  const { api, queryClient, outbox } = useAccount();
+  const queryKey = getHistoryKey(threadId);
+  return useQuery({
+    queryKey,
+    async queryFn() {
+      const page = await fetchMessagePage(api, threadId);
+      outbox.acknowledgeMessages(page.items.map(({ id }) => id));
+      return mergeNewestPage(queryClient.getQueryData<MessageHistory>(queryKey), page);
+    },
+    subscribed: useIsFocused(),
+    // The server sends a hint once, so a failed sync polls too until it succeeds.
+    refetchInterval: ({ state }) => (isSocketConnected && !state.error ? false : POLL_INTERVAL_MS),
+  });
+}
+
+/** The mutation takes the history's `nextCursor`. */
+export function useLoadOlderMessages(threadId: string) {
+  const { api, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (cursor: string) => fetchMessagePage(api, threadId, cursor),
+    onSuccess(page, cursor) {
+      updateHistory(queryClient, threadId, (history) => appendOlderPage(history, cursor, page));
+    },
+  });
+}
+
+export function useOutboxEntries() {
+  const { outbox } = useAccount();
+  return useSyncExternalStore(outbox.subscribe, outbox.getEntries);
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { EmergencyLine } from '../../layout/emergency-line';
+import { PatientScreen } from '../../layout/patient-screen';
+import { QueryFallback, type QueryStatus } from '../../layout/query-fallback';
+import { ScrollContent } from '../../ui/screen';
+
+/** The Thread screen while its thread is loading, unreachable or no longer accessible. */
+export function ThreadFallback({ query }: { query: QueryStatus }) {
+  const { t } = useTranslation();
+  return (
+    <PatientScreen title={t('messages.title')} footer={<EmergencyLine />}>
+      <ScrollContent>
+        <QueryFallback query={query} />
+      </ScrollContent>
+    </PatientScreen>
+  );
+}
