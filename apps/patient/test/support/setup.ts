@@ -1,4 +1,5 @@
 import { afterAll, afterEach, beforeAll, jest } from '@jest/globals';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 import { mockApi } from './mock-api';
 
@@ -11,6 +12,15 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// A cache entry's garbage collection timer would keep Jest running for minutes after the last test.
+// The wrappers look up each global when called, so that fake timers still apply.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeAll(() => {
   // The whole app runs on real promises and timers, as on a phone, and tests wait for its output.
