@@ -1,0 +1,74 @@
+/** Dropped from messages and phrases, so "pain in my chest" equals "pain chest". No accents. */
+export const FILLER_WORDS = `a, an, the, my, his, her, him, their, our, your, me, of, in, on, to,
+  at, am, is, are, was, were, be, been, being, has, have, had, do, does, did, will, very,
+  really, quite, pretty, bit, little, kind, kinda, some, any, also, even, el, la, los, las, un, una,
+  de, del, en, al, mi, mis, su, sus, se, le, lo, ha, esta, estan, estoy, estado, tengo, tiene,
+  tenido, muy, poco`;
+
+/** Contractions, pronouns and common misspellings, by the word that replaces them. No accents. */
+export const WORD_VARIANTS = {
+  not: 'dont, doesnt, didnt, isnt, arent, wasnt, hasnt, havent, wont, wouldnt',
+  cant: 'cannot, couldnt, unable',
+  i: 'im, ive, he, hes, she, shes, we, weve, they',
+  it: 'its',
+  myself: 'himself, herself, themselves, themself',
+  feel: 'felt',
+  get: 'got, gets, getting, gotten',
+  go: 'going, goes',
+  take: 'taking',
+  throw: 'threw, thrown',
+  barely: 'hardly',
+  puedo: 'puede, pude, pudo, podido',
+  breath: 'breth, breathng, brething, breating',
+  vomit: 'vomitting, vomitted, vomitando, vomitado, vomitar',
+  stomach: 'stomache, stomack, stomch',
+  swollen: 'swolen, swoolen, swollan',
+  seizure: 'siezure, seizer, seisure',
+  pregnant: 'pregnet, pregant, pregnent, preg',
+  // Keeps "confusing" from sharing a stem with "confused".
+  unclear: 'confusing',
+  diarrhea: 'diarrhoea, diarhea, diarrea',
+};
+
+/** What follows these is absent, past or hypothetical. */
+export const NEGATIONS = `no, not, without, denies, deny, family history, prevent,
+  watch for, if I get, if I ever, if I develop, can cause, sin, ni, antecedentes`;
+
+/** These start like a negation, but what follows is present. */
+export const PSEUDO_NEGATIONS = `not sure, not know, no idea, not only, not stop, not stopped,
+  not stopping, not go, not get, not better, no better, no relief, not help, not improving,
+  not working, not feel well, not feel good, not feel right, not eating, not drinking, not sleeping,
+  not keep, not want, no reason, no matter, without warning, no puedo, no para, no deja, no mejora,
+  no se quita, no baja, no aguanto, no come, no quiere, sin parar, sin poder`;
+
+export const CLAUSE_STARTERS = `and, but, however, though, although, except, just, only, because,
+  since, so, now, yet, until, when, if, I, it, not, can't, y, pero, aunque, solo, porque, ahora,
+  desde, si`;
+
+export const LIST_CONJUNCTIONS = ['or', 'nor', 'o', 'ni'];
+
+/** Harmless uses of words that signs rely on. */
+export const ROUTINE_PHRASES = `confused about, confused by, confused as, confused with,
+  confused why, confused whether, confusion about, confusion with, sorry for the confusion,
+  faint line, faint positive, faint rash, blood work, blood test, blood draw, blood drawn,
+  blood count, blood type, blood results, stool test, stool kit, stool sample, stool softener,
+  urine test, urine sample, occult blood, chest x ray, chest xray, chest ct, chest cold, hot flash,
+  head cold, heads up, head lice, fell asleep, fall asleep, this fall, last fall, next fall,
+  poison ivy, poison oak, food poisoning, hay fever, call back, get back, came back, come back,
+  hear back, right now, right away, get pregnant, become pregnant, seizure medication,
+  seizure medicine, seizure meds, seizure action plan, seizure free, cold sore, canker sore,
+  weight loss, hair loss, not breathe through my nose, can't breathe through my nose,
+  trouble breathing through my nose, análisis de sangre, examen de sangre, prueba de sangre,
+  side effect, heating pad, never used, can't swallow pills, glucose test, pressure medication,
+  pressure medicine, pressure meds, pressure pill, go to the hospital lab,
+  confundido con, confundido sobre, quedar embarazada`;
+
+/** A number after one of these no longer belongs to an earlier measurement. */
+export const MEASUREMENT_WORDS = `pulse, heart, hr, pressure, bp, sugar, glucose, oxygen, temp,
+  temperature, weight, weigh, cholesterol, triglycerides, bottom, diastolic, age, presión, azúcar,
+  oxígeno, peso`;
+
+/** A number before one of these is a dose, a count, a duration or a date. */
+export const UNRELATED_UNITS = `mcg, mg, ml, units, pills, tablets, strips, count, points, times,
+  lbs, pounds, kg, min, minutes, hours, days, weeks, months, years, dollars, unidades, horas, días,
+  semanas, años, st, nd, rd, th`;

@@ -1,0 +1,29 @@
+/** Phrases separated by commas. Any one of them is a mention of the list. */
+export type PhraseList = string;
+
+/** Both bounds are inclusive. */
+export type ValueRange = readonly [min: number, max: number];
+
+interface CompoundFinding {
+  phraseLists: readonly PhraseList[];
+  valueRanges?: readonly ValueRange[];
+}
+
+export type Finding = PhraseList | CompoundFinding;
+
+/** Matches a message that has a finding of `anyOf` and, if given, also one of `withAnyOf`. */
+export interface Sign {
+  name: string;
+  anyOf: readonly Finding[];
+  withAnyOf?: readonly Finding[];
+}
+
+/** A phrase from every list, in any order, within a few words in one sentence. */
+export function requireNearby(...phraseLists: PhraseList[]): Finding {
+  return { phraseLists };
+}
+
+/** One of `labels`, shortly followed by a number in one of `valueRanges`. */
+export function requireReading(labels: PhraseList, ...valueRanges: ValueRange[]): Finding {
+  return { phraseLists: [labels], valueRanges };
+}

@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { isPossibleEmergency } from '../../src';
+import { buildSignIndex } from '../../src/emergency/sign-index';
+import { assertProperty } from '../support/properties';
+import { EMERGENCY_MESSAGES, ROUTINE_MESSAGES } from './development-messages';
+
+test.for(EMERGENCY_MESSAGES)('flags: %s', (body) => {
+  expect(isPossibleEmergency(body)).toBe(true);
+});
+
+test.for(ROUTINE_MESSAGES)('does not flag: %s', (body) => {
+  expect(isPossibleEmergency(body)).toBe(false);
+});
+
+test.for(['chest pain', 'CHEST  PAINS', 'chest-pain', 'Chest\nPain', 'suicide', 'suicidal'])(
+  '%j matches in any context',
+  (phrase) => {
+    const prefixArbitrary = fc.oneof(fc.string(), fc.constantFrom('no', 'family history of'));
+    assertProperty(prefixArbitrary, fc.string(), (prefix, suffix) => {
+      expect(isPossibleEmergency(`${prefix} ${phrase} ${suffix}`)).toBe(true);
+    });
+  },
+);
+
+test.for(["can't", 'can’t', 'cant', 'cannot', 'can not'])('"I %s breathe" matches', (verb) => {
+  expect(isPossibleEmergency(`I ${verb} breathe`)).toBe(true);
+});
+
+test.for(['. ', ', ', ' but ', '\n'])('a negation ends at %j', (separator) => {
+  expect(isPossibleEmergency(`No fever${separator}Short of breath`)).toBe(true);
+});
+
+test('phrases in different sentences do not form one finding', () => {
+  expect(isPossibleEmergency('The mole is on my chest. My toe hurts.')).toBe(false);
+});
+
+test.for([
+  [54, true],
+  [55, false],
+  [399, false],
+  [400, true],
+])('a glucose reading of %i alone gives %s', ([value, expected]) => {
+  expect(isPossibleEmergency(`My glucose is ${value}`)).toBe(expected);
+});
+
+test('an empty message does not match', () => {
+  expect(isPossibleEmergency('')).toBe(false);
+});
+
+test('no phrase consists only of filler words', () => {
+  expect(buildSignIndex().trie.phraseLists).toEqual([]);
+});
