@@ -5,8 +5,11 @@ import { createDatabase, type Database } from '../../apps/api/src/db/database';
 import type { ServiceOptions } from '../../apps/api/src/services';
 import { StartupError } from '../../apps/api/src/startup-error';
 import { LOOPBACK_ADDRESS } from '../settings';
+import { loadAlerts } from './alerts';
 import type { DemoContext } from './context';
 import { loadConversations } from './conversations';
+import { loadDiscountCards } from './discount-cards';
+import { loadDocuments } from './documents';
 import { loadFamily, loadPastVisits, loadPendingRequest } from './family';
 import { loadDirectory } from './practices';
 import { createRecordTable, findRecord, saveRecord } from './records';
@@ -23,6 +26,9 @@ const STAGES: Record<string, (context: DemoContext) => Promise<void>> = {
   pastVisits: loadPastVisits,
   pendingRequest: loadPendingRequest,
   conversations: loadConversations,
+  documents: loadDocuments,
+  alerts: loadAlerts,
+  discountCards: loadDiscountCards,
 };
 
 interface DemoClinic {

@@ -1,9 +1,16 @@
+import { patientAlertRoutes } from './features/alerts/patient-routes';
+import { staffAlertRoutes } from './features/alerts/staff-routes';
 import { patientAppointmentRoutes } from './features/appointments/patient-routes';
 import { staffAppointmentRoutes } from './features/appointments/staff-routes';
 import { patientAuthRoutes, staffAuthRoutes } from './features/auth/routes';
+import { patientDiscountCardRoutes } from './features/discount-card/patient-routes';
+import { staffDiscountCardRoutes } from './features/discount-card/staff-routes';
+import { patientDocumentRoutes } from './features/documents/patient-routes';
+import { staffDocumentRoutes } from './features/documents/staff-routes';
 import { patientHomeRoutes } from './features/home/patient-routes';
 import { patientMessageRoutes, threadSocketRoute } from './features/messages/patient-routes';
 import { staffMessageRoutes } from './features/messages/staff-routes';
+import { patientNotificationRoutes } from './features/notifications/patient-routes';
 import { patientFamilyRoutes } from './features/patients/patient-routes';
 import { staffPatientRoutes } from './features/patients/staff-routes';
 import { practiceSocketRoute, staffPracticeRoutes } from './features/practices/staff-routes';
@@ -21,6 +28,10 @@ export const routes = [
   ...patientAppointmentRoutes,
   ...patientPreregistrationRoutes,
   ...patientMessageRoutes,
+  ...patientDocumentRoutes,
+  ...patientAlertRoutes,
+  ...patientDiscountCardRoutes,
+  ...patientNotificationRoutes,
 
   ...staffAuthRoutes,
   ...staffPatientRoutes,
@@ -28,6 +39,9 @@ export const routes = [
   ...staffAppointmentRoutes,
   ...staffPreregistrationRoutes,
   ...staffMessageRoutes,
+  ...staffDocumentRoutes,
+  ...staffAlertRoutes,
+  ...staffDiscountCardRoutes,
   ...staffPracticeRoutes,
 
   ...systemRoutes,

@@ -1,8 +1,10 @@
 import { createPatientAuthClient } from '@portal/api-client';
 import type { AppServices } from '@portal/patient/src/ports/app-services';
 import { browserCryptography } from './cryptography';
+import { browserDocumentViewer } from './document-viewer';
 import { browserNetworkMonitor } from './network-monitor';
 import { tabStore } from './tab-store';
+import { browserUnloadWarning } from './unload-warning';
 
 export function createBrowserServices(apiUrl: string): AppServices {
   return {
@@ -13,5 +15,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     keyValueStore: tabStore,
     cryptography: browserCryptography,
     networkMonitor: browserNetworkMonitor,
+    documentViewer: browserDocumentViewer,
+    unloadWarning: browserUnloadWarning,
   };
 }

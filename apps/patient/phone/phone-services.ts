@@ -2,7 +2,10 @@ import { createPatientAuthClient } from '@portal/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createURL } from 'expo-linking';
 import type { AppServices } from '../src/ports/app-services';
+import { phoneAppSwitcher } from './app-switcher';
+import { phoneBiometrics } from './biometrics';
 import { phoneCryptography } from './cryptography';
+import { phoneDocumentViewer } from './document-viewer';
 import { phoneNetworkMonitor } from './network-monitor';
 import { keychainSecretStore } from './secret-store';
 
@@ -17,5 +20,8 @@ export function createPhoneServices(): AppServices {
     keyValueStore: AsyncStorage,
     cryptography: phoneCryptography,
     networkMonitor: phoneNetworkMonitor,
+    documentViewer: phoneDocumentViewer,
+    biometrics: phoneBiometrics,
+    appSwitcher: phoneAppSwitcher,
   };
 }

@@ -3,19 +3,26 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { auditEvents } from '../db/schema/audit';
 import { bind } from '../db/statements';
-import type { ActorContext, ChartScope, PracticeScope } from './scopes';
+import type { ActorContext, ChartScope, NetworkScope, PracticeScope } from './scopes';
 
 const READ_PERIOD_MS = 15 * MINUTE_MS;
 
 export type AuditAction =
   | `appointment.${AppointmentAction | 'request' | 'book'}`
+  | 'broadcast.publish'
+  | 'broadcast.retract'
   | 'chart.create'
   | 'demographics.update'
+  | 'discountCard.issue'
+  | 'discountCard.remove'
+  | 'document.retract'
+  | 'document.send'
   | 'grant.create'
   | 'grant.revoke'
   | 'invite.create'
   | 'key.create'
   | 'key.revoke'
+  | 'message.retract'
   | 'message.send'
   | 'practice.create'
   | 'practice.setLicense'
@@ -29,7 +36,7 @@ function getActorValues({ actor, now }: ActorContext) {
 
 /** The values of a change's audit row, which are also the parameters of `buildChangeAudit`. */
 export function getChangeAuditValues(
-  scope: ChartScope | PracticeScope,
+  scope: ChartScope | PracticeScope | NetworkScope,
   action: AuditAction,
   subjectId: string,
 ) {
@@ -40,7 +47,7 @@ export function getChangeAuditValues(
 /** Call this in the transaction of the change, so that both commit or neither does. */
 export async function recordChange(
   transaction: Database,
-  scope: ChartScope | PracticeScope,
+  scope: ChartScope | PracticeScope | NetworkScope,
   action: AuditAction,
   subjectId: string,
 ): Promise<void> {

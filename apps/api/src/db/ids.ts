@@ -3,7 +3,9 @@ import { customAlphabet } from 'nanoid';
 const ID_PREFIXES = {
   account: 'acc',
   appointment: 'apt',
+  broadcast: 'bc',
   chart: 'pt',
+  document: 'doc',
   grant: 'gr',
   invite: 'inv',
   key: 'key',

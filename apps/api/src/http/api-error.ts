@@ -36,7 +36,13 @@ const FIELD_ERROR_DETAILS: Record<FieldErrorCode, string> = {
   invalid_instant: 'must be an existing ISO 8601 date and time with a UTC offset',
   invalid_time_zone: 'must be an IANA time zone, such as America/New_York',
   invalid_country: 'must be an ISO 3166-1 alpha-2 country code, such as US',
+  invalid_url: 'must start with https:// and hold no user name or password',
+  invalid_pdf: 'must be a PDF, but its content has no PDF header',
+  empty_file: 'must not be empty',
+  invalid_bin: 'must have 6 or 8 digits, including leading zeros',
+  expected_string: 'must be a JSON string, because a number loses its leading zeros',
   future_date: 'must not be in the future',
+  past_instant: 'must be in the future',
   reversed_window: 'must end after it starts',
   past_window: 'must end in the future',
 };

@@ -15,7 +15,10 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
         `body must be at most ${request.routeOptions.bodyLimit} bytes.`,
       );
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
-      return new ApiError('unsupported_media_type', 'Content-Type must be application/json.');
+      return new ApiError(
+        'unsupported_media_type',
+        'Content-Type must be application/json, or multipart/form-data where a route takes a file.',
+      );
     case 'FST_ERR_CTP_INVALID_JSON_BODY':
       return new ApiError('malformed_request', 'body must be valid JSON.');
     case 'FST_ERR_CTP_INVALID_CONTENT_LENGTH':

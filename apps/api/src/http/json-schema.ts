@@ -5,6 +5,9 @@ export const CONVERSION_CONFIG: ConversionConfig = {
   target: 'draft-2020-12',
   typeMode: 'input',
   ignoreActions: ['check', 'partial_check', 'trim', 'to_lower_case', 'to_upper_case'],
+  // FileSchema is the only instance schema.
+  overrideSchema: ({ valibotSchema }) =>
+    valibotSchema.type === 'instance' ? { type: 'string', format: 'binary' } : undefined,
   // JSON Schema counts length in code points too.
   overrideAction({ valibotAction, jsonSchema }) {
     if (!('requirement' in valibotAction)) return undefined;

@@ -47,9 +47,21 @@ export function buildOpenApiDocument(routes: Route[], socketRoutes: SocketRoute[
     return { schema: { $ref: `#/components/schemas/${name}` } };
   }
 
+  function describeRequestBody({ body, upload }: Operation, operationId: string) {
+    if (!body && !upload) return undefined;
+    return {
+      required: listProperties(body ?? upload?.schema).some((property) => property.required),
+      content: {
+        'application/json': body && registerComponent(body, `${operationId}Body`),
+        'multipart/form-data': upload && registerComponent(upload.schema, `${operationId}Upload`),
+      },
+    };
+  }
+
   function describeOperation(operation: Operation) {
-    const { summary, description, audience, body, response, status } = operation;
+    const { summary, description, audience, response, status } = operation;
     const operationId = getOperationId(operation);
+    const responseMediaType = operation.responseMediaType ?? 'application/json';
     return {
       operationId,
       summary,
@@ -61,15 +73,12 @@ export function buildOpenApiDocument(routes: Route[], socketRoutes: SocketRoute[
         ...listProperties(operation.query).map((property) => ({ in: 'query', ...property })),
         ...listProperties(operation.headers).map((property) => ({ in: 'header', ...property })),
       ],
-      requestBody: body && {
-        required: listProperties(body).some((property) => property.required),
-        content: { 'application/json': registerComponent(body, `${operationId}Body`) },
-      },
+      requestBody: describeRequestBody(operation, operationId),
       responses: {
         [status]: {
           description: STATUS_CODES[status],
           content: response && {
-            'application/json': registerComponent(response, `${operationId}Response`),
+            [responseMediaType]: registerComponent(response, `${operationId}Response`),
           },
         },
         default: { $ref: '#/components/responses/Problem' },

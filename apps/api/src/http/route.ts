@@ -15,7 +15,14 @@ export interface RequestParts<Params, Query, Headers, Body> {
   body: Body;
 }
 
-interface RouteDescription<Params, Query, Headers, Body, Result> {
+/** A route takes a JSON body, an upload or either. The type of an undeclared one is unknown. */
+type RequestBody<Json, Upload> = unknown extends Upload
+  ? Json
+  : unknown extends Json
+    ? Upload
+    : Json | Upload;
+
+interface RouteDescription<Params, Query, Headers, Body, Upload, Result> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** In OpenAPI form, such as `/appointments/{id}`. */
   path: string;
@@ -25,33 +32,53 @@ interface RouteDescription<Params, Query, Headers, Body, Result> {
   query?: v.GenericSchema<unknown, Query>;
   headers?: v.GenericSchema<unknown, Headers>;
   body?: v.GenericSchema<unknown, Body>;
+  /** Accepts `multipart/form-data` with one file. The handler receives its fields as `body`. */
+  upload?: { schema: v.GenericSchema<unknown, Upload>; maxFileBytes: number };
   /** A route without a response schema answers 204. */
   response?: v.GenericSchema<unknown, Result>;
+  /** For a `response` of FileSchema: its bytes are sent as a download of this type. */
+  responseMediaType?: string;
   status?: number;
 }
 
-interface RouteDefinition<Params, Query, Headers, Body, Result, Scope> extends RouteDescription<
+interface RouteDefinition<
   Params,
   Query,
   Headers,
   Body,
-  Result
-> {
-  access: AccessPolicy<Scope, NoInfer<RequestParts<Params, Query, Headers, Body>>>;
+  Upload,
+  Result,
+  Scope,
+> extends RouteDescription<Params, Query, Headers, Body, Upload, Result> {
+  access: AccessPolicy<
+    Scope,
+    NoInfer<RequestParts<Params, Query, Headers, RequestBody<Body, Upload>>>
+  >;
   handle: (
     services: Services,
     request: NoInfer<
-      RequestParts<Params, Query, Headers, Body> & { scope: Scope; clientAddress: string }
+      RequestParts<Params, Query, Headers, RequestBody<Body, Upload>> & {
+        scope: Scope;
+        clientAddress: string;
+      }
     >,
   ) => Promise<NoInfer<Result>>;
 }
 
 export interface RawRequest extends RequestParts<unknown, unknown, unknown, unknown> {
+  isUpload: boolean;
   credential: Credential;
   clientAddress: string;
 }
 
-export interface Route extends RouteDescription<unknown, unknown, unknown, unknown, unknown> {
+export interface Route extends RouteDescription<
+  unknown,
+  unknown,
+  unknown,
+  unknown,
+  unknown,
+  unknown
+> {
   audience: Audience;
   status: number;
   execute: (services: Services, request: RawRequest) => Promise<unknown>;
@@ -66,21 +93,23 @@ function parsePart<Output>(schema: v.GenericSchema<unknown, Output> | undefined,
  * The only way to declare an HTTP route. It requires an access policy, and the handler runs only
  * after validation and authorization, with the scope that the policy produced.
  */
-export function defineRoute<Params, Query, Headers, Body, Scope, Result = void>({
+export function defineRoute<Params, Query, Headers, Body, Upload, Scope, Result = void>({
   access,
   handle,
   ...description
-}: RouteDefinition<Params, Query, Headers, Body, Result, Scope>): Route {
+}: RouteDefinition<Params, Query, Headers, Body, Upload, Result, Scope>): Route {
   return {
     ...description,
     audience: access.audience,
     status: description.status ?? (description.response ? 200 : 204),
-    async execute(services, { credential, clientAddress, ...raw }) {
+    async execute(services, { credential, clientAddress, isUpload, ...raw }) {
+      const bodySchema = isUpload ? description.upload?.schema : description.body;
       const parts = {
         params: parsePart(description.params, raw.params),
         query: parsePart(description.query, raw.query),
         headers: parsePart(description.headers, raw.headers),
-        body: parsePart(description.body, raw.body),
+        // TypeScript cannot resolve a conditional type of type parameters.
+        body: parsePart<unknown>(bodySchema, raw.body) as RequestBody<Body, Upload>,
       };
       const caller = { ...credential, now: services.clock.now() };
       const scope = await access.authorize(services.db, caller, parts);

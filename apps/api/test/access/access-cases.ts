@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { buildAlert, publishAlert } from '../support/alerts';
+import { issueCard, VALID_CARD } from '../support/discount-card';
 import {
   createAccount,
   createEmail,
@@ -6,14 +8,19 @@ import {
   findGrant,
   PASSWORD,
   sendPatientMessage,
+  sendStaffMessage,
+  signInAgain,
 } from '../support/factories';
 import {
   buildChartRequest,
+  buildDocumentRequest,
   buildPatientQuery,
   buildThreadRequest,
   createSiblingCode,
   createUsedCode,
   defineAccountCase,
+  defineAlertCase,
+  defineAccountCommandCase,
   defineInviteCase,
   definePatientCase,
   definePatientItemCase,
@@ -42,6 +49,15 @@ function buildMessageRequest(victim) {
 async function buildReadMarkRequest(victim) {
   await sendPatientMessage(victim.account, MARKER);
   return buildThreadRequest(victim);
+}
+
+async function buildAlertRequest({ clinic }) {
+  return { params: { id: (await publishAlert(clinic)).id } };
+}
+
+async function buildIssuedCardRequest({ clinic, patientId }) {
+  await issueCard(clinic, patientId, { memberId: MARKER });
+  return { params: { id: patientId, patientId } };
 }
 
 /** An intruder knows the user's e-mail address and id, but no password or refresh token. */
@@ -80,6 +96,18 @@ export const ACCESS_CASES = {
     { buildIntruderRequest: async (victim) => buildSignUpRequest(await createUsedCode(victim)) },
   ),
   ...defineSessionCases('/auth', ({ account }) => account.session.user),
+  'POST /auth/revoke': definePublicCase(
+    204,
+    async ({ api, account }) => {
+      const { session } = await signInAgain(api, account);
+      return { body: { revocation_token: session.revocation_token } };
+    },
+    {
+      buildIntruderRequest: ({ account }) => ({
+        body: { revocation_token: account.session.user.id },
+      }),
+    },
+  ),
   ...defineSessionCases('/staff/auth', ({ manager }) => manager.session.user),
 
   // Patients
@@ -103,6 +131,14 @@ export const ACCESS_CASES = {
     const grant = await findGrant(clinic, await createAccount(clinic, { chartId: patientId }));
     return { params: { id: grant.id } };
   }),
+
+  // Notifications
+  'POST /devices': defineAccountCommandCase(
+    () => ({ body: { pushToken: `ExponentPushToken[${randomUUID()}]`, platform: 'ios' } }),
+    NO_PATIENT_DATA,
+  ),
+  'GET /notification-prefs': defineAccountCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'PATCH /notification-prefs': defineAccountCase(() => ({ body: { alerts: false } })),
 
   // Home
   'GET /home': definePatientCase(buildPatientQuery),
@@ -191,6 +227,40 @@ export const ACCESS_CASES = {
   'GET /staff/threads/{id}/messages': defineStaffItemCase(buildThreadRequest),
   'POST /staff/threads/{id}/messages': defineStaffItemCase(buildMessageRequest),
   'POST /staff/threads/{id}/read': defineStaffItemCase(buildReadMarkRequest),
+  'POST /staff/threads/{id}/messages/{messageId}/retract': defineStaffItemCase(async (victim) => {
+    const reply = await sendStaffMessage(victim.manager, victim.threadId, MARKER);
+    return { params: { id: victim.threadId, messageId: reply.id } };
+  }),
+
+  // Alerts
+  'GET /broadcasts': definePatientCase(buildPatientQuery),
+  'GET /broadcasts/{id}': defineAlertCase(200, buildAlertRequest),
+  'POST /broadcasts/{id}/read': defineAlertCase(204, buildAlertRequest),
+  'GET /staff/broadcasts': defineStaffListCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'GET /staff/broadcasts/recipient-count': defineStaffListCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'POST /staff/broadcasts': defineStaffCreateCase(() => ({ body: buildAlert() })),
+  'POST /staff/broadcasts/{id}/retract': defineStaffItemCase(buildAlertRequest),
+
+  // Discount card
+  'GET /discount-card/{patientId}': definePatientCase(buildIssuedCardRequest),
+  'GET /staff/patients/{id}/discount-card': defineStaffItemCase(buildIssuedCardRequest),
+  'PUT /staff/patients/{id}/discount-card': defineStaffItemCase((victim) => ({
+    ...buildChartRequest(victim),
+    body: { ...VALID_CARD, memberId: randomUUID() },
+  })),
+  'DELETE /staff/patients/{id}/discount-card': defineStaffItemCase(buildIssuedCardRequest),
+
+  // Documents
+  'GET /documents': definePatientCase(buildPatientQuery),
+  'GET /documents/{id}': definePatientItemCase(buildDocumentRequest),
+  'GET /documents/{id}/file': definePatientItemCase(buildDocumentRequest),
+  'POST /documents/{id}/read': definePatientItemCase(buildDocumentRequest),
+  'GET /staff/documents': defineStaffListCase(buildPatientQuery),
+  'POST /staff/documents': defineStaffItemCase(({ patientId }) => ({
+    body: { patientId, title: randomUUID(), kind: 'note', body: 'Hello' },
+  })),
+  'GET /staff/documents/{id}/file': defineStaffItemCase(buildDocumentRequest),
+  'POST /staff/documents/{id}/retract': defineStaffItemCase(buildDocumentRequest),
 
   // Practices
   'GET /staff/me': defineStaffListCase(),

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@portal/domain';
+import { uploadPdf } from '../support/documents';
 import { bookVisit, createChart, createInviteCode } from '../support/factories';
 import { MARKER } from './victim';
 
@@ -31,6 +33,11 @@ export const definePatientCase = definePatientCaseType(403, 403);
 export const definePatientItemCase = definePatientCaseType(404, 403);
 /** Any account may ask, and receives only its own or public data. */
 export const defineAccountCase = definePatientCaseType(200, 200);
+/** Any account may ask, changes only its own data, and receives no body. */
+export const defineAccountCommandCase = definePatientCaseType(204, 204);
+/** The request names an alert, which every current patient of its practice has received. */
+export const defineAlertCase = (successStatus, buildRequest) =>
+  definePatientCaseType(successStatus, 404)(buildRequest);
 /** The request holds an invite code. */
 export const defineInviteCase = definePatientCaseType(422, 422);
 /** The request names an item of a practice. */
@@ -67,6 +74,11 @@ export function defineVisitRequest({ startsInMs = DAY_MS, priorAction, body } = 
     if (priorAction) await account.post(`/appointments/${id}/${priorAction}`);
     return { params: { id }, body };
   };
+}
+
+export async function buildDocumentRequest({ clinic, patientId }) {
+  const { id } = await uploadPdf(clinic, patientId, `%PDF-1.4 ${MARKER} ${randomUUID()}`);
+  return { params: { id } };
 }
 
 export async function createSiblingCode({ clinic }) {

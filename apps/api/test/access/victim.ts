@@ -1,5 +1,7 @@
 import { DAY_MS } from '@portal/domain';
 import pg from 'pg';
+import { sendDocument } from '../support/documents';
+import { publishAlert } from '../support/alerts';
 import {
   bookVisit,
   createAccount,
@@ -35,6 +37,8 @@ async function createVictim(api) {
   const visit = await bookVisit(clinic, patientId, DAY_MS, { reason: MARKER });
   await account.post(`/appointments/${visit.id}/preregistration`, MARKED_DEMOGRAPHICS);
   await sendPatientMessage(account, MARKER);
+  await sendDocument(clinic, patientId, { title: MARKER });
+  await publishAlert(clinic);
   return { api, clinic, manager, account, patientId, threadId };
 }
 

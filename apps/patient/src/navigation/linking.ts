@@ -17,8 +17,13 @@ const PATHS: Record<ScreenName, string> = {
   Reschedule: 'appointments/:appointmentId/reschedule',
   Preregistration: 'appointments/:appointmentId/preregistration',
   CheckIn: 'appointments/:appointmentId/check-in',
+  Documents: 'documents',
+  Document: 'documents/:documentId',
   Messages: 'messages',
   Thread: 'messages/:threadId',
+  Alerts: 'alerts',
+  Alert: 'alerts/:alertId',
+  DiscountCard: 'discount-card',
 };
 
 export function createLinkingOptions({

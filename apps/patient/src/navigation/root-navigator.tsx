@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
+import { AlertScreen } from '../features/alerts/alert-screen';
+import { AlertsScreen } from '../features/alerts/alerts-screen';
 import { AppointmentScreen } from '../features/appointments/appointment-screen';
 import { AppointmentsScreen } from '../features/appointments/appointments-screen';
 import { CheckInScreen } from '../features/appointments/check-in-screen';
@@ -7,6 +9,9 @@ import { RequestAppointmentScreen } from '../features/appointments/request/reque
 import { RescheduleScreen } from '../features/appointments/request/reschedule-screen';
 import { CreateAccountScreen } from '../features/auth/create-account-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
+import { DiscountCardScreen } from '../features/discount-card/discount-card-screen';
+import { DocumentScreen } from '../features/documents/document-screen';
+import { DocumentsScreen } from '../features/documents/documents-screen';
 import { HomeScreen } from '../features/home/home-screen';
 import { MessagesScreen } from '../features/messages/messages-screen';
 import { ThreadScreen } from '../features/messages/thread-screen';
@@ -52,9 +57,14 @@ function renderPatientScreens(account: Account) {
       <Stack.Screen name="Appointment" component={AppointmentScreen} />
       <Stack.Screen name="Reschedule" component={RescheduleScreen} />
       <Stack.Screen name="CheckIn" component={CheckInScreen} />
+      <Stack.Screen name="Documents" component={DocumentsScreen} />
+      <Stack.Screen name="Document" component={DocumentScreen} />
       <Stack.Screen name="Providers" component={ProvidersScreen} />
       <Stack.Screen name="Provider" component={ProviderScreen} />
       <Stack.Screen name="Preregistration" component={PreregistrationScreen} />
+      <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="Alert" component={AlertScreen} />
+      <Stack.Screen name="DiscountCard" component={DiscountCardScreen} />
     </Stack.Group>
   );
 }

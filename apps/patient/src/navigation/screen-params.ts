@@ -18,8 +18,13 @@ interface ParamsByScreen {
   Reschedule: { appointmentId: string };
   Preregistration: { appointmentId: string };
   CheckIn: { appointmentId: string };
+  Documents: undefined;
+  Document: { documentId: string };
   Messages: undefined;
   Thread: { threadId: string };
+  Alerts: undefined;
+  Alert: { alertId: string };
+  DiscountCard: undefined;
 }
 
 export type ScreenName = keyof ParamsByScreen;

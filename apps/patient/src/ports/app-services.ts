@@ -1,8 +1,13 @@
+import type { AppSwitcher } from './app-switcher';
 import type { Auth } from './auth';
+import type { Biometrics } from './biometrics';
 import type { Cryptography } from './cryptography';
+import type { DocumentViewer } from './document-viewer';
 import type { KeyValueStore } from './key-value-store';
 import type { NetworkMonitor } from './network-monitor';
+import type { Notifier } from './notifier';
 import type { SecretStore } from './secret-store';
+import type { UnloadWarning } from './unload-warning';
 
 /** Everything that an entry point hands to `createApp`. A service that a platform lacks is absent. */
 export interface AppServices {
@@ -18,4 +23,9 @@ export interface AppServices {
   keyValueStore: KeyValueStore;
   cryptography: Cryptography;
   networkMonitor: NetworkMonitor;
+  documentViewer: DocumentViewer;
+  biometrics?: Biometrics;
+  appSwitcher?: AppSwitcher;
+  unloadWarning?: UnloadWarning;
+  notifier?: Notifier;
 }

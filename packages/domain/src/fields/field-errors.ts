@@ -17,7 +17,13 @@ export const FieldErrorCodeSchema = v.picklist([
   'invalid_instant',
   'invalid_time_zone',
   'invalid_country',
+  'invalid_url',
+  'invalid_pdf',
+  'empty_file',
+  'invalid_bin',
+  'expected_string',
   'future_date',
+  'past_instant',
   'reversed_window',
   'past_window',
 ]);

@@ -7,7 +7,7 @@ const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const SEPARATORS = /[\s\u2010-\u2015\u2212-]/g;
 
-function removeInvisibleCharacters(text: string): string {
+export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').trim();
 }
 

@@ -9,6 +9,9 @@ const SECTION_SCREENS: readonly string[] = [
   'Home',
   'Appointments',
   'Messages',
+  'Alerts',
+  'DiscountCard',
+  'Documents',
   'Providers',
   'Provider',
 ] satisfies ScreenName[];

@@ -37,7 +37,13 @@ export const validation = {
   invalid_instant: 'Enter a real date and time',
   invalid_time_zone: 'Choose a time zone from the list',
   invalid_country: 'Choose a country from the list',
+  invalid_bin: 'Enter all 6 or 8 digits, with any zeros at the start',
+  expected_string: '{{label}} must be text',
+  invalid_url: 'Enter a web address that starts with https://',
+  invalid_pdf: 'Choose a PDF file',
+  empty_file: 'This file is empty',
   future_date: "{{label}} can't be in the future",
+  past_instant: '{{label}} must be in the future',
   reversed_window: 'A preferred time must end after it starts',
   past_window: 'One of these times has passed. Remove it or choose another.',
 } as const;

@@ -1,0 +1,62 @@
+import {
+  createPageSchema,
+  FileSchema,
+  IdSchema,
+  MAX_PDF_BYTES,
+  NewDocumentSchema,
+  PdfUploadSchema,
+  StaffDocumentQuerySchema,
+  StaffDocumentSchema,
+} from '@portal/domain';
+import * as v from 'valibot';
+import { requireStaff, requireStaffItem, staffChartInBody } from '../../access/staff-access';
+import { documents } from '../../db/schema/documents';
+import { defineRoute, IdParamsSchema } from '../../http/route';
+import { retractDocument } from './retract-document';
+import { RETRY_WINDOW_MINUTES, sendDocument } from './send-document';
+import { getStaffDocumentFile, listStaffDocuments } from './staff-queries';
+
+const practiceDocument = { access: requireStaffItem(documents), params: IdParamsSchema };
+
+export const staffDocumentRoutes = [
+  defineRoute({
+    method: 'GET',
+    path: '/staff/documents',
+    summary: "List the practice's documents, newest first, including retracted ones",
+    access: requireStaff(),
+    query: StaffDocumentQuerySchema,
+    response: createPageSchema(StaffDocumentSchema),
+    handle: ({ db }, { scope, query }) => listStaffDocuments(db, scope, query),
+  }),
+  defineRoute({
+    method: 'POST',
+    path: '/staff/documents',
+    summary: 'Send a note or link as JSON, or a PDF as a multipart upload',
+    description: `Repeating an \`Idempotency-Key\` returns the stored document. Without a key, so does repeating the same content within ${RETRY_WINDOW_MINUTES} minutes.`,
+    access: staffChartInBody,
+    headers: v.object({ 'idempotency-key': v.optional(IdSchema) }),
+    body: NewDocumentSchema,
+    upload: { schema: PdfUploadSchema, maxFileBytes: MAX_PDF_BYTES },
+    response: StaffDocumentSchema,
+    status: 201,
+    handle: ({ db }, { scope, body, headers }) =>
+      sendDocument(db, scope, body, headers['idempotency-key']),
+  }),
+  defineRoute({
+    ...practiceDocument,
+    method: 'GET',
+    path: '/staff/documents/{id}/file',
+    summary: "Download a document's PDF, even after its retraction",
+    response: FileSchema,
+    responseMediaType: 'application/pdf',
+    handle: ({ db }, { scope, params }) => getStaffDocumentFile(db, scope, params.id),
+  }),
+  defineRoute({
+    ...practiceDocument,
+    method: 'POST',
+    path: '/staff/documents/{id}/retract',
+    summary: 'Retract a document that was sent in error',
+    response: StaffDocumentSchema,
+    handle: ({ db }, { scope, params }) => retractDocument(db, scope, params.id),
+  }),
+];
