@@ -6,6 +6,7 @@ import { startServer } from '../apps/api/src/start-server';
 import { runCommand } from '../apps/api/src/startup-error';
 import { getDevelopmentDatabaseUrl, prepareDevelopmentDatabase } from './database';
 import { terminateOnParentExit } from './parent-exit';
+import { createLocalPushSender } from './push-sender';
 import {
   DEFAULT_API_PORT,
   getDevelopmentAppSecret,
@@ -31,6 +32,8 @@ await runCommand(async () => {
   const server = await startServer({
     ...settings,
     allowedOrigins: [createLocalOriginPattern()],
+    createPushSender: () =>
+      createLocalPushSender(({ title }) => process.stdout.write(`Push (not sent): ${title}\n`)),
     clock: systemClock,
     logger: createLogger('warn'),
   });

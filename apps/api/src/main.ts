@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { systemClock } from './clock';
 import { createLogger } from './logger';
+import { createExpoPushSender } from './outbound/expo-push-sender';
 import { AppSecretSchema, DatabaseUrlSchema, PortSchema, readSetting } from './settings';
 import { startServer } from './start-server';
 import { runCommand } from './startup-error';
@@ -12,6 +13,8 @@ await runCommand(() =>
     host: readSetting('HOST', v.string(), '127.0.0.1'),
     port: readSetting('PORT', PortSchema, '3000'),
     allowedOrigins: [],
+    createPushSender: (db) =>
+      createExpoPushSender(db, readSetting('EXPO_ACCESS_TOKEN', v.optional(v.string()))),
     clock: systemClock,
     logger: createLogger('info'),
   }),

@@ -9,6 +9,7 @@ import { routes } from '../../src/routes';
 import { createTestClient } from './test-client';
 import { createTestClock } from './test-clock';
 import { createTestDatabase } from './test-database';
+import { createTestJobs } from './test-jobs';
 
 export const TEST_APP_SECRET = 'a secret that only the tests use, 32+ characters';
 
@@ -31,12 +32,12 @@ function printUnexpectedErrors(server) {
   });
 }
 
-async function startInstance({ databaseUrl, clock, logLines, configureServer }) {
+async function startInstance({ databaseUrl, clock, logger, configureServer }) {
   const server = await createServer({
     databaseUrl,
     appSecret: TEST_APP_SECRET,
     clock,
-    logger: createLogger('info', { write: (line) => logLines.push(line) }),
+    logger,
     allowedOrigins: [],
   });
   validateResponses(server);
@@ -51,12 +52,15 @@ export async function startTestApi({ configureServer } = {}) {
   const database = await createTestDatabase();
   await migrateDatabase(database.url);
   const pool = createPool(database.url, () => undefined);
-  const shared = { databaseUrl: database.url, clock: createTestClock(), logLines: [] };
+  const logLines = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  const shared = { databaseUrl: database.url, clock: createTestClock(), logger, logLines };
   const instances = [await startInstance({ ...shared, configureServer })];
 
   return {
     ...shared,
     ...instances[0],
+    ...createTestJobs({ ...shared, pool }),
     db: createDatabase(pool),
     queryRows: async (text, values) => (await pool.query(text, values)).rows,
     /** Another API instance that shares only the database and the clock with the first. */

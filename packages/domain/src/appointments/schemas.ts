@@ -23,6 +23,7 @@ export const VisitTypeSchema = v.picklist(VISIT_TYPES);
 
 export const PREREG_STATUSES = ['not_started', 'submitted', 'reviewed'] as const;
 export const CANCEL_CAUSES = ['patient', 'practice', 'no_show'] as const;
+export const CHANGE_KINDS = ['reschedule', 'cancel'] as const;
 
 export const MAX_REASON_LENGTH = 300;
 
@@ -45,6 +46,10 @@ export const AppointmentSchema = v.object({
   reason: v.string(),
   preferredWindows: v.array(PreferredWindowSchema),
   requestedChange: v.nullable(RequestedChangeSchema),
+  refusedChange: v.pipe(
+    v.nullable(v.picklist(CHANGE_KINDS)),
+    v.description("The patient's request that staff refused. The next action clears it."),
+  ),
   status: v.picklist(APPOINTMENT_STATUSES),
   preregStatus: v.picklist(PREREG_STATUSES),
   checkedInAt: v.nullable(InstantSchema),

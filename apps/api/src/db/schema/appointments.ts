@@ -1,6 +1,7 @@
 import {
   APPOINTMENT_STATUSES,
   CANCEL_CAUSES,
+  CHANGE_KINDS,
   DEFAULT_VISIT_MINUTES,
   MAX_PREFERRED_WINDOWS,
   MAX_REASON_LENGTH,
@@ -38,6 +39,7 @@ export const appointments = pgTable(
     reason: text().notNull(),
     preferredWindows: jsonb().$type<PreferredWindow[]>().notNull().default([]),
     requestedChange: jsonb().$type<RequestedChange>(),
+    refusedChange: text({ enum: CHANGE_KINDS }),
     preregStatus: text({ enum: PREREG_STATUSES }).notNull().default('not_started'),
     checkedInAt: instant(),
     calledAt: instant(),
@@ -75,6 +77,7 @@ export const appointments = pgTable(
     check('appointments_visit_type', isOneOf(table.visitType, VISIT_TYPES)),
     check('appointments_prereg_status', isOneOf(table.preregStatus, PREREG_STATUSES)),
     check('appointments_cancel_cause', isOneOf(table.cancelCause, CANCEL_CAUSES)),
+    check('appointments_refused_change', isOneOf(table.refusedChange, CHANGE_KINDS)),
     check('appointments_reason_length', hasLengthBetween(table.reason, 0, MAX_REASON_LENGTH)),
     check(
       'appointments_duration',

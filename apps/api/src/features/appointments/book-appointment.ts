@@ -5,6 +5,7 @@ import type { ChartScope } from '../../access/scopes';
 import { createId } from '../../db/ids';
 import { appointments } from '../../db/schema/appointments';
 import type { Services } from '../../services';
+import { notifyStaffAction } from '../notifications/appointment-notices';
 import { reserveSlot } from './provider-slots';
 import { getAppointment } from './queries';
 import { toStaffAppointment } from './staff-queries';
@@ -36,7 +37,9 @@ export async function bookAppointment(
       updatedAt: now,
     });
     await recordChange(transaction, scope, 'appointment.book', id);
-    return getAppointment(transaction, scope, id);
+    const booked = await getAppointment(transaction, scope, id);
+    await notifyStaffAction(transaction, scope, 'book', booked);
+    return booked;
   });
   publishAppointmentChange(live, appointment);
   return toStaffAppointment(db, scope, appointment);

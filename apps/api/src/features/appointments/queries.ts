@@ -20,6 +20,7 @@ export const appointmentColumns = {
   reason: appointments.reason,
   preferredWindows: appointments.preferredWindows,
   requestedChange: appointments.requestedChange,
+  refusedChange: appointments.refusedChange,
   status: appointments.status,
   preregStatus: appointments.preregStatus,
   checkedInAt: appointments.checkedInAt,

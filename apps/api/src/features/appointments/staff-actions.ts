@@ -10,6 +10,7 @@ import type { ChartScope } from '../../access/scopes';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
 import { appendYourTurnMessage, publishMessage } from '../messages/send-message';
+import { notifyStaffAction } from '../notifications/appointment-notices';
 import { reserveSlot } from './provider-slots';
 import { toStaffAppointment } from './staff-queries';
 import { applyTransition, type AppointmentChanges, publishAppointmentChange } from './transition';
@@ -32,8 +33,8 @@ export async function scheduleAppointment(
   if (scope.now.getTime() - Date.parse(input.startsAt) > MAX_BACKDATING_HOURS * HOUR_MS) {
     throw new ApiError('too_late', `startsAt is more than ${MAX_BACKDATING_HOURS} hours ago.`);
   }
-  const appointment = await db.transaction((transaction) =>
-    applyTransition(transaction, scope, id, {
+  const appointment = await db.transaction(async (transaction) => {
+    const scheduled = await applyTransition(transaction, scope, id, {
       action,
       expectedVersion: input.expectedVersion,
       async getChanges(current) {
@@ -46,10 +47,17 @@ export async function scheduleAppointment(
         await reserveSlot(transaction, scope, id, { ...slot, allowOverlap: input.allowOverlap });
         return { ...current.requestedChange, ...slot, staffNote: input.note || null };
       },
-    }),
-  );
+    });
+    await notifyStaffAction(transaction, scope, action, scheduled);
+    return scheduled;
+  });
   publishAppointmentChange(live, appointment);
   return toStaffAppointment(db, scope, appointment);
+}
+
+function getPendingChange({ status }: Appointment): Appointment['refusedChange'] {
+  if (status === 'reschedule_requested') return 'reschedule';
+  return status === 'cancel_requested' ? 'cancel' : null;
 }
 
 function getStatusChanges(
@@ -74,6 +82,7 @@ function getStatusChanges(
     case 'callIn':
       return { calledAt: now, staffNote };
     case 'decline':
+      return { refusedChange: getPendingChange(current), staffNote };
     case 'complete':
       return { staffNote };
   }
@@ -86,15 +95,18 @@ export async function changeAppointmentStatus(
   action: StatusAction,
   { note, expectedVersion }: StaffActionInput,
 ): Promise<StaffAppointment> {
-  const { appointment, message } = await db.transaction(async (transaction) => ({
-    appointment: await applyTransition(transaction, scope, id, {
+  const { appointment, message } = await db.transaction(async (transaction) => {
+    const changed = await applyTransition(transaction, scope, id, {
       action,
       expectedVersion,
       getChanges: (current) =>
         getStatusChanges(action, current, note || null, scope.now.toISOString()),
-    }),
-    message: action === 'callIn' ? await appendYourTurnMessage(transaction, scope, note) : null,
-  }));
+    });
+    const appended =
+      action === 'callIn' ? await appendYourTurnMessage(transaction, scope, note) : null;
+    await notifyStaffAction(transaction, scope, action, changed);
+    return { appointment: changed, message: appended };
+  });
   publishAppointmentChange(live, appointment);
   if (message) publishMessage(live, scope, message);
   return toStaffAppointment(db, scope, appointment);

@@ -23,6 +23,7 @@ const MUTABLE_FIELDS = [
   'reason',
   'preferredWindows',
   'requestedChange',
+  'refusedChange',
   'preregStatus',
   'checkedInAt',
   'calledAt',
@@ -32,8 +33,13 @@ const MUTABLE_FIELDS = [
 ] as const;
 export type AppointmentChanges = Partial<Pick<Appointment, (typeof MUTABLE_FIELDS)[number]>>;
 
-/** Any action answers or replaces a pending request to move or cancel. */
-const NO_PENDING_CHANGE = { requestedChange: null, cancelCause: null, cancelReason: null };
+/** Any action answers or replaces a pending request to move or cancel, and outdates a refusal. */
+const NO_PENDING_CHANGE = {
+  requestedChange: null,
+  refusedChange: null,
+  cancelCause: null,
+  cancelReason: null,
+};
 
 export interface Transition {
   action: AppointmentAction;

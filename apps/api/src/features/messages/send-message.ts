@@ -10,15 +10,39 @@ import { ApiError } from '../../http/api-error';
 import type { LiveHub } from '../../live/live-hub';
 import { getPracticeTopic, getThreadTopic } from '../../live/topics';
 import type { Services } from '../../services';
+import { enqueueChartNotice } from '../notifications/chart-notices';
 import { appendMessage } from './append-message';
-import { findOwnMessage } from './message-queries';
+import { findOwnMessage, getSenderSide } from './message-queries';
 
 const YOUR_TURN_TEXT = "It's your turn. Please come to the front desk.";
 
 /** Call it after the commit. */
-export function publishMessage(live: LiveHub, scope: ChartScope, message: Message): void {
+export function publishMessage(
+  live: LiveHub,
+  scope: ChartScope,
+  message: Pick<Message, 'id' | 'threadId'>,
+): void {
   live.publish(getThreadTopic(message.threadId), { event: 'message', id: message.id });
   live.publish(getPracticeTopic(scope.practiceId), { event: 'thread', id: message.threadId });
+}
+
+/** A staff reply commits with its notice. A patient's message stays a single statement. */
+function storeMessage(db: Database, scope: ChartScope, threadId: string, newMessage: NewMessage) {
+  const textMessage = { ...newMessage, kind: 'text' } as const;
+  if (getSenderSide(scope) === 'patient') return appendMessage(db, scope, threadId, textMessage);
+
+  return db.transaction(async (transaction) => {
+    const message = await appendMessage(transaction, scope, threadId, textMessage);
+    if (message) {
+      await enqueueChartNotice(transaction, {
+        kind: 'message',
+        chartId: scope.chartId,
+        id: threadId,
+        messageId: message.id,
+      });
+    }
+    return message;
+  });
 }
 
 /** Sends as the scope's actor. A resend returns the stored message, even if the license lapsed. */
@@ -29,7 +53,7 @@ export async function sendMessage(
   newMessage: NewMessage,
 ): Promise<Message> {
   const appended = scope.isSubscribed
-    ? await appendMessage(db, scope, threadId, { ...newMessage, kind: 'text' })
+    ? await storeMessage(db, scope, threadId, newMessage)
     : undefined;
   const message = appended ?? (await findOwnMessage(db, scope, threadId, newMessage.id));
   if (!message) {

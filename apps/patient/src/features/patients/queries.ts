@@ -5,7 +5,7 @@ import { useAccount } from '../../session/account-context';
 import { PATIENTS_QUERY_KEY } from '../../session/query-client';
 import { useScreenRefresh } from '../../session/use-screen-refresh';
 
-function createPatientsQuery(api: ApiClient) {
+export function createPatientsQuery(api: ApiClient) {
   return queryOptions({
     queryKey: PATIENTS_QUERY_KEY,
     queryFn: () =>

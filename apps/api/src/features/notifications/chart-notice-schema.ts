@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+
+const itemEntries = { chartId: v.string(), id: v.string() };
+
+/** The payload of a job about one item of a chart. It holds no content. */
+export const ChartNoticeSchema = v.variant('kind', [
+  v.object({
+    kind: v.picklist(['appointment_reminder', 'preregistration_reminder', 'checkin_reminder']),
+    ...itemEntries,
+    sendAt: v.string(),
+  }),
+  v.object({
+    kind: v.picklist([
+      'appointment_confirmed',
+      'appointment_declined',
+      'appointment_moved',
+      'appointment_cancelled',
+      'appointment_change_refused',
+      'your_turn',
+    ]),
+    ...itemEntries,
+  }),
+  v.object({ kind: v.literal('message'), ...itemEntries, messageId: v.string() }),
+  v.object({ kind: v.literal('document'), ...itemEntries }),
+]);
+export type ChartNotice = v.InferOutput<typeof ChartNoticeSchema>;

@@ -1,0 +1,8 @@
+/** Lower values run first. */
+export const JOB_PRIORITIES = {
+  yourTurn: 0,
+  chartNotice: 1,
+  urgentBroadcast: 2,
+  broadcast: 3,
+  receipts: 4,
+} as const;

@@ -1,0 +1,65 @@
+import { type Appointment, listReminders, PENDING_CHANGE_STATUSES } from '@portal/domain';
+import { and, eq, inArray, lte, not, or } from 'drizzle-orm';
+import { isOneOf } from '../../db/columns';
+import type { Database } from '../../db/database';
+import { appointments } from '../../db/schema/appointments';
+import { reminders } from '../../db/schema/notifications';
+import { enqueueJobs } from '../../jobs/queue';
+import type { ChartNotice } from './chart-notice-schema';
+import { JOB_PRIORITIES } from './job-priorities';
+
+/** Adds no reminder that is already past. One whose time is unchanged keeps its row and state. */
+export async function rebuildReminders(
+  transaction: Database,
+  appointment: Appointment,
+  now: Date,
+): Promise<void> {
+  const appointmentId = appointment.id;
+  const planned = listReminders(appointment);
+  const isPlanned = or(
+    ...planned.map(({ kind, sendAt }) =>
+      and(eq(reminders.kind, kind), eq(reminders.sendAt, sendAt)),
+    ),
+  );
+  await transaction
+    .delete(reminders)
+    .where(and(eq(reminders.appointmentId, appointmentId), isPlanned && not(isPlanned)));
+
+  const rows = planned
+    .filter(({ sendAt }) => new Date(sendAt) >= now)
+    .map(({ kind, sendAt }) => ({ appointmentId, kind, sendAt }));
+  if (rows.length > 0) await transaction.insert(reminders).values(rows).onConflictDoNothing();
+}
+
+/** A pending change defers the other kinds until it is refused or withdrawn. */
+const isNotDeferred = or(
+  eq(reminders.kind, 'appointment'),
+  not(isOneOf(appointments.status, PENDING_CHANGE_STATUSES)),
+);
+
+export function enqueueDueReminders(db: Database, now: Date): Promise<void> {
+  return db.transaction(async (transaction) => {
+    const dueIds = transaction
+      .select({ id: reminders.id })
+      .from(reminders)
+      .innerJoin(appointments, eq(appointments.id, reminders.appointmentId))
+      .where(and(not(reminders.sent), lte(reminders.sendAt, now.toISOString()), isNotDeferred))
+      .for('update', { of: reminders, skipLocked: true });
+    const dueReminders = await transaction
+      .update(reminders)
+      .set({ sent: true })
+      .from(appointments)
+      .where(and(eq(appointments.id, reminders.appointmentId), inArray(reminders.id, dueIds)))
+      .returning({
+        kind: reminders.kind,
+        chartId: appointments.chartId,
+        id: reminders.appointmentId,
+        sendAt: reminders.sendAt,
+      });
+    await enqueueJobs(
+      transaction,
+      { task: 'send_chart_notice', priority: JOB_PRIORITIES.chartNotice },
+      dueReminders.map((row): ChartNotice => ({ ...row, kind: `${row.kind}_reminder` })),
+    );
+  });
+}

@@ -1,0 +1,69 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND_MS } from '@portal/domain';
+import { runTaskList, type TaskList } from 'graphile-worker';
+import type { Logger } from 'pino';
+import type { Clock } from '../clock';
+import { createDatabase, createPool, type Database } from '../db/database';
+import type { PushSender } from '../outbound/push-sender';
+import { scheduleDueJobs } from './scheduler';
+import { createTasks } from './tasks';
+import { createWorkerOptions } from './worker-options';
+
+const REPEAT_DELAY_MS = 5 * SECOND_MS;
+const NOTICE_CONCURRENCY = 12;
+const BULK_CONCURRENCY = 4;
+
+export interface WorkerOptions {
+  databaseUrl: string;
+  clock: Clock;
+  logger: Logger;
+  createPushSender: (db: Database) => PushSender;
+}
+
+/** Runs jobs on a migrated database, over connections of its own. Any number of processes may. */
+export function startWorkers({ databaseUrl, clock, logger, createPushSender }: WorkerOptions) {
+  const pool = createPool(databaseUrl, (error) => {
+    logger.warn({ err: error }, 'worker database connection lost');
+  });
+  const db = createDatabase(pool);
+  const tasks = createTasks({ db, clock, logger, pushSender: createPushSender(db) });
+  const abortController = new AbortController();
+  const { signal } = abortController;
+
+  async function repeatUntilStopped(runStep: () => Promise<void>): Promise<void> {
+    while (!signal.aborted) {
+      await runStep().catch((error: unknown) => {
+        logger.warn({ err: error }, 'worker step failed');
+      });
+      await sleep(REPEAT_DELAY_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  /** Also returns when the pool shuts itself down, as it does in a long database outage. */
+  async function runWorkerPool(taskList: TaskList, concurrency: number): Promise<void> {
+    const workerPool = runTaskList(createWorkerOptions(logger, concurrency), taskList, pool);
+    const stopPool = () => void workerPool.gracefulShutdown();
+    signal.addEventListener('abort', stopPool);
+    try {
+      await workerPool.promise;
+    } finally {
+      signal.removeEventListener('abort', stopPool);
+    }
+  }
+
+  // Separate pools, so that a broadcast never occupies the workers that "your turn" needs.
+  const { send_chart_notice, ...bulkTasks } = tasks;
+  const loops = Promise.all([
+    repeatUntilStopped(() => runWorkerPool({ send_chart_notice }, NOTICE_CONCURRENCY)),
+    repeatUntilStopped(() => runWorkerPool(bulkTasks, BULK_CONCURRENCY)),
+    repeatUntilStopped(() => scheduleDueJobs(db, clock.now())),
+  ]);
+
+  /** Waits for the running jobs. */
+  async function stopWorkers(): Promise<void> {
+    abortController.abort();
+    await loops;
+    await pool.end();
+  }
+  return { stopWorkers };
+}
