@@ -1,5 +1,9 @@
 import { describe, expect } from 'vitest';
-import { createEmail, createStaffMember } from '../../apps/api/test/support/factories';
+import {
+  createAccount,
+  createEmail,
+  createStaffMember,
+} from '../../apps/api/test/support/factories';
 import { test } from '../../apps/api/test/support/fixtures';
 import { ADMIN_SCRIPT, runScript } from './support/scripts';
 
@@ -52,6 +56,20 @@ test('add-practice applies --country and --unsubscribed', async ({ api }) => {
   const { id } = await runAdminAsJson(api, 'add-practice', options, ['--unsubscribed']);
 
   expect(await readPractice(api, id)).toMatchObject({ country: 'GB', subscribed: false });
+});
+
+test('publish-alert reaches patients until retract-alert', async ({ api, clinic }) => {
+  // The command reads the system clock, and only a grant that began earlier receives the alert.
+  api.clock.setTime('2020-01-01T00:00:00.000Z');
+  const account = await createAccount(clinic);
+  const listAlerts = () => account.get(`/broadcasts?patientId=${account.patientId}`);
+  const alert = { title: 'Boil water notice', body: 'Boil tap water.', severity: 'urgent' };
+
+  const { id } = await runAdminAsJson(api, 'publish-alert', alert);
+  expect((await listAlerts()).items).toMatchObject([{ ...alert, id, practiceId: null }]);
+
+  await runAdminAsJson(api, 'retract-alert', { alert: id });
+  expect((await listAlerts()).items).toEqual([]);
 });
 
 test('set-license ends a subscription and prints the practice', async ({ api, clinic }) => {

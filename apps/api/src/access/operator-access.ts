@@ -2,9 +2,11 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { practices } from '../db/schema/practices';
 import { ApiError } from '../http/api-error';
-import type { PracticeScope } from './scopes';
+import type { Actor, NetworkScope, PracticeScope } from './scopes';
 import { sealScope } from './seal';
 import { practiceScopeColumns } from './staff-access';
+
+const OPERATOR: Actor = { kind: 'operator', id: 'operator' };
 
 /** For admin commands. Whoever holds DATABASE_URL may manage any practice. */
 export async function authorizeOperator(
@@ -17,6 +19,10 @@ export async function authorizeOperator(
     .from(practices)
     .where(eq(practices.id, practiceId));
   if (!practice) throw new ApiError('not_found', `No practice has the id "${practiceId}".`);
-  const actor = { kind: 'operator', id: 'operator' } as const;
-  return sealScope({ actor, now, role: 'manager', ...practice });
+  return sealScope({ actor: OPERATOR, now, role: 'manager', ...practice });
+}
+
+/** For admin commands that address every practice at once. */
+export function authorizeNetworkOperator(now: Date): NetworkScope {
+  return sealScope({ actor: OPERATOR, now, practiceId: null });
 }

@@ -37,6 +37,9 @@ export type FamilyScope = Sealed<ActorContext & { charts: ChartScope[]; chartIds
 /** The charts that an account holds for one person. There is at least one. */
 export type PatientScope = FamilyScope & { patientId: string };
 
+/** The whole network, for the operator. It gives no access to a chart. */
+export type NetworkScope = Sealed<ActorContext & { practiceId: null }>;
+
 /** One practice, for its staff, its keys or the operator. */
 export type PracticeScope = Sealed<
   ActorContext & { practiceId: string; role: Role; timeZone: string; isSubscribed: boolean }

@@ -4,5 +4,11 @@ import { AppointmentSchema } from '../appointments/schemas';
 export const HomeSchema = v.object({
   nextAppointment: v.nullable(AppointmentSchema),
   unread: v.object({ messages: v.number(), alerts: v.number(), documents: v.number() }),
+  urgentAlert: v.optional(
+    v.pipe(
+      v.object({ id: v.string(), title: v.string() }),
+      v.description('The newest unread urgent alert. Absent when there is none.'),
+    ),
+  ),
 });
 export type Home = v.InferOutput<typeof HomeSchema>;

@@ -2,13 +2,15 @@ import * as v from 'valibot';
 import { InstantSchema } from '../fields/dates';
 import { createIntegerSchema } from '../fields/numbers';
 import { createRequiredTextSchema, IdSchema } from '../fields/text';
-import { PageQuerySchema } from '../http/pagination';
+import { createPageSchema, PageQuerySchema } from '../http/pagination';
 import { ChartSchema } from '../patients/schemas';
 import { PracticeSchema } from '../practices/schemas';
 
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MESSAGE_SENDERS = ['patient', 'staff'] as const;
 export const MESSAGE_KINDS = ['text', 'your_turn'] as const;
+/** Replaces the body of a retracted message for patients, and in every thread preview. */
+export const RETRACTED_MESSAGE_BODY = 'The office removed this message.';
 
 const SequenceSchema = createIntegerSchema(0, 2 ** 31 - 1);
 
@@ -19,13 +21,26 @@ export const MessageSchema = v.object({
   sender: v.picklist(MESSAGE_SENDERS),
   senderAccountId: v.nullable(v.string()),
   staffName: v.nullable(v.string()),
-  kind: v.picklist(MESSAGE_KINDS),
+  kind: v.picklist([...MESSAGE_KINDS, 'retracted']),
   body: v.string(),
   sentAt: InstantSchema,
   state: v.pipe(v.picklist(['sent', 'read']), v.description('Whether the other side has read it.')),
   possibleEmergency: v.boolean(),
 });
 export type Message = v.InferOutput<typeof MessageSchema>;
+
+const RetractedSequencesSchema = v.optional(
+  v.pipe(
+    v.array(v.number()),
+    v.description('All retracted messages of the thread, if any. Remove their saved bodies.'),
+  ),
+);
+
+export const MessagePageSchema = v.object({
+  ...createPageSchema(MessageSchema).entries,
+  retractedSequences: RetractedSequencesSchema,
+});
+export type MessagePage = v.InferOutput<typeof MessagePageSchema>;
 
 export const MessageBodySchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH);
 
@@ -60,6 +75,7 @@ export const ThreadSchema = v.object({
   ...ThreadBaseSchema.entries,
   shared: v.pipe(v.boolean(), v.description('Another account can read this thread too.')),
   practice: PracticeSchema,
+  retractedSequences: RetractedSequencesSchema,
 });
 export type Thread = v.InferOutput<typeof ThreadSchema>;
 

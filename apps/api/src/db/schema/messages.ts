@@ -54,10 +54,18 @@ export const messages = pgTable(
     body: text().notNull(),
     possibleEmergency: boolean().notNull(),
     sentAt: instant().notNull(),
+    retractedAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.threadId, table.sequence] }),
     unique('messages_id_unique').on(table.threadId, table.id),
+    index('messages_retracted')
+      .on(table.threadId, table.sequence)
+      .where(sql`${table.retractedAt} is not null`),
+    check(
+      'messages_staff_retraction',
+      sql`${table.retractedAt} is null or ${table.sender} = 'staff'`,
+    ),
     check('messages_sender', isOneOf(table.sender, MESSAGE_SENDERS)),
     check('messages_kind', isOneOf(table.kind, MESSAGE_KINDS)),
     check('messages_body_length', hasLengthBetween(table.body, 1, MAX_MESSAGE_LENGTH)),

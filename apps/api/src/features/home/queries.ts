@@ -5,7 +5,9 @@ import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
 import { threads } from '../../db/schema/messages';
 import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
+import { newestUnreadUrgentBroadcast, unreadBroadcastCount } from '../alerts/queries';
 import { isUpcoming, selectAppointments } from '../appointments/queries';
+import { unreadDocumentCount } from '../documents/queries';
 import { accountUnreadCount } from '../messages/thread-queries';
 
 /** A visit that was missed or has begun must not hide the check-in of the next one. */
@@ -22,21 +24,28 @@ const selectNextAppointment = defineStatement((db) =>
     .prepare('select_next_appointment'),
 );
 
-const selectUnreadCounts = defineStatement((db) =>
+const selectUnreadSummary = defineStatement((db) =>
   db
-    .select({ messages: sql<number>`sum(${accountUnreadCount})::int` })
+    .select({
+      unread: sql<Home['unread']>`json_build_object(
+        'messages', sum(${accountUnreadCount}),
+        'alerts', ${unreadBroadcastCount},
+        'documents', ${unreadDocumentCount})`,
+      // Nested, because Drizzle drops table names from top-level fragments in a query without joins.
+      urgentAlert: sql<Home['urgentAlert'] | null>`${newestUnreadUrgentBroadcast}`,
+    })
     .from(threads)
     .where(isAnyOf(threads.chartId, bind('chartIds')))
-    .prepare('select_unread_counts'),
+    .prepare('select_unread_summary'),
 );
 
 export async function getHome(db: Database, scope: PatientScope): Promise<Home> {
   const { actor, chartIds, patientId, now } = scope;
   const lateCutoff = addMilliseconds(now, -LATE_ARRIVAL_LIMIT_MS);
-  const [[nextAppointment = null], unreadCounts] = await Promise.all([
+  const [[nextAppointment = null], summaryRows] = await Promise.all([
     selectNextAppointment(db).execute({ chartIds, patientId, now, lateCutoff }),
-    selectUnreadCounts(db).execute({ chartIds, accountId: actor.id }),
+    selectUnreadSummary(db).execute({ chartIds, accountId: actor.id, now }),
   ]);
-  // No route publishes alerts or documents, so none can be unread.
-  return { nextAppointment, unread: { ...getOnlyRow(unreadCounts), alerts: 0, documents: 0 } };
+  const { unread, urgentAlert } = getOnlyRow(summaryRows);
+  return { nextAppointment, unread, urgentAlert: urgentAlert ?? undefined };
 }

@@ -1,10 +1,16 @@
-import type { Message, MessageListQuery, Page } from '@portal/domain';
+import {
+  type Message,
+  type MessageListQuery,
+  type MessagePage,
+  RETRACTED_MESSAGE_BODY,
+} from '@portal/domain';
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 import type { ActorContext, ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { defineKeyset } from '../../db/keyset';
 import { messages, threadReads, threads } from '../../db/schema/messages';
-import { bind, defineStatement } from '../../db/statements';
+import { bind, defineStatement, getOnlyRow } from '../../db/statements';
+import { retractedSequences } from './thread-queries';
 
 export function getSenderSide({ actor }: ActorContext): Message['sender'] {
   return actor.kind === 'patient' ? 'patient' : 'staff';
@@ -42,8 +48,11 @@ function selectMessages(db: Database, filter: SQL | undefined) {
         case when ${isFromPatient} and ${isVisibleAccount(messages.actorId)}
         then ${messages.actorId} end`,
       staffName: messages.staffName,
-      kind: messages.kind,
-      body: messages.body,
+      kind: sql<Message['kind']>`
+        case when ${messages.retractedAt} is null then ${messages.kind} else 'retracted' end`,
+      body: sql<string>`
+        case when ${messages.retractedAt} is null or ${bind('isStaff')}
+        then ${messages.body} else ${RETRACTED_MESSAGE_BODY} end`,
       sentAt: messages.sentAt,
       state: sql<Message['state']>`
         case when ${messages.sequence} <= ${recipientReadSequence} then 'read' else 'sent' end`,
@@ -66,16 +75,31 @@ const selectMessagePage = defineStatement((db) =>
     .prepare('select_message_page'),
 );
 
-export function listMessages(
+const selectRetractions = defineStatement((db) =>
+  db
+    .select({ retractedSequences })
+    .from(threads)
+    .where(isScopedThread)
+    .prepare('select_retractions'),
+);
+
+export async function listMessages(
   db: Database,
   scope: ChartScope,
   threadId: string,
   query: MessageListQuery,
-): Promise<Page<Message>> {
+): Promise<MessagePage> {
   const viewer = getViewerParameters(scope, threadId);
-  return newestFirst.readPage(query, (page) =>
-    selectMessagePage(db).execute({ ...page, ...viewer, afterSequence: query.afterSequence }),
-  );
+  const [messagePage, retractionRows] = await Promise.all([
+    newestFirst.readPage(query, (page) =>
+      selectMessagePage(db).execute({ ...page, ...viewer, afterSequence: query.afterSequence }),
+    ),
+    selectRetractions(db).execute(viewer),
+  ]);
+  const retractions = getOnlyRow(retractionRows);
+  return retractions.retractedSequences.length > 0
+    ? { ...messagePage, ...retractions }
+    : messagePage;
 }
 
 /** Finds a message that the scope's own actor sent. */

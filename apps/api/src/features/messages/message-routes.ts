@@ -1,6 +1,6 @@
 import {
-  createPageSchema,
   MessageListQuerySchema,
+  MessagePageSchema,
   MessageSchema,
   NewMessageSchema,
 } from '@portal/domain';
@@ -24,7 +24,7 @@ export function defineMessageRoutes(
       access,
       params: IdParamsSchema,
       query: MessageListQuerySchema,
-      response: createPageSchema(MessageSchema),
+      response: MessagePageSchema,
       handle: ({ db }, { scope, params, query }) => listMessages(db, scope, params.id, query),
     }),
     defineRoute({

@@ -1,4 +1,4 @@
-import type { Page, PageQuery, Thread } from '@portal/domain';
+import { type Page, type PageQuery, RETRACTED_MESSAGE_BODY, type Thread } from '@portal/domain';
 import { and, eq, exists, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isGrantActive } from '../../access/active-grant';
@@ -24,12 +24,24 @@ export const mostRecentFirst = defineKeyset(
   [threads.id, 'text'],
 );
 
+const previewBody = sql`
+  case when ${lastMessages.retractedAt} is null
+  then ${lastMessages.body} else ${RETRACTED_MESSAGE_BODY} end`;
+
 export const threadColumns = {
   id: threads.id,
   practiceId: threads.practiceId,
   lastMessageAt: threads.lastMessageAt,
-  lastMessage: { sender: lastMessages.sender, body: lastMessages.body },
+  lastMessage: sql<Thread['lastMessage']>`
+    case when ${lastMessages.id} is not null
+    then json_build_object('sender', ${lastMessages.sender}, 'body', ${previewBody}) end`,
 };
+
+/** For the current row of `threads`. */
+export const retractedSequences = sql<number[]>`array(
+  select ${messages.sequence} from ${messages}
+  where ${eq(messages.threadId, threads.id)} and ${messages.retractedAt} is not null
+  order by ${messages.sequence})`;
 
 /** Counts, for the current row of `threads`, the messages of `sender` after `readSequence`. */
 export function countUnread(sender: 'patient' | 'staff', readSequence: SQL): SQL<number> {
@@ -37,6 +49,7 @@ export function countUnread(sender: 'patient' | 'staff', readSequence: SQL): SQL
     select count(*)::int from ${messages}
     where ${messages.threadId} = ${threads.id}
       and ${messages.sequence} > ${readSequence}
+      and ${messages.retractedAt} is null
       and ${messages.sender} = ${sender})`;
 }
 
@@ -67,6 +80,7 @@ const selectThreads = defineStatement((db) => {
       unreadCount: accountUnreadCount,
       shared: sql<boolean>`${exists(otherGrants)}`,
       practice: practiceColumns,
+      retractedSequences,
       position: mostRecentFirst.position,
     })
     .from(threads)

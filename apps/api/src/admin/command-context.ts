@@ -1,0 +1,19 @@
+import { type Command, Option } from 'commander';
+import type { Clock } from '../clock';
+import type { Database } from '../db/database';
+
+/** What each subject needs to register its commands. */
+export interface CommandContext {
+  program: Command;
+  clock: Clock;
+  /** Migrates the database, runs `operation` on it and prints the result. */
+  runOperation: (operation: (db: Database) => Promise<object>) => Promise<void>;
+}
+
+export interface PracticeOption {
+  practice: string;
+}
+
+export function createChoiceOption(flags: string, choices: readonly string[]): Option {
+  return new Option(flags).choices(choices).makeOptionMandatory();
+}

@@ -1,0 +1,35 @@
+import { KEY_ROLES, NewPracticeKeySchema, NewStaffMemberSchema, STAFF_ROLES } from '@portal/domain';
+import { authorizeOperator } from '../access/operator-access';
+import { addKey } from '../features/practices/keys';
+import { addStaffMember } from '../features/practices/staff-members';
+import { parseInput } from '../http/validation';
+import { type CommandContext, createChoiceOption, type PracticeOption } from './command-context';
+
+export function registerStaffCommands({ program, clock, runOperation }: CommandContext): void {
+  program
+    .command('add-staff')
+    .description('add a staff member and print their first password')
+    .requiredOption('--practice <id>')
+    .requiredOption('--email <address>')
+    .requiredOption('--name <name>')
+    .addOption(createChoiceOption('--role <role>', STAFF_ROLES))
+    .action((options: PracticeOption) => {
+      const member = parseInput(NewStaffMemberSchema, options);
+      return runOperation(async (db) =>
+        addStaffMember(db, await authorizeOperator(db, options.practice, clock.now()), member),
+      );
+    });
+
+  program
+    .command('add-key')
+    .description("create a staff API key for a practice's own systems")
+    .requiredOption('--practice <id>')
+    .addOption(createChoiceOption('--role <role>', KEY_ROLES))
+    .option('--name <name>', 'what the key is for')
+    .action((options: PracticeOption) => {
+      const key = parseInput(NewPracticeKeySchema, options);
+      return runOperation(async (db) =>
+        addKey(db, await authorizeOperator(db, options.practice, clock.now()), key),
+      );
+    });
+}
