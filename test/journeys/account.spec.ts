@@ -27,8 +27,18 @@ test('acceptance check 1: New account', async ({ app, page, clinic }) => {
 
   await expect(app.getButton('Maya Reyes, switch patient')).toBeVisible();
   await expect(app.getText('No upcoming appointments')).toBeVisible();
-  await expect(app.getButton('Messages, 0 unread')).toBeVisible();
   await expectAccessibleScreen(page, 'home-empty');
+
+  for (const [tileName, emptyTitle] of [
+    ['Appointments', 'No appointments yet'],
+    ['Messages, 0 unread', 'No messages yet'],
+    ['Alerts, 0 unread', 'No alerts'],
+    ['Documents, 0 unread', 'No documents yet'],
+  ]) {
+    await app.pressButton(tileName);
+    await expect(app.getText(emptyTitle)).toBeVisible();
+    await app.pressButton('Back');
+  }
 });
 
 test('acceptance check 2: Second patient', async ({ app, page, clinic, account }) => {

@@ -1,6 +1,6 @@
 import { type Page, ProblemSchema } from '@portal/domain';
 import * as v from 'valibot';
-import { ProblemError, UnreachableError } from './errors';
+import { hasProblemCode, ProblemError, UnreachableError } from './errors';
 
 interface FetchResult<Data> {
   data?: Data;
@@ -30,6 +30,19 @@ export async function readResponse<Output>(
   if (result.success) return result.output;
   const path = v.getDotPath(result.issues[0]) ?? 'its root';
   throw new UnreachableError(`The response does not match its schema at ${path}`);
+}
+
+/** Returns null when the API answers `not_found`. */
+export async function readOptionalResponse<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  request: Promise<FetchResult<NoInfer<Output>>>,
+): Promise<Output | null> {
+  try {
+    return await readResponse(schema, request);
+  } catch (error) {
+    if (hasProblemCode(error, 'not_found')) return null;
+    throw error;
+  }
 }
 
 /** For lists that are short by nature, such as an account's patients. */

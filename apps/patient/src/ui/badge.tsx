@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { Icon, type IconSource } from './icon';
 import { Text } from './text';
 import { radius, spacing, type Tone, useColors } from './theme';
 
 const MAX_DISPLAYED_COUNT = 99;
 
-export function Badge({ label, tone }: { label: string; tone: Tone }) {
+export function Badge({ label, tone, icon }: { label: string; tone: Tone; icon?: IconSource }) {
   const colors = useColors();
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
+      {icon && <Icon source={icon} color={tone} size={18} />}
       <Text variant="smallLabel" color={tone}>
         {label}
       </Text>
@@ -28,8 +30,17 @@ export function CountBadge({ count }: { count: number }) {
   );
 }
 
+/** The parent's spoken label has to say that the item is unread. */
+export function UnreadDot() {
+  return <View style={[styles.dot, { backgroundColor: useColors().primary }]} />;
+}
+
 const styles = StyleSheet.create({
+  dot: { width: 14, height: 14, borderRadius: radius.pill },
   badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,

@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import {
   addSentMessage,
   appendOlderPage,
+  applyRetractions,
   mergeNewestPage,
 } from '../../src/features/messages/message-history';
 import { buildPage } from '../support/sample-data';
@@ -43,6 +44,12 @@ test("the staff's read mark extends to messages before the newest page", () => {
   const readFields = { ...OWN_SENDER, state: 'read' };
   const merged = mergeNewestPage(buildRange(10, 5, OWN_SENDER), buildRange(10, 8, readFields));
   expect(merged).toEqual(buildRange(10, 5, readFields));
+});
+
+test('an older page requested before a retraction does not restore the body', () => {
+  const history = applyRetractions(buildRange(6, 5), [4]);
+  const { items } = appendOlderPage(history, 'before-5', buildRange(4, 4));
+  expect(items.at(-1)).toMatchObject({ sequence: 4, body: 'The office removed this message.' });
 });
 
 test('an older page requested before the history was replaced is ignored', () => {

@@ -282,6 +282,30 @@ describe('live sync', () => {
     expect(screen.queryByText('Reply 1')).toBeNull();
   });
 
+  test('a sync removes a retracted reply that is older than the newest page', async () => {
+    const messages = Array.from({ length: PAGE_SIZE + 1 }, (_, index) => buildMessage(index + 1));
+    const { server } = await openThread(messages);
+    await pressControl('Show earlier messages');
+    await screen.findByText('Reply 1');
+    mockRoute('get', '/threads/:id/messages', { ...server.readPage(), retractedSequences: [1] });
+    server.sendHint();
+    await screen.findByText('The office removed this message.');
+    expect(screen.queryByText('Reply 1')).toBeNull();
+  });
+
+  test('the thread list removes a retracted reply from a closed thread', async () => {
+    const { services } = await openThread([buildMessage(1), buildMessage(2)]);
+    await pressControl('Back');
+    const lastMessage = { sender: 'staff', body: 'Reply 2' };
+    mockRoute('get', '/threads', buildPage([{ ...THREAD, lastMessage, retractedSequences: [1] }]));
+    await pressControl(/^Messages/);
+    await screen.findByText('Reply 2');
+    await act(async () => services.networkMonitor.setOnline(false));
+    await pressControl(/Reply 2/);
+    await screen.findByText('The office removed this message.');
+    expect(screen.queryByText('Reply 1')).toBeNull();
+  });
+
   test('hints during a fetch cause one more fetch', async () => {
     const server = mockThread();
     const pageRequests = mockRoute('get', '/threads/:id/messages', () => {

@@ -4,15 +4,20 @@ import { QueryFallback } from '../../layout/query-fallback';
 import { Card } from '../../ui/card';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { SplitRow } from '../../ui/stack';
+import { NotificationPermissionCard } from '../notifications/permission-card';
+import { AccessEndedNotice } from '../offline/access-ended-notice';
+import { usePrefetch } from '../offline/use-prefetch';
 import { PatientChip } from '../patients/patient-chip';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 import { SettingsButton } from '../settings/settings-button';
 import { NextAppointmentCard, NoAppointmentCard } from './next-appointment-card';
 import { useHome } from './queries';
 import { SectionTiles } from './section-tiles';
+import { UrgentAlertBanner } from './urgent-alert-banner';
 
 export function HomeScreen() {
   const query = useHome(useSelectedPatient().id);
+  usePrefetch(query.isSuccess);
   const nextAppointment = query.data?.nextAppointment;
   const header = (
     <>
@@ -27,6 +32,8 @@ export function HomeScreen() {
   return (
     <Screen header={header} footer={<EmergencyLine />}>
       <ScrollContent>
+        {query.data?.urgentAlert && <UrgentAlertBanner alert={query.data.urgentAlert} />}
+        <AccessEndedNotice />
         {nextAppointment && <NextAppointmentCard appointment={nextAppointment} />}
         {nextAppointment === null && <NoAppointmentCard />}
         {nextAppointment === undefined && (
@@ -34,6 +41,7 @@ export function HomeScreen() {
             <QueryFallback query={query} />
           </Card>
         )}
+        <NotificationPermissionCard />
         <SectionTiles unread={query.data?.unread} />
       </ScrollContent>
     </Screen>

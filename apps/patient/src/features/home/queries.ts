@@ -4,9 +4,11 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../session/account-context';
 import { useScreenRefresh } from '../../session/use-screen-refresh';
 
+export const HOME_SUMMARIES_KEY = ['home'];
+
 export function createHomeQuery(api: ApiClient, patientId: string) {
   return queryOptions({
-    queryKey: ['home', patientId],
+    queryKey: [...HOME_SUMMARIES_KEY, patientId],
     queryFn: () => readResponse(HomeSchema, api.GET('/home', { params: { query: { patientId } } })),
   });
 }

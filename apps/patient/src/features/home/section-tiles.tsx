@@ -1,7 +1,10 @@
 import type { Home } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
+import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pill from 'lucide-react-native/icons/pill';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -18,7 +21,7 @@ const MIN_TILE_WIDTH = 150;
 interface TileProps {
   icon: IconSource;
   label: string;
-  screen: 'Appointments' | 'Messages' | 'Providers';
+  screen: 'Appointments' | 'Messages' | 'Alerts' | 'Documents' | 'Providers' | 'DiscountCard';
   unreadCount?: number;
 }
 
@@ -55,7 +58,15 @@ export function SectionTiles({ unread }: { unread: Home['unread'] | undefined })
         screen="Messages"
         unreadCount={unread?.messages}
       />
+      <Tile icon={Bell} label={t('alerts.title')} screen="Alerts" unreadCount={unread?.alerts} />
+      <Tile
+        icon={FileText}
+        label={t('documents.title')}
+        screen="Documents"
+        unreadCount={unread?.documents}
+      />
       <Tile icon={Stethoscope} label={t('providers.title')} screen="Providers" />
+      <Tile icon={Pill} label={t('discountCard.title')} screen="DiscountCard" />
     </Row>
   );
 }

@@ -11,6 +11,7 @@ const VARIANTS = {
   patient: { side: 'outgoing', textColor: 'onFill', captionColor: 'muted' },
   failed: { side: 'outgoing', textColor: 'text', captionColor: 'urgent' },
   staff: { side: 'incoming', textColor: 'text', captionColor: 'muted' },
+  retracted: { side: 'incoming', textColor: 'muted', captionColor: 'muted' },
   yourTurn: { side: 'incoming', textColor: 'success', captionColor: 'muted' },
 } as const;
 
@@ -66,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
   patient: { borderColor: colors.primary, backgroundColor: colors.primary },
   failed: { borderColor: colors.urgent, backgroundColor: colors.card },
   staff: { borderColor: colors.divider, backgroundColor: colors.card },
+  retracted: { borderColor: colors.fieldBorder, borderStyle: 'dashed' },
   yourTurn: {
     width: '100%',
     maxWidth: '100%',

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Bubble } from './bubble';
 
 const STATE_ICONS = { sent: Check, read: CheckCheck };
+const STAFF_VARIANTS = { text: 'staff', your_turn: 'yourTurn', retracted: 'retracted' } as const;
 
 /** The API names no account but the caller's own. */
 export function isOwnMessage(message: Message): boolean {
@@ -31,11 +32,10 @@ export function DeliveredMessage({ message, practice, time }: DeliveredMessagePr
   const isFromStaff = message.sender === 'staff';
   const status = isFromStaff ? time : t(`messages.state.${state}`, { time });
   const caption = isOwnMessage(message) ? status : t('messages.caption', { sender, status });
-  const staffVariant = kind === 'your_turn' ? 'yourTurn' : 'staff';
   return (
     <View accessible role="group" aria-label={t('messages.spoken', { sender, body, status })}>
       <Bubble
-        variant={isFromStaff ? staffVariant : 'patient'}
+        variant={isFromStaff ? STAFF_VARIANTS[kind] : 'patient'}
         body={body}
         caption={caption}
         captionIcon={isFromStaff ? undefined : STATE_ICONS[state]}

@@ -1,5 +1,6 @@
+import type { Thread } from '@portal/domain';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import type { MessageHistory } from './message-history';
+import { applyRetractions, type MessageHistory } from './message-history';
 
 export const THREAD_LISTS_KEY = ['threads'];
 export const getThreadListKey = (patientId: string) => [...THREAD_LISTS_KEY, patientId];
@@ -16,6 +17,14 @@ export function updateHistory(
     getHistoryKey(threadId),
     (history) => history && update(history),
   );
+}
+
+/** Applies retractions to saved histories, so that they need not wait for the thread to open. */
+export function removeRetractedBodies(queryClient: QueryClient, threads: Thread[]): void {
+  for (const { id, retractedSequences } of threads) {
+    if (!retractedSequences?.length) continue;
+    updateHistory(queryClient, id, (history) => applyRetractions(history, retractedSequences));
+  }
 }
 
 /**

@@ -1,7 +1,25 @@
-import type { Message, Page } from '@portal/domain';
+import { type Message, type MessagePage, type Page, RETRACTED_MESSAGE_BODY } from '@portal/domain';
 
 /** The loaded messages of a thread, newest first. `nextCursor` leads to the older ones. */
-export type MessageHistory = Page<Message>;
+export type MessageHistory = MessagePage;
+
+/**
+ * Removes the bodies of the messages in `sequences`. The history keeps the sequences, because a
+ * page that was requested before a retraction can arrive after it.
+ */
+export function applyRetractions(
+  history: MessageHistory,
+  sequences: number[] = [],
+): MessageHistory {
+  const retracted = new Set([...(history.retractedSequences ?? []), ...sequences]);
+  if (retracted.size === 0) return history;
+  const items = history.items.map((message): Message =>
+    retracted.has(message.sequence)
+      ? { ...message, kind: 'retracted', body: RETRACTED_MESSAGE_BODY }
+      : message,
+  );
+  return { ...history, items, retractedSequences: [...retracted] };
+}
 
 /** Sets `state` to `read` on the messages of `sender` up to and including `sequence`. */
 export function applyReadMark(
@@ -32,7 +50,11 @@ export function mergeNewestPage(
   const newerItems = history.items.filter(({ sequence }) => sequence > newest.sequence);
   const olderItems = history.items.filter(({ sequence }) => sequence < oldest.sequence);
   const hasGap = olderItems.some(({ sequence }, index) => sequence !== oldest.sequence - index - 1);
-  if (hasGap || olderItems.length === 0) return { ...page, items: [...newerItems, ...page.items] };
+  // A history that the offline cache trimmed has no cursor to the messages before it.
+  const isTrimmed = history.nextCursor === null && history.items.at(-1)?.sequence !== 1;
+  if (hasGap || isTrimmed || olderItems.length === 0) {
+    return { ...page, items: [...newerItems, ...page.items] };
+  }
 
   const merged = { ...history, items: [...newerItems, ...page.items, ...olderItems] };
   const lastRead = page.items.find(({ sender, state }) => sender === 'patient' && state === 'read');
@@ -46,7 +68,8 @@ export function appendOlderPage(
   page: Page<Message>,
 ): MessageHistory {
   if (history.nextCursor !== cursor) return history;
-  return { items: [...history.items, ...page.items], nextCursor: page.nextCursor };
+  const extended = { ...page, items: [...history.items, ...page.items] };
+  return applyRetractions(extended, history.retractedSequences);
 }
 
 /** Ignores a message that is not the newest, because a sync or paging covers its sequence. */

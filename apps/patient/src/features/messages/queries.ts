@@ -2,7 +2,7 @@ import { type ApiClient, readAllPages, readResponse } from '@portal/api-client';
 import {
   createPageSchema,
   MAX_PAGE_SIZE,
-  MessageSchema,
+  MessagePageSchema,
   type Thread,
   ThreadSchema,
 } from '@portal/domain';
@@ -16,24 +16,35 @@ import {
   getHistoryKey,
   getThreadKey,
   getThreadListKey,
+  removeRetractedBodies,
   THREAD_LISTS_KEY,
   updateHistory,
 } from './message-cache';
-import { appendOlderPage, mergeNewestPage, type MessageHistory } from './message-history';
+import {
+  appendOlderPage,
+  applyRetractions,
+  mergeNewestPage,
+  type MessageHistory,
+} from './message-history';
 
-export function useThreads(patientId: string) {
-  const { api } = useAccount();
-  return useQuery({
+export function createThreadsQuery(api: ApiClient, patientId: string) {
+  return queryOptions({
     queryKey: getThreadListKey(patientId),
-    queryFn: () =>
-      readAllPages((cursor) =>
+    async queryFn({ client }) {
+      const threads = await readAllPages((cursor) =>
         readResponse(
           createPageSchema(ThreadSchema),
           api.GET('/threads', { params: { query: { patientId, cursor, limit: MAX_PAGE_SIZE } } }),
         ),
-      ),
-    ...useScreenRefresh(),
+      );
+      removeRetractedBodies(client, threads);
+      return threads;
+    },
   });
+}
+
+export function useThreads(patientId: string) {
+  return useQuery({ ...createThreadsQuery(useAccount().api, patientId), ...useScreenRefresh() });
 }
 
 export function createThreadQuery(api: ApiClient, threadId: string) {
@@ -60,7 +71,7 @@ export function useThread(threadId: string) {
 
 function fetchMessagePage(api: ApiClient, threadId: string, cursor?: string) {
   return readResponse(
-    createPageSchema(MessageSchema),
+    MessagePageSchema,
     api.GET('/threads/{id}/messages', { params: { path: { id: threadId }, query: { cursor } } }),
   );
 }
@@ -74,7 +85,8 @@ export function useMessageHistory(threadId: string, isSocketConnected: boolean) 
     async queryFn() {
       const page = await fetchMessagePage(api, threadId);
       outbox.acknowledgeMessages(page.items.map(({ id }) => id));
-      return mergeNewestPage(queryClient.getQueryData<MessageHistory>(queryKey), page);
+      const history = queryClient.getQueryData<MessageHistory>(queryKey);
+      return applyRetractions(mergeNewestPage(history, page), page.retractedSequences);
     },
     subscribed: useIsFocused(),
     // The server sends a hint once, so a failed sync polls too until it succeeds.

@@ -2,13 +2,12 @@ import type { Thread } from '@portal/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDateFormatter } from '../../locales/use-date-formatter';
+import { UnreadDot } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { createThemedStyles, radius } from '../../ui/theme';
 import type { OutboxEntry } from './outbox/outbox-store';
 
 const UNSENT_ICONS = { pending: Clock, failed: CircleAlert };
@@ -21,7 +20,6 @@ interface ThreadRowProps {
 
 export function ThreadRow({ thread, unsentEntries, onPress }: ThreadRowProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatDayAndTime } = useDateFormatter();
   const { practice, lastMessage, lastMessageAt, unreadCount } = thread;
   const isUnread = unreadCount > 0;
@@ -53,12 +51,8 @@ export function ThreadRow({ thread, unsentEntries, onPress }: ThreadRowProps) {
             </Text>
           </Row>
         </Column>
-        {isUnread && <View style={styles.unreadDot} />}
+        {isUnread && <UnreadDot />}
       </Row>
     </PressableCard>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  unreadDot: { width: 14, height: 14, borderRadius: radius.pill, backgroundColor: colors.primary },
-}));

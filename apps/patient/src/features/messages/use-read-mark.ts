@@ -1,14 +1,13 @@
-import { assertSuccess, getBackoffDelayMs, isTransientError } from '@portal/api-client';
+import { assertSuccess } from '@portal/api-client';
 import type { Thread } from '@portal/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from '../../session/account-context';
+import { READ_MARK_RETRIES } from '../../session/read-mark-retries';
 import { createHomeQuery } from '../home/queries';
 import { getThreadListKey, refreshQuery, updateHistory } from './message-cache';
 import { applyReadMark } from './message-history';
 import { useIsScreenLive } from './use-is-screen-live';
-
-const MAX_RETRY_COUNT = 3;
 
 /** Marks the thread as read up to `seenSequence`, which is undefined if nothing unread is seen. */
 export function useReadMark({ id, patientId }: Thread, seenSequence: number | undefined): void {
@@ -19,8 +18,7 @@ export function useReadMark({ id, patientId }: Thread, seenSequence: number | un
       assertSuccess(
         api.POST('/threads/{id}/read', { params: { path: { id } }, body: { sequence } }),
       ),
-    retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientError(error),
-    retryDelay: getBackoffDelayMs,
+    ...READ_MARK_RETRIES,
     onSuccess(_response, sequence) {
       updateHistory(queryClient, id, (history) =>
         applyReadMark(history, { sender: 'staff', sequence }),

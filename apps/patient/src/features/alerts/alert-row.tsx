@@ -1,0 +1,46 @@
+import type { Broadcast } from '@portal/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { UnreadDot } from '../../ui/badge';
+import { PressableCard } from '../../ui/card';
+import { Row, SplitRow } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { SeverityBadge } from './severity-badge';
+import { useAlertLabels } from './use-alert-labels';
+
+export function AlertRow({ alert }: { alert: Broadcast }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { publisher, publishedTime } = useAlertLabels(alert);
+  const { id, title, body, severity, readAt } = alert;
+  const isUnread = readAt === null;
+  const spokenParts = [
+    isUnread && t('alerts.unread'),
+    t(`alerts.severity.${severity}`),
+    title,
+    publisher,
+    publishedTime,
+  ];
+
+  return (
+    <PressableCard
+      spokenLabel={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Alert', { alertId: id })}
+    >
+      <SplitRow>
+        <SeverityBadge severity={severity} />
+        {isUnread && (
+          <Row gap="sm">
+            <Text variant="smallLabel" color="primary">
+              {t('alerts.unread')}
+            </Text>
+            <UnreadDot />
+          </Row>
+        )}
+      </SplitRow>
+      <Text variant="heading">{title}</Text>
+      <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text>
+      <Text variant="small" color="muted">{`${publisher} · ${publishedTime}`}</Text>
+    </PressableCard>
+  );
+}

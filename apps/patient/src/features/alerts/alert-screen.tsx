@@ -1,0 +1,70 @@
+import type { Broadcast } from '@portal/domain';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+import { CallOfficeButton } from '../../layout/call-office-button';
+import { EmergencyLine } from '../../layout/emergency-line';
+import { PatientScreen } from '../../layout/patient-screen';
+import { QueryContent } from '../../layout/query-content';
+import type { ScreenProps } from '../../navigation/screen-params';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/content-states';
+import { Column, Row } from '../../ui/stack';
+import { Heading, Text } from '../../ui/text';
+import { useSelectItemPatient } from '../patients/patient-switching';
+import { useSelectedPatient } from '../patients/selected-patient-context';
+import { useAlert } from './queries';
+import { SeverityBadge } from './severity-badge';
+import { useAlertLabels } from './use-alert-labels';
+import { useAlertReadMark } from './use-alert-read-mark';
+
+/** An alert can have several patients, so the selection changes only if it is none of them. */
+function useSelectRecipient({ patientIds }: Broadcast): void {
+  const selectedId = useSelectedPatient().id;
+  const [patientId] = patientIds;
+  useSelectItemPatient(patientId && !patientIds.includes(selectedId) ? { patientId } : undefined);
+}
+
+function AlertDetails({ alert }: { alert: Broadcast }) {
+  const { t } = useTranslation();
+  const { publisher, publishedTime, expiryTime } = useAlertLabels(alert);
+  useSelectRecipient(alert);
+  useAlertReadMark(alert);
+  return (
+    <>
+      <Card>
+        <Row>
+          <SeverityBadge severity={alert.severity} />
+        </Row>
+        <Heading variant="display">{alert.title}</Heading>
+        <Column gap="lg">
+          <Text variant="small" color="muted">{`${publisher} · ${publishedTime}`}</Text>
+          <Text selectable>{alert.body}</Text>
+          {expiryTime !== null && (
+            <Text variant="small" color="muted">
+              {t('alerts.expires', { time: expiryTime })}
+            </Text>
+          )}
+        </Column>
+      </Card>
+      {alert.practice && <CallOfficeButton practice={alert.practice} />}
+    </>
+  );
+}
+
+export function AlertScreen({ route, navigation }: ScreenProps<'Alert'>) {
+  const { t } = useTranslation();
+  const query = useAlert(route.params.alertId, useSelectedPatient().id);
+  const endedState = (
+    <EmptyState icon={BellOff} title={t('alerts.endedTitle')} message={t('alerts.ended')}>
+      <Button label={t('alerts.seeAll')} onPress={() => navigation.popTo('Alerts')} />
+    </EmptyState>
+  );
+  return (
+    <PatientScreen title={t('alerts.detailTitle')} footer={<EmergencyLine />}>
+      <QueryContent query={query}>
+        {(alert) => (alert ? <AlertDetails alert={alert} /> : endedState)}
+      </QueryContent>
+    </PatientScreen>
+  );
+}
