@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
+import { createPhoneNotifier } from './phone/notifier';
 import { createPhoneServices } from './phone/phone-services';
 import { createApp } from './src/create-app';
 
-registerRootComponent(createApp(createPhoneServices()));
+registerRootComponent(createApp({ ...createPhoneServices(), notifier: createPhoneNotifier() }));

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationHandler } from '../features/notifications/notification-handler';
 import { useServices } from '../session/services-context';
 import { PALETTES, useThemeName } from '../ui/theme';
 import { createLinkingOptions } from './linking';
@@ -17,7 +18,7 @@ const NAVIGATION_THEMES = {
 
 export function AppNavigation() {
   const { t } = useTranslation();
-  const { linking } = useServices();
+  const { linking, notifier } = useServices();
   const linkingOptions = useMemo(() => createLinkingOptions(linking), [linking]);
   return (
     <NavigationContainer
@@ -27,6 +28,7 @@ export function AppNavigation() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <RootNavigator />
+      {notifier && <NotificationHandler notifier={notifier} />}
     </NavigationContainer>
   );
 }
