@@ -1,9 +1,10 @@
 import memoizeOne from 'memoize-one';
 import { filterAffirmedMentions } from './negation';
 import { findMentions, type Mention } from './phrase-trie';
+import { SCORE_THRESHOLD } from './phrases/score';
 import { UNCONDITIONAL_PHRASES } from './phrases/urgency';
 import { hasValueInRange } from './readings';
-import type { Finding, PhraseList } from './sign';
+import type { Finding, PhraseList, Sign } from './sign';
 import { buildSignIndex, type SignIndex } from './sign-index';
 import { SENTENCE_END, tokenizeText } from './tokenize';
 
@@ -43,6 +44,15 @@ function collectFindings(
   return findings;
 }
 
+function findMatchingSigns(index: SignIndex, findings: ReadonlySet<Finding>): Sign[] {
+  const candidates = new Set(
+    [...findings].flatMap((finding) => [...(index.signsByFinding.get(finding) ?? [])]),
+  );
+  return [...candidates].filter(
+    ({ withAnyOf }) => withAnyOf?.some((finding) => findings.has(finding)) ?? true,
+  );
+}
+
 /** Takes time linear in the length of `body`: every look-ahead and look-behind is bounded. */
 export function isPossibleEmergency(body: string): boolean {
   const plainText = body.toLowerCase().replace(NON_LETTERS, ' ');
@@ -52,7 +62,7 @@ export function isPossibleEmergency(body: string): boolean {
   const index = getSignIndex();
   const mentions = findMentions(index.trie, tokens);
   const findings = collectFindings(index, filterAffirmedMentions(mentions, tokens), tokens);
-  return [...findings]
-    .flatMap((finding) => [...(index.signsByFinding.get(finding) ?? [])])
-    .some(({ withAnyOf }) => withAnyOf?.some((finding) => findings.has(finding)) ?? true);
+  const signs = findMatchingSigns(index, findings);
+  if (signs.some(({ points }) => points === undefined)) return true;
+  return signs.reduce((score, { points = 0 }) => score + points, 0) >= SCORE_THRESHOLD;
 }

@@ -1,11 +1,5 @@
 import type { Mention } from './phrase-trie';
-import {
-  CLAUSE_STARTERS,
-  LIST_CONJUNCTIONS,
-  NEGATIONS,
-  PSEUDO_NEGATIONS,
-  ROUTINE_PHRASES,
-} from './phrases/grammar';
+import { CLAUSE_STARTERS, LIST_CONJUNCTIONS, NEGATIONS, ROUTINE_PHRASES } from './phrases/grammar';
 import { SENTENCE_END, tokenizeText } from './tokenize';
 
 const NEGATED_TOKEN_COUNT = 3;
@@ -32,8 +26,11 @@ export function filterAffirmedMentions(
   mentions: readonly Mention[],
   tokens: readonly string[],
 ): Mention[] {
+  // A negation that starts a longer phrase ("not sure", "not moving") negates nothing.
   const pseudoNegationStarts = new Set(
-    mentions.filter(({ phraseList }) => phraseList === PSEUDO_NEGATIONS).map(({ start }) => start),
+    mentions
+      .filter(({ phraseList, start, end }) => phraseList !== NEGATIONS && end - start > 1)
+      .map(({ start }) => start),
   );
   const isExcluded = tokens.map(() => false);
   for (const { phraseList, start, end } of mentions) {

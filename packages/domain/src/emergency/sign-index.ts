@@ -7,6 +7,7 @@ import { INFECTION_AND_DIABETES_SIGNS } from './phrases/infection-and-diabetes';
 import { INJURY_AND_POISONING_SIGNS } from './phrases/injury-and-poisoning';
 import { MENTAL_HEALTH_SIGNS } from './phrases/mental-health';
 import { PREGNANCY_AND_CHILD_SIGNS } from './phrases/pregnancy-and-children';
+import { SCORED_SIGNS } from './phrases/score';
 import { URGENCY_SIGNS } from './phrases/urgency';
 import type { Finding, PhraseList, Sign } from './sign';
 
@@ -25,6 +26,7 @@ const SIGNS = [
   ...INJURY_AND_POISONING_SIGNS,
   ...MENTAL_HEALTH_SIGNS,
   ...PREGNANCY_AND_CHILD_SIGNS,
+  ...SCORED_SIGNS,
   ...URGENCY_SIGNS,
 ];
 

@@ -16,6 +16,8 @@ export interface Sign {
   name: string;
   anyOf: readonly Finding[];
   withAnyOf?: readonly Finding[];
+  /** Added once to the message's score. A sign without `points` flags the message by itself. */
+  points?: number;
 }
 
 /** A phrase from every list, in any order, within a few words in one sentence. */
@@ -26,4 +28,10 @@ export function requireNearby(...phraseLists: PhraseList[]): Finding {
 /** One of `labels`, shortly followed by a number in one of `valueRanges`. */
 export function requireReading(labels: PhraseList, ...valueRanges: ValueRange[]): Finding {
   return { phraseLists: [labels], valueRanges };
+}
+
+/** Repeats `template` for every integer in the range, with the integer replacing "#". */
+export function listNumberedPhrases(template: PhraseList, [min, max]: ValueRange): PhraseList {
+  const values = Array.from({ length: max - min + 1 }, (_, index) => min + index);
+  return values.map((value) => template.replaceAll('#', String(value))).join(', ');
 }

@@ -9,7 +9,7 @@ const SPOKEN_FRACTION = /(\d)s? ?(?:over|sobre|\/) ?(?=\d)/g;
 const GLUCOSE_UNIT = /mg\/dl/g;
 const TOKEN = /[a-z]+|\d+(?:[./:]\d+)*|[.,]/g;
 const LINE_BREAK_BEFORE_CAPITAL = /\n(?=[A-Z][^A-Z]|[-*•])/g;
-const SUFFIX = /(?:ing|ed|[aeo]s?|s)$/;
+const SUFFIX = /(?:ing|ed|e?ly|ness|[aeo]s?|s)$/;
 /** Shorter stems collide: "note" would become "not". */
 const MIN_STEM_LENGTH = 4;
 

@@ -44,6 +44,30 @@ test.for([
   expect(isPossibleEmergency(`My glucose is ${value}`)).toBe(expected);
 });
 
+test('a negation that starts a listed phrase does not negate the following words', () => {
+  expect(isPossibleEmergency('I have not kept water down')).toBe(true);
+});
+
+test('a score below the threshold does not match', () => {
+  expect(isPossibleEmergency('I am dizzy today')).toBe(false);
+});
+
+test('the points of different signs are summed', () => {
+  expect(isPossibleEmergency('I am dizzy and feverish today')).toBe(true);
+});
+
+test('a sign with several mentions scores once', () => {
+  expect(isPossibleEmergency('I am dizzy, woozy and lightheaded today')).toBe(false);
+});
+
+test('negative points lower the score', () => {
+  expect(isPossibleEmergency('I am slightly dizzy and feverish today')).toBe(false);
+});
+
+test('negative points do not cancel a sign without points', () => {
+  expect(isPossibleEmergency('Slightly slurred speech, otherwise fine. Refill please')).toBe(true);
+});
+
 test('an empty message does not match', () => {
   expect(isPossibleEmergency('')).toBe(false);
 });

@@ -1,40 +1,48 @@
 import { requireNearby, type Sign } from '../sign';
+import { FEVER, GUT_BLEEDING, JAUNDICE, PALLOR, PROSTRATION } from './symptoms';
 import {
   ABDOMEN,
   BLEEDING,
+  BLOOD,
   DIZZINESS,
-  FEVER,
+  DROWSINESS,
   PAIN,
   SEVERE,
+  STOOL,
   SUDDEN,
   SWELLING,
   VOMITING,
   WEAKNESS,
 } from './vocabulary';
 
-const STOOL = 'stool, poop, poo, bowel movement, BM, diarrhea, heces, popó, caca, evacuaciones';
-const TESTICLE = 'testicle, testicular, scrotum, testículo, escroto';
-const FLUIDS = 'anything, nothing, water, fluids, liquids, sips, nada, agua, líquidos';
+const TESTICLE = `escroto, left ball, left nut, right ball, right nut, scrotum, testicle,
+  testicular, testículo, testis`;
+const FLUIDS = `agua, anything, fluids, food, líquidos, liquids, nada, nothing, sips, steroids,
+  water`;
 
 export const ABDOMEN_SIGNS: Sign[] = [
   {
     name: 'Bleeding from the gut or bladder',
     anyOf: [
-      requireNearby(STOOL, 'black, tarry, tar, maroon, jelly, negro'),
+      requireNearby(STOOL, 'black, jelly, maroon, negro, tar, tarry'),
       requireNearby(
         VOMITING,
-        'up blood, red blood, with blood, like blood, bloody, coffee grounds, sangre',
+        `${BLOOD}, black, blood in it, bright red, coffee grinds, coffee grounds, como café,
+        dark red, like blood, negro, red in it`,
       ),
       requireNearby(
-        'toilet, rectum, rectal, stool, urine',
-        'lot of blood, full of blood, filled with blood, clots',
+        `bottom, bowl, diarrhea, obrando, orina, orinando, pee, peeing, poop, rectal, recto, rectum,
+        stool, toilet, urine`,
+        `clots, coágulos, dark blood, dark red, filled with blood, full of blood, just blood,
+        lot of blood, mucha sangre, only blood, pura sangre, pure blood, turned red`,
       ),
-      'vomiting blood, blood in my vomit, like coffee grounds',
+      `bleeding from my rectum, blood in my vomit, bloody diarrhea, diarrea con sangre,
+      like coffee grounds, pooping blood, vomiting blood`,
     ],
   },
   {
     name: 'Blood loss with poor circulation',
-    anyOf: [BLEEDING, 'red blood, blood in my stool, heavy period'],
+    anyOf: [BLEEDING, 'heavy period, period is so heavy, red blood', ...GUT_BLEEDING],
     withAnyOf: [DIZZINESS, WEAKNESS, 'pale, pálido'],
   },
   {
@@ -44,7 +52,8 @@ export const ABDOMEN_SIGNS: Sign[] = [
       requireNearby(ABDOMEN, PAIN, SUDDEN),
       requireNearby(
         ABDOMEN,
-        'rigid, rock hard, hard and swollen, swollen and hard, distended, dura',
+        `can't touch, distended, dura, hard and swollen, hard as a rock, like a board, like a drum,
+        rigid, rock hard, swollen and hard`,
       ),
     ],
   },
@@ -52,38 +61,68 @@ export const ABDOMEN_SIGNS: Sign[] = [
     name: 'Abdominal pain with a warning sign',
     anyOf: [
       requireNearby(ABDOMEN, PAIN),
-      requireNearby('right side, left side, right ribs, under my ribs', PAIN),
+      requireNearby('left side, right ribs, right side, under my ribs', PAIN),
     ],
     withAnyOf: [
       ...FEVER,
       requireNearby(PAIN, SEVERE),
-      `lower right, right lower, can't stand up, can't walk, barely walk, hurts to walk, doubled over,
-      through to my back, radiating to my back, can't pass gas, not passed gas, keep vomiting,
-      keep throwing up, yellow, jaundice, abajo a la derecha, lado derecho`,
+      `abajo a la derecha, barely walk, can't pass gas, can't stand up, can't walk, doubled over,
+      hurts to walk, jaundice, keep throwing up, keep vomiting, lado derecho, lower right,
+      not passed gas, radiating to my back, right lower, through to my back, va a la espalda,
+      yellow`,
+      ...JAUNDICE,
+      ...GUT_BLEEDING,
+      PALLOR,
+      requireNearby(
+        PAIN,
+        'empeorando, getting worse, keeps building, worsening',
+        'all day, all night, horas, hours, overnight, today',
+      ),
+      'every bump, hurts to move, into my back, low on the right',
     ],
   },
   {
-    name: 'Bowel obstruction or kidney stone',
+    name: 'Vomiting with obstruction, a stone or a high-risk condition',
     anyOf: [VOMITING],
     withAnyOf: [
-      "can't pass gas, not passed gas, no bowel movement, flank, kidney stone, to my groin",
+      "can't pass gas, flank, kidney stone, no bowel movement, not passed gas, to my groin",
       requireNearby(PAIN, SEVERE),
+      `Addisons, adrenal insufficiency, belly is hard, distended, gastric bypass, hernia,
+      not had a BM, not had a bowel movement, not pooped, ostomy, shunt, stoma, stomach is hard`,
+      requireNearby(PAIN, SUDDEN),
+      requireNearby(VOMITING, 'green, verde'),
+      requireNearby(ABDOMEN, SWELLING),
     ],
   },
   {
     name: 'Dehydration or urinary retention',
     anyOf: [
       requireNearby(
-        "can't keep, not keep, not kept, can't hold, barely keep, not stay, no retiene, no puedo retener, no tolera",
+        `barely keep, can't hold, can't keep, no puedo retener, no retiene, no tolera, not keep,
+        not stay`,
         FLUIDS,
       ),
       requireNearby(
         VOMITING,
-        "nonstop, non stop, can't stop, not stop, not stopped, everything, every hour, all day, all night, no para, sin parar, todo",
+        `10 times, 15 times, 20 times, 6 times, 7 times, 8 times, all day, all night, can't stop,
+        constantly, dozen times, eight times, every hour, everything, no para, non stop, nonstop,
+        not stop, not stopped, over and over, seven times, sin parar, six times, ten times,
+        toda la noche, todo`,
       ),
-      `nothing stays down, can't pee, can't urinate, can't pass urine, not peed, not peeing,
-      not urinated, barely peed, barely peeing, barely urinating, no urine, no puedo orinar,
-      no ha orinado, no he orinado, no orina`,
+      `barely peed, barely peeing, barely urinating, can't empty my bladder,
+      can't keep my meds down, can't keep my pills down, can't pass urine, can't pee, can't urinate,
+      no ha orinado, no he orinado, no he podido orinar, no orina, no puedo hacer pipí,
+      no puedo orinar, no urine, not making urine, not passed urine, not peed, not peeing,
+      not urinated, nothing stays down, stopped peeing`,
+      requireNearby(
+        'catheter, foley, nephrostomy, sonda',
+        'blocked, clogged, not draining, nothing, stopped draining, tapada',
+      ),
+      requireNearby('bladder, vejiga', 'burst, explode, reventar, so full'),
+      requireNearby(
+        'orinar, pee, peeing, urinate, urinating',
+        'just drops, no sale nada, nothing comes out, only dribbles, only drops',
+      ),
     ],
   },
   {
@@ -91,7 +130,28 @@ export const ABDOMEN_SIGNS: Sign[] = [
     anyOf: [
       requireNearby(TESTICLE, PAIN),
       requireNearby(TESTICLE, SWELLING),
-      requireNearby('erection, erección', 'hours, not go down, horas'),
+      requireNearby('erección, erection', 'horas, hours, not go down'),
     ],
+  },
+  {
+    name: 'Trapped hernia',
+    anyOf: [
+      requireNearby(
+        'bulge, hernia, lump in my groin',
+        "can't push, hard, no se mete, not go back, purple, stuck",
+      ),
+      requireNearby('hernia', PAIN, SEVERE),
+    ],
+  },
+  {
+    name: 'Liver failure or blocked bile duct',
+    anyOf: [...JAUNDICE, 'ascites, cirrhosis, cirrosis'],
+    withAnyOf: [...FEVER, DROWSINESS, requireNearby(ABDOMEN, SWELLING)],
+  },
+  {
+    name: 'Vomiting with poor circulation',
+    points: 1,
+    anyOf: [VOMITING],
+    withAnyOf: [DIZZINESS, PROSTRATION],
   },
 ];

@@ -1,23 +1,30 @@
 import { requireNearby, requireReading, type Sign } from '../sign';
+import { FEVER, HEADACHE, STIFF_NECK } from './symptoms';
 import {
   BLOOD_PRESSURE,
-  HEADACHE,
+  DIFFICULTY,
+  DIZZINESS,
+  INFLAMED,
   NUMBNESS,
   PAIN,
   RECENT,
   SEVERE,
-  STIFF_NECK,
   SUDDEN,
+  SWELLING,
   VISION_CHANGE,
+  VOMITING,
   WEAKNESS,
 } from './vocabulary';
 
-const ONE_SIDE = `one side, left side, right side, half of my body, left arm, right arm, one arm, left leg,
-  right leg, arm and leg, face, un lado, brazo izquierdo, brazo derecho, cara`;
-const HEAD_PAIN =
-  'headache, head pain, head hurts, pain in my head, dolor de cabeza, duele la cabeza';
-const VISION = 'vision, sight, eyesight, eye, vista, ojo, veo';
-const SEIZURE = 'seizure, convulsion, ataque epiléptico';
+const ONE_SIDE = `arm and leg, both legs, brazo derecho, brazo izquierdo, cara, cheek and hand,
+  dos piernas, face, half of my body, hand and foot, hand and leg, lado derecho, lado izquierdo,
+  left arm, left cheek, left half, left leg, left side, medio cuerpo, mitad del cuerpo, one arm,
+  one side, right arm, right cheek, right half, right leg, right side, un lado, whole side`;
+const HEAD_PAIN = `dolor de cabeza, duele la cabeza, duele muchísimo la cabeza, head ache,
+  head hurts, head is killing, head is pounding, head is throbbing, head pain, headache,
+  pain in my head`;
+const VISION = 'eye, eyesight, ojo, sight, veo, vision, vista';
+const SEIZURE = 'ataque epiléptico, convulsion, seizure';
 
 export const BRAIN_AND_EYE_SIGNS: Sign[] = [
   {
@@ -27,62 +34,123 @@ export const BRAIN_AND_EYE_SIGNS: Sign[] = [
       requireNearby(ONE_SIDE, WEAKNESS),
       requireNearby(
         ONE_SIDE,
-        "can't move, can't lift, not move, heavy, dragging, clumsy, no puedo mover",
+        `can't control, can't lift, can't move, can't raise, can't use, clumsy, dragging, hanging,
+        limp, no mueve, no puedo levantar, no puedo mover, not cooperating, not move, not moving,
+        not work right, sin poder mover, useless`,
       ),
       requireNearby(
-        'face, facial, mouth, smile, cara, boca',
-        'droop, droopy, crooked, lopsided, uneven, sagging, caída, torcida, chueca',
+        'boca, cara, face, facial, mouth, smile',
+        `caída, chueca, crooked, dribbles, droop, droopy, dropped, enchuecó, looks different on,
+        lopsided, lower than, pulling to one side, sagging, torcida, uneven`,
       ),
       requireNearby(
-        'speech, words, palabras',
-        'garbled, jumbled, wrong, mixed up, not come out, nonsense',
+        'palabras, sentences, speaking, speech, talking, words',
+        `come out wrong, coming out wrong, garbled, gibberish, jumbled, mixed up, nonsense,
+        not come out, not coming out, scrambled`,
       ),
       requireNearby(SUDDEN, NUMBNESS),
       requireNearby(SUDDEN, WEAKNESS),
       requireNearby(
         SUDDEN,
-        "balance, dizzy, can't walk, can't stand, can't hear, deaf, equilibrio",
+        "balance, can't hear, can't stand, can't walk, deaf, dizzy, equilibrio",
       ),
-      `slurred, slurring, paralyzed, trouble speaking, difficulty speaking, trouble talking,
-      can't get the words, trouble getting words, trouble finding words, can't find words, habla raro,
-      no puedo hablar, arrastra las palabras, paralizado`,
+      `arrastra las palabras, can't find words, can't get my words out, can't get the words,
+      can't think of the words, difficulty speaking, falling to the left, falling to the right,
+      habla enredado, habla raro, hablando enredado, hablando raro, leaning to one side,
+      like I am drunk, lost the use of, no puedo hablar, no se le entiende, not do what I tell it,
+      paralizado, paralyzed, slur, slurred, slurring, sounds drunk, speech is off, talking funny,
+      traba la lengua, trouble finding words, trouble getting words, trouble speaking,
+      trouble talking, wrong words`,
+      requireNearby(
+        DIZZINESS,
+        `barely walk, can't stand, can't walk, keep falling, no puedo caminar, staggering,
+        stumbling`,
+      ),
+      requireNearby(
+        'half of my body, side of my body, side of my face',
+        'pins and needles, tingling, tingly',
+      ),
+      requireNearby('arm and leg, left arm, left side, one side, right arm, right side', 'heavy'),
+      requireNearby(
+        'speech',
+        `changed, different, funny, hard to understand, muddled, mumbled, mushy, slow, strange,
+        thick, unclear, weird`,
+      ),
     ],
   },
   {
     name: 'Confusion or reduced consciousness',
     anyOf: [
-      `faint, passed out, blacked out, collapsed, unconscious, unresponsive, lost consciousness,
-      loss of consciousness, woke up on the floor, disoriented, delirious, incoherent, lethargic,
-      seems confused, acting confused, more confused, became confused, woke up confused,
-      confused and, and confused, new confusion, not know where I, not recognize us, seems out of it,
-      hard to wake, difficult to wake, can't wake, not wake up, barely wake, barely awake, barely responding, hard to keep awake,
-      desmayo, desmayado, desmayar, inconsciente, perdió el conocimiento, desorientado, no despierta,
-      no reacciona, no reconoce, cuesta despertarlo, difícil despertarlo`,
-      requireNearby(SUDDEN, 'confused, confusion, confundido'),
+      `acting confused, acting drunk, and confused, babbling nonsense, barely awake,
+      barely responding, barely rouse, barely wake, became confused, black out, blacked out,
+      blacking out, blank stare, came to on the floor, can't keep her awake, can't remember where I,
+      can't rouse, can't stay awake, can't wake, collapsed, confused and, cosas sin sentido,
+      cuesta despertarlo, delirando, delirious, desmayado, desmayar, desmayo, desorientado,
+      desvanecí, desvaneció, difficult to wake, difícil despertarlo, disoriented,
+      everything went black, faint, found her on the floor, found myself on the floor,
+      getting confused, hard to keep awake, hard to rouse, hard to wake, incoherencias, incoherent,
+      inconsciente, just staring, keeled over, knocked myself out, lethargic, loss of consciousness,
+      lost consciousness, mixed up today, more confused, new confusion, next thing I knew,
+      next thing I remember, no despierta, no la puedo despertar, no me conoce, no reacciona,
+      no reconoce, no responde, no sabe dónde, no sabe quién, not come around, not know my name,
+      not know what day, not know where I, not know who I, not making sense, not recognize us,
+      not responding to us, not wake up, not waking, pass out, passed out, passing out,
+      perdió el conocimiento, seems confused, seems mixed up, seems out of it, slumped over,
+      so confused, staring into space, talking nonsense, unconscious, unresponsive, what year it is,
+      woke up confused, woke up on the floor, woke up with people`,
+      requireNearby(SUDDEN, 'confundido, confused, confusion'),
+      requireNearby('desperté, woke up', 'floor, ground, piso, suelo'),
+      requireNearby(
+        'abuelo, dad, esposo, father, grandma, grandpa, husband, mamá, mom, mother, papá, wife',
+        'confundido, confused',
+      ),
     ],
   },
   {
     name: 'Seizure',
     anyOf: [
-      'seizing, having a seizure, convulsing, eyes rolled back, convulsionando, tuvo una convulsión',
+      `convulsing, convulsionando, convulsionó, dio un ataque, eyes rolled back, eyes rolled up,
+      grand mal, having a seizure, ojos en blanco, seizing, tuvo una convulsión`,
       requireNearby(SEIZURE, RECENT),
-      requireNearby(SEIZURE, 'first, another, minutes, like, think, now, again, still'),
-      requireNearby('jerking, shaking, twitching', 'went stiff, not respond'),
+      requireNearby(SEIZURE, 'again, another, first, like, long, minutes, now, still, think'),
+      requireNearby(
+        'jerking, shaking, twitching',
+        'all four limbs, foaming, not respond, went stiff',
+      ),
+      requireNearby(
+        'ataque, episode, fit, spell',
+        'jerking, shaking, staring, stiff, temblaba, twitching',
+      ),
+      requireNearby(
+        'arms, body, legs, limbs',
+        'jerking, shaking, twitching',
+        'rhythmic, uncontrollably, violently',
+      ),
+      'espuma por la boca, foaming at the mouth',
     ],
   },
   {
     name: 'Sudden or worst headache',
-    anyOf: ['thunderclap', requireNearby(HEAD_PAIN, SEVERE), requireNearby(HEAD_PAIN, SUDDEN)],
+    anyOf: [
+      'thunderclap',
+      requireNearby(HEAD_PAIN, SEVERE),
+      requireNearby(HEAD_PAIN, SUDDEN),
+      'worst migraine',
+    ],
   },
   {
     name: 'Headache with a warning sign',
+    points: 4,
     anyOf: HEADACHE,
     withAnyOf: [
       STIFF_NECK,
       VISION_CHANGE,
       requireReading(BLOOD_PRESSURE, [170, 300]),
-      'worst I have ever, worst of my life, never felt, like nothing, unlike, confused, confundido',
+      `came on in seconds, confundido, confused, exploded, like a bat, like nothing, never felt,
+      never had a headache, never had anything like, never had one like, nunca me había, pupil,
+      shunt, unlike, worst ever, worst I have ever, worst of my life`,
       requireNearby('jaw, mandíbula', 'chew, masticar'),
+      VOMITING,
     ],
   },
   {
@@ -90,31 +158,90 @@ export const BRAIN_AND_EYE_SIGNS: Sign[] = [
     anyOf: [
       requireNearby(
         VISION,
-        'curtain, shadow, veil, flashes, went black, went dark, cortina, sombra, destellos',
+        `black specks, black spot, blind spot, cobwebs, cortina, curtain, dark spot, destellos,
+        dimmed, flashes, flashing, lightning, mancha negra, shade, shadow, sombra, sparks, veil,
+        went black, went dark, went gray, went out`,
       ),
-      requireNearby('vision, sight, eyesight, blurry, vista, veo', SUDDEN),
+      requireNearby("blurry, can't see, eyesight, sight, veo, vision, vista", SUDDEN),
       requireNearby('eye, ojo', PAIN, VISION_CHANGE),
       requireNearby('eye, ojo', PAIN, SEVERE),
       requireNearby(
         'eye, ojo',
-        "can't see, bleach, chemical, cleaner, splashed, metal, cloro, químico, no veo",
+        `acid, barely see, bleach, blind, can't see, casi no veo, chemical, cleaner, cloro,
+        dejé de ver, flew in, lye, metal, no puedo ver, no veo, piece of glass, poked, químico,
+        splashed, stabbed`,
       ),
-      requireNearby('floaters', 'new, shower, lots, bunch, flashes'),
-      `lost vision, losing vision, loss of vision, vision loss, lost sight, went blind, double vision,
-      seeing double, flashes of light, halos around, perdí la vista, veo doble`,
+      requireNearby('floaters', 'bunch, flashes, lots, new, shower'),
+      `dejé de ver, double vision, flashes of light, going blind, halos around, loss of vision,
+      lost sight, lost vision, perdí la vista, pupil is bigger, pupils are different,
+      rings around lights, see two of, seeing double, sight is gone, veo doble, visión doble,
+      vision is doubled, vision is gone, vision loss, vista doble, went blind`,
+      requireNearby('pupil', 'bigger, larger, unequal, uneven'),
     ],
   },
   {
     name: 'Spinal cord compression',
-    anyOf: ['back, sciatica, spine, disc, espalda, ciática'],
+    points: 6,
+    anyOf: ['back, ciática, disc, espalda, sciatica, spine'],
     withAnyOf: [
       requireNearby(
         NUMBNESS,
-        'groin, saddle, between my legs, inner thighs, genitals, private, buttocks, wipe, both legs, ingle, entre las piernas',
+        `between my legs, both legs, buttocks, entre las piernas, genitals, groin, ingle,
+        inner thighs, private, saddle, wipe`,
       ),
-      requireNearby('bladder, bowel, urine, pee, orina', "control, can't hold, accident, leaking"),
+      requireNearby('bladder, bowel, orina, pee, urine', "accident, can't hold, control"),
       requireNearby('legs, piernas', WEAKNESS),
-      'wet myself, wetting myself, peed myself, soiled myself, incontinent',
+      'incontinent, peed myself, soiled myself, wet myself, wetting myself',
+      "can't feel my legs, can't move my legs, foot drop, foot is dragging",
+      requireNearby('pee, stool, urine', 'leaking', 'now, started, today, without'),
+      requireNearby("can't feel, can't tell", 'need to go, pee, peeing'),
     ],
+  },
+  {
+    name: 'Progressive weakness',
+    anyOf: [
+      requireNearby('arms and legs, both arms, both legs, dos piernas', WEAKNESS),
+      requireNearby(
+        `${NUMBNESS}, ${WEAKNESS}, hormigueo, tingling`,
+        'creeping up, moving up, spreading up, subiendo',
+      ),
+      "can't feel my legs, can't move my legs",
+    ],
+  },
+  {
+    name: 'Infection around the brain or eye',
+    anyOf: FEVER,
+    withAnyOf: [
+      'light bothers, light hurts, light sensitivity, molesta la luz, sensitive to light',
+      requireNearby('eye, eyelid, ojo', 'bulging, hurts to move, swollen shut'),
+      requireNearby('cara, face, jaw, mandíbula, under my tongue', SWELLING),
+    ],
+  },
+  {
+    name: 'Painful red eye',
+    points: 2,
+    anyOf: [requireNearby('eye, ojo', PAIN)],
+    withAnyOf: [INFLAMED, VISION_CHANGE],
+  },
+  {
+    name: 'Numbness or weakness that affects walking',
+    points: 3,
+    anyOf: [NUMBNESS, WEAKNESS],
+    withAnyOf: [requireNearby('caminar, stand, walk', DIFFICULTY)],
+  },
+  {
+    name: 'Headache with a newly stiff neck',
+    anyOf: [STIFF_NECK],
+    withAnyOf: [requireNearby('headache', 'bad, days, since, today')],
+  },
+  {
+    name: 'Jerking with loss of awareness',
+    anyOf: ['jerking, shaking, twitching, went stiff'],
+    withAnyOf: ['eyes rolled, not answer, not remember, not respond, peed myself, wet myself'],
+  },
+  {
+    name: 'Eye injury',
+    points: 5,
+    anyOf: [requireNearby('eye, ojo', 'golpe, hit, pegó, punched, scratched, shot, struck')],
   },
 ];

@@ -1,13 +1,14 @@
 /** Dropped from messages and phrases, so "pain in my chest" equals "pain chest". No accents. */
 export const FILLER_WORDS = `a, an, the, my, his, her, him, their, our, your, me, of, in, on, to,
-  at, am, is, are, was, were, be, been, being, has, have, had, do, does, did, will, very,
-  really, quite, pretty, bit, little, kind, kinda, some, any, also, even, el, la, los, las, un, una,
-  de, del, en, al, mi, mis, su, sus, se, le, lo, ha, esta, estan, estoy, estado, tengo, tiene,
-  tenido, muy, poco`;
+  at, am, is, are, was, were, be, been, being, has, have, had, do, does, did, will, very, really,
+  quite, pretty, bit, little, kind, kinda, some, any, also, even, el, la, los, las, un, una, de,
+  del, en, al, mi, mis, su, sus, se, le, lo, ha, esta, estan, estoy, estado, tengo, tiene, tenido,
+  muy, poco, super, sort, somewhat, ya, algo, estaba, realy, rly, verry`;
 
 /** Contractions, pronouns and common misspellings, by the word that replaces them. No accents. */
 export const WORD_VARIANTS = {
-  not: 'dont, doesnt, didnt, isnt, arent, wasnt, hasnt, havent, wont, wouldnt',
+  not: `dont, doesnt, didnt, isnt, arent, wasnt, hasnt, havent, wont, wouldnt, havnt, dosent,
+  doesent, didint, aint`,
   cant: 'cannot, couldnt, unable',
   i: 'im, ive, he, hes, she, shes, we, weve, they',
   it: 'its',
@@ -19,8 +20,37 @@ export const WORD_VARIANTS = {
   throw: 'threw, thrown',
   barely: 'hardly',
   puedo: 'puede, pude, pudo, podido',
-  breath: 'breth, breathng, brething, breating',
-  vomit: 'vomitting, vomitted, vomitando, vomitado, vomitar',
+  keep: 'kept',
+  lost: 'lose, losing',
+  hurt: 'hurtin, herts',
+  night: 'nite',
+  sleepy: 'sleepier',
+  week: 'wk, wks',
+  hour: 'hrs',
+  minute: 'min, mins',
+  pain: 'pian, pians, paine, payn',
+  chest: 'cheast, chets, chst',
+  heart: 'hart, haert',
+  tight: 'tite, tigth',
+  pressure: 'presure, preasure, pressue',
+  severe: 'sever, servere, sevear',
+  excruciating: 'excrutiating, excrusiating',
+  headache: 'headach, hedache, headake, headace',
+  dizzy: 'dizy, dizzie, dissy, diziness, dizzyness',
+  numb: 'num, numbess, numness',
+  blood: 'blod, bood',
+  bleed: 'bleding, bleading',
+  fever: 'feaver, fevor, fver',
+  nausea: 'nauseous, nauseated, nausous, nauseus, nausia, queasy',
+  tongue: 'tounge, tonge, toungue',
+  throat: 'throught, thoat, troat',
+  cough: 'caugh, caughing, coughin',
+  faint: 'feinted, fanted',
+  unconscious: 'unconcious, unconsious',
+  cabeza: 'cabesa',
+  hinchado: 'inchado, inchada, inchados, inchadas',
+  breath: 'breth, breathng, brething, breating, breething, breeth, breathin, braeth',
+  vomit: 'vomitting, vomitted, vomitando, vomitado, vomitar, vommit, vommiting, vomitos',
   stomach: 'stomache, stomack, stomch',
   swollen: 'swolen, swoolen, swollan',
   seizure: 'siezure, seizer, seisure',
@@ -31,15 +61,17 @@ export const WORD_VARIANTS = {
 };
 
 /** What follows these is absent, past or hypothetical. */
-export const NEGATIONS = `no, not, without, denies, deny, family history, prevent,
-  watch for, if I get, if I ever, if I develop, can cause, sin, ni, antecedentes`;
+export const NEGATIONS = `no, not, without, denies, deny, family history, prevent, watch for,
+  if I get, if I ever, if I develop, can cause, sin, ni, antecedentes, warning signs of, in case of,
+  risk of`;
 
 /** These start like a negation, but what follows is present. */
 export const PSEUDO_NEGATIONS = `not sure, not know, no idea, not only, not stop, not stopped,
   not stopping, not go, not get, not better, no better, no relief, not help, not improving,
   not working, not feel well, not feel good, not feel right, not eating, not drinking, not sleeping,
   not keep, not want, no reason, no matter, without warning, no puedo, no para, no deja, no mejora,
-  no se quita, no baja, no aguanto, no come, no quiere, sin parar, sin poder`;
+  no se quita, no baja, no aguanto, no come, no quiere, sin parar, sin poder, sin que,
+  without getting, without stopping, without feeling, not normal, not like`;
 
 export const CLAUSE_STARTERS = `and, but, however, though, although, except, just, only, because,
   since, so, now, yet, until, when, if, I, it, not, can't, y, pero, aunque, solo, porque, ahora,
@@ -60,13 +92,23 @@ export const ROUTINE_PHRASES = `confused about, confused by, confused as, confus
   weight loss, hair loss, not breathe through my nose, can't breathe through my nose,
   trouble breathing through my nose, análisis de sangre, examen de sangre, prueba de sangre,
   side effect, heating pad, never used, can't swallow pills, glucose test, pressure medication,
-  pressure medicine, pressure meds, pressure pill, go to the hospital lab,
-  confundido con, confundido sobre, quedar embarazada`;
+  pressure medicine, pressure meds, pressure pill, go to the hospital lab, confundido con,
+  confundido sobre, quedar embarazada, bad breath, breath test, breathing exercises, breathing test,
+  falling out, fell behind, fell out of the habit, chest congestion, chest muscles, pelvic floor,
+  pelvic exam, pelvic ultrasound, weak stream, stream is weak, sinus pressure, stuffy head,
+  tennis elbow, can't thank, can't wait, can't see my results, can't see the results,
+  thank you so much, thanks so much, so much better, hard stool, hemoglobin A1c, hgb A1c,
+  levothyroxine sodium, night sweats, breathe through my nose, breathe out of my nose,
+  duelen los pechos, gums bleed, heart disease runs, heart healthy, cayó mal, heart doctor,
+  medicina del corazón, can't make it, can't come, can't fill it, can't afford, can't log,
+  can't sleep, can't focus, no puedo ir, no puedo conseguir, no puedo dormir, now and then,
+  kidney numbers, kidney function, breathing is fine, breathing is good, breathing is normal,
+  breathing normally, breathing ok, vision is fine`;
 
 /** A number after one of these no longer belongs to an earlier measurement. */
 export const MEASUREMENT_WORDS = `pulse, heart, hr, pressure, bp, sugar, glucose, oxygen, temp,
   temperature, weight, weigh, cholesterol, triglycerides, bottom, diastolic, age, presión, azúcar,
-  oxígeno, peso`;
+  oxígeno, peso, potassium, sodium, hemoglobin, creatinine, calcium`;
 
 /** A number before one of these is a dose, a count, a duration or a date. */
 export const UNRELATED_UNITS = `mcg, mg, ml, units, pills, tablets, strips, count, points, times,

@@ -1,70 +1,143 @@
 import { requireNearby, requireReading, type Sign } from '../sign';
-import { DROWSINESS, FEVER, INFLAMED, PAIN, STIFF_NECK, SWELLING, VOMITING } from './vocabulary';
+import { FEVER, GUT_BLEEDING, PALLOR, PALPITATIONS, PROSTRATION, STIFF_NECK } from './symptoms';
+import { BLEEDING, DROWSINESS, INFLAMED, LIMB, PAIN, SWELLING, VOMITING } from './vocabulary';
 
-const JOINT = 'joint, knee, elbow, hip, ankle, wrist, rodilla, articulación';
-const GLUCOSE = 'sugar, glucose, BG, glucometer, meter, dexcom, CGM, azúcar';
+const JOINT = 'ankle, articulación, elbow, hip, joint, knee, rodilla, wrist';
+const GLUCOSE = 'azúcar, BG, CGM, dexcom, glucometer, glucose, meter, sugar';
 
 export const INFECTION_AND_DIABETES_SIGNS: Sign[] = [
   {
     name: 'Fever with weak immunity',
     anyOf: FEVER,
     withAnyOf: [
-      `chemo, chemotherapy, neutropenic, transplant, immunocompromised, immunosuppressed, leukemia,
-      lymphoma, methotrexate, humira, dialysis, PICC, central line, splenectomy, no spleen,
-      sickle cell, quimio, quimioterapia, trasplante`,
+      `azathioprine, biologic, cancer, cancer treatment, cellcept, central line, chemo,
+      chemotherapy, cyclosporine, dialysis, enbrel, heart valve, humira, immunocompromised,
+      immunosuppressed, immunotherapy, imuran, infusion, keytruda, leukemia, low white count,
+      lymphoma, malaria, methotrexate, mycophenolate, myeloma, neutropenic, no spleen, PICC,
+      prograf, quimio, quimioterapia, remicade, rituximab, sickle cell, splenectomy, tacrolimus,
+      transplant, trasplante, valve replacement, weak immune system`,
     ],
   },
   {
     name: 'Fever with a serious source',
+    points: 3,
     anyOf: FEVER,
     withAnyOf: [
       STIFF_NECK,
-      'flank, confused, confusion, incision, wound, ulcer, catheter, costado, confundido, herida',
-      requireNearby('back, side, kidney, espalda, riñón', PAIN),
+      `abscess, catheter, cellulitis, confundido, confused, confusion, costado, flank, herida,
+      incision, kidney infection, kidney stone, pus, staples, stent, stitches, surgical site, ulcer,
+      wound`,
+      requireNearby('back, espalda, kidney, riñón, riñones, side', PAIN),
       requireNearby(JOINT, SWELLING),
       requireNearby(JOINT, INFLAMED),
-      requireNearby('spots, dots, rash, manchas', 'purple, bruise, moradas'),
-      requireNearby('heart, corazón', 'racing, pounding, acelerado'),
-      requireNearby('surgery, operation, cirugía', 'days ago, last week, since, after, después'),
+      requireNearby('dots, manchas, rash, spots', 'bruise, moradas, purple'),
+      requireNearby('corazón, heart', 'acelerado, pounding, racing'),
+      requireNearby('cirugía, operation, surgery', 'after, days ago, después, last week, since'),
+      requireNearby(LIMB, INFLAMED, SWELLING),
+      PROSTRATION,
+      PALLOR,
+      ...PALPITATIONS,
+      ...GUT_BLEEDING,
+      'no quiere tomar, not drink, refusing to drink',
+      'not put weight, not walk, refusing to walk',
     ],
   },
   {
     name: 'Extreme temperature',
     anyOf: [
-      requireReading('fever, temp, temperature, fiebre', [104, 110], [40, 43], [85, 94.9]),
-      'heat stroke, heatstroke, golpe de calor',
+      requireReading('fever, fiebre, temp, temperature', [104, 110], [40, 43], [85, 94.9]),
+      '104 fever, 105 fever, 40 de fiebre, 41 de fiebre, golpe de calor, heat stroke, heatstroke',
     ],
   },
   {
     name: 'Spreading infection or dangerous rash',
     anyOf: [
-      'red streak, raya roja, línea roja',
-      requireNearby('red line', 'up, toward, spreading'),
+      'línea roja, raya roja, red streak',
+      requireNearby('red line, streak running, streaking', 'spreading, toward, up'),
       requireNearby(
-        'redness, red area, cellulitis, infection, enrojecimiento',
-        'spreading, doubled, past the line, moving up, extiende, extendiendo',
+        'cellulitis, enrojecimiento, infection, red area, redness',
+        `climbing, creeping, doubled, extendiendo, extiende, going up, moving up, outside the line,
+        past the line, past the mark, spreading, subiendo, traveling`,
       ),
       requireNearby(
-        'rash, spots, dots, manchas',
-        'not fade, not blanch, non blanching, no desaparecen',
+        'dots, manchas, rash, spots',
+        `no desaparecen, non blanching, not blanch, not disappear, not fade,
+        not go away when I press`,
       ),
-      requireNearby('rash, skin', 'peeling, blisters', 'mouth, lips, eyes'),
+      requireNearby('rash, skin', 'blisters, peeling', 'eyes, lips, mouth'),
+      requireNearby(
+        'piel, rash, skin',
+        'ampollas, blistering, sloughing',
+        'all over, everywhere, todo el cuerpo',
+      ),
     ],
   },
   {
     name: 'Dangerous glucose (mg/dL)',
     anyOf: [
       requireReading(GLUCOSE, [20, 54], [400, 1500]),
-      requireNearby(GLUCOSE, 'reads HI, says HI'),
-      requireNearby('ketones, cetonas', 'large, high, moderate, altas'),
+      requireNearby(GLUCOSE, 'reads HI, reads high, says HI, says high, too high to read'),
+      requireNearby('cetonas, ketones', 'altas, high, large, moderate'),
     ],
   },
   {
     name: 'Abnormal glucose (mg/dL) with symptoms',
     anyOf: [
       requireReading(GLUCOSE, [55, 65], [250, 399]),
-      'ketones, type 1, out of insulin, cetonas',
+      'cetonas, ketones, out of insulin, type 1',
     ],
-    withAnyOf: [VOMITING, DROWSINESS, 'fruity, nauseous, nauseated, not come up'],
+    withAnyOf: [VOMITING, DROWSINESS, 'fruity, nauseated, nauseous, not come up'],
+  },
+  {
+    name: 'Diabetic foot infection',
+    anyOf: ['diabetes, diabetic', 'ulcer'],
+    withAnyOf: [
+      requireNearby(
+        'dedo, foot, heel, pie, toe',
+        `black, draining, foul, hot, huele, negro, oozing, pus, red and puffy, red and swollen,
+        smells`,
+      ),
+    ],
+  },
+  {
+    name: 'Open surgical wound',
+    anyOf: [
+      requireNearby(
+        'herida, incision, stitches, surgical wound',
+        'burst, came open, coming apart, gaping, opened, se abrió, split open',
+      ),
+    ],
+  },
+  {
+    name: 'Critical laboratory result or missed dialysis',
+    anyOf: [
+      requireReading('potasio, potassium', [1, 2.7], [6, 9.9]),
+      requireReading('sodio, sodium', [101, 124]),
+      requireReading('hemoglobin, hgb', [3, 6.9]),
+      requireReading('INR', [8, 20]),
+      requireNearby('diálisis, dialysis', 'falté, missed, skipped'),
+    ],
+  },
+  {
+    name: 'Low platelets',
+    anyOf: [
+      requireNearby('dots, puntitos, spots', 'pinpoint, purple, rojos, tiny red'),
+      'petechiae',
+    ],
+    withAnyOf: [...FEVER, BLEEDING, 'bruises, moretones'],
+  },
+  {
+    name: 'New or uncontrolled diabetes',
+    anyOf: ['drinking tons, mucha sed, peeing constantly, thirst, thirsty'],
+    withAnyOf: [VOMITING, DROWSINESS, 'fruity'],
+  },
+  {
+    name: 'Inflamed or discolored limb',
+    points: 3,
+    anyOf: [
+      requireNearby('arm, brazo, foot, hand, leg, pierna', SWELLING),
+      requireNearby('arm, brazo, foot, hand, leg, pierna', INFLAMED),
+    ],
+    withAnyOf: [...FEVER, 'caliente, hot, morada, purple'],
   },
 ];

@@ -1,26 +1,36 @@
-import { requireNearby, type Sign } from '../sign';
+import { listNumberedPhrases, requireNearby, type Sign } from '../sign';
+import { GUT_BLEEDING, SEVERE_PAIN } from './symptoms';
 import {
+  ABDOMEN,
   BLEEDING,
+  BLOOD,
   BLOOD_THINNER,
   DIZZINESS,
   DROWSINESS,
+  FALL,
+  LIMB,
   PAIN,
+  SEVERE,
+  SWELLING,
   VISION_CHANGE,
   VOMITING,
+  WORSENING,
 } from './vocabulary';
 
-const MEDICINE = `pills, tablets, medicine, medication, meds, tylenol, acetaminophen, ibuprofen,
-  insulin, gummies, vitamins, pastillas, medicamento`;
+const MEDICINE = `acetaminophen, gummies, ibuprofen, insulin, medicamento, medication, medicine,
+  meds, pastillas, pills, tablets, tylenol, vitamins`;
 
 export const INJURY_AND_POISONING_SIGNS: Sign[] = [
   {
     name: 'Head injury with a warning sign',
     anyOf: [
       requireNearby(
-        'head, forehead, cabeza',
-        'hit, hitting, bumped, banged, struck, smacked, knocked, fell, injury, golpe, golpeó, pegó',
+        'cabeza, forehead, head',
+        `banged, blow to, bonked, bumped, cracked, fell, golpe, golpeé, golpeó, hit, hitting,
+        injury, kicked, knocked, landed on, pegó, pegué, slammed, smacked, struck, whacked`,
       ),
-      'concussion',
+      FALL,
+      'concussion, goose egg, got hit, tackled',
     ],
     withAnyOf: [
       BLOOD_THINNER,
@@ -28,77 +38,198 @@ export const INJURY_AND_POISONING_SIGNS: Sign[] = [
       DROWSINESS,
       DIZZINESS,
       VISION_CHANGE,
-      'knocked out, pupil, worse, worsening',
+      `boggy, can't remember, clear fluid, knocked out, not remember, pupil, repeating myself,
+      same question, squishy`,
+      requireNearby('cabeza, head, headache', WORSENING),
+      requireNearby('headache', 'bad, growing, nausea'),
+      requireNearby('headache', SEVERE),
     ],
   },
   {
     name: 'Bleeding that does not stop',
     anyOf: [
       requireNearby(
-        `${BLEEDING}, nosebleed`,
-        `not stop, not stopped, not stopping, can't stop, can't get it to stop,
-      heavily, gushing, spurting, pouring, soaking, profusely, no para, no deja, mucho`,
+        `${BLEEDING}, nose bleed, nosebleed`,
+        `2 hours, 3 hours, 30 minutes, 45 minutes, can't get it to stop, can't stop, chorro,
+        empapando, for an hour, for hours, golf ball, gushing, half an hour, heavily, like crazy,
+        muchísima, mucho, no deja, no para, nonstop, not slowing, not stop, not stopped,
+        not stopping, over an hour, pouring, profusely, puddle, running down, soaked, soaking,
+        spurting, still going, three hours, through my clothes, two hours`,
       ),
-      requireNearby('pad, tampon, toalla', 'hour, hourly, hora'),
-      'hemorrhaging, hemorragia',
+      requireNearby('pad, tampon, toalla', 'hora, hour, hourly, minutes, minutos'),
+      `bleeding a lot, bleeding badly, blood everywhere, heavy bleeding, hemorragia, hemorrhaging,
+      lost a lot of blood, mucha sangre, so much blood, soaking through the bandage,
+      soaking through the dressing, soaking through the gauze, soaking through the towel`,
     ],
   },
   {
     name: 'Serious injury',
     anyOf: [
       requireNearby(
-        'cut, gash, wound, cortada, herida',
-        'deep, gaping, see bone, see fat, profunda',
+        `bite, cortada, corté, cut, dog, gash, herida, laceration, mordió, puncture, slashed,
+        sliced, wound`,
+        `abierta, axe, can't bend, chainsaw, deep, gaping, machete, mower, needs stitches, profunda,
+        saw blade, see fat, table saw, wide open`,
       ),
       requireNearby(
-        'arm, leg, wrist, ankle, bone, brazo, hueso',
-        'deformed, sticking out, odd angle, weird angle, looks bent, looks crooked',
+        `${LIMB}, bone, elbow, hueso, shoulder`,
+        `chueco, deforme, deformed, dislocated, funny angle, looks bent, looks crooked,
+        looks shorter, odd angle, out of place, out of the socket, sticking out, weird angle,
+        wrong angle, wrong way`,
       ),
       requireNearby(
-        'burn, scalded, quemadura, quemó',
-        'boiling, grease, charred, blistering, hirviendo',
+        'burn, pot of, quemadura, quemé, quemó, scalded, spilled',
+        'big blisters, boiling, charred, grease, hirviendo, hot oil, large blisters, leathery',
       ),
-      `hit by a car, gunshot, been stabbed by, electrocuted, nearly drowned, almost drowned, snake bite,
-      bitten by a snake, bitten by a bat, strangled, raped, atropellado, atropelló`,
+      `alacrán, almost drowned, atropellado, atropelló, bat bite, bat in the bedroom,
+      bat in the room, been stabbed by, bitten by a bat, bitten by a snake, black widow,
+      bleach and ammonia, can see bone, copperhead, cottonmouth, cut off the tip, electrocuted,
+      gunshot, hanging off, hit by a car, impaled, nail gun, nearly drowned, raped, rattlesnake,
+      see tendon, snake bite, strangled, víbora`,
+      requireNearby('shock', 'outlet, power line, socket, wire'),
+      requireNearby('cat, dog, gato, perro', LIMB, SWELLING),
+      requireNearby('burnt, quemé, quemó, scalded', 'badly, third degree'),
+      requireNearby(
+        'ankle, arm, brazo, hip, leg, pierna, wrist',
+        'clearly broken, fracturó, looks broken, quebró, snapped, think I broke',
+      ),
     ],
   },
   {
     name: 'Fall or crash with a warning sign',
-    anyOf: ['fell, fall, fallen, car accident, crash, rear ended, cayó, caí, choque'],
+    anyOf: [
+      FALL,
+      `accidente de carro, car accident, choque, choqué, collision, crash, handlebars, rear ended,
+      wreck`,
+    ],
     withAnyOf: [
       BLOOD_THINNER,
-      `can't get up, can't stand, can't walk, can't move, can't put weight, can't bear weight,
-      no puedo levantar, no puedo levantarse, no puedo caminar`,
-      requireNearby('neck, cuello', PAIN),
+      `can't bear weight, can't get up, can't move, can't put weight, can't stand, can't walk,
+      no puedo caminar, no puedo levantar, no puedo levantarse`,
+      requireNearby('cuello, neck', PAIN),
+      ...SEVERE_PAIN,
+      'blood in my urine, peeing blood',
+      requireNearby(ABDOMEN, PAIN),
+      requireNearby('floor', 'all night, hours, till morning, until morning'),
     ],
   },
   {
     name: 'Poisoning or overdose',
     anyOf: [
-      `overdose, poisoned, poison control, carbon monoxide, button battery, sobredosis, envenenado,
-      intoxicado, monóxido`,
+      `button battery, carbon monoxide, CO alarm, CO detector, envenenado, gas leak, gave narcan,
+      how many she ate, how many she took, how much she drank, how much she swallowed, intoxicado,
+      laundry pod, monóxido, overdose, poison control, poisoned, sobredosis, tide pod,
+      tomé todas las pastillas, took all my pills, used narcan`,
       requireNearby(
-        'swallowed, ate, eaten, drank, ingested, chewed, got into, tragó, tomó, bebió, comió',
-        `battery, batteries, magnet, coin, bleach, cleaner, detergent, pod, antifreeze, poison, chemical,
-      pila, batería, imán, moneda, cloro, veneno`,
+        `ate, bebió, chewed, comió, drank, eaten, got into, ingested, mouthful, sip of, swallowed,
+        tomó, tragó`,
+        `antifreeze, batería, batteries, battery, bleach, chemical, cleaner, cloro, coin, detergent,
+        detergente, drano, essential oil, fabuloso, fuel, gasolina, gasoline, imán, insecticida,
+        kerosene, lamp oil, lighter fluid, limpiador, magnet, moneda, nicotine liquid,
+        paint thinner, para limpiar, pesticide, pila, pinol, pod, poison, rubbing alcohol,
+        sanitizer, vape, veneno, weed killer, wild mushroom`,
       ),
       requireNearby(
-        'got into, ate some of my pills, ate a bunch, open bottle, comió',
-        'pills, tablets, gummies, vitamins, pill organizer, pastillas',
+        'ate a bunch, ate some of my pills, comió, got hold of, got into, open bottle',
+        'gummies, pastillas, pill organizer, pills, tablets, vitamins',
       ),
       requireNearby(
-        'took, taken, swallowed, gave, tomé, tomó',
-        'too many, too much, whole bottle, entire bottle, half a bottle, handful, demasiadas, frasco entero, todo el frasco, muchas pastillas',
+        'gave, swallowed, taken, tomé, tomó, took',
+        `demasiadas, entire bottle, frasco entero, half a bottle, handful, muchas pastillas,
+        todo el frasco, too many, too much, whole bottle`,
       ),
       requireNearby(
         MEDICINE,
-        'accidentally took, accidentally gave, accidentally injected, took a bunch, took the wrong, took double',
+        `accidentally gave, accidentally injected, accidentally took, took a bunch, took double,
+        took the wrong`,
+      ),
+      requireNearby(
+        'baby, child, daughter, found, kid, son, toddler',
+        'empty bottle, pill bottle, pill box, pill organizer',
+      ),
+      requireNearby(
+        'gave, injected, took',
+        'insulin, units',
+        'accidentally, by mistake, instead, twice, wrong',
+      ),
+      requireNearby(MEDICINE, 'all at once, whole bottle'),
+      listNumberedPhrases(
+        'tomé # pastillas, took # pills, took # tablets, took # tylenol, took # xanax',
+        [10, 60],
+      ),
+      requireNearby(
+        'pastillas, pills',
+        'de la abuela, grandmas, grandpas',
+        'ate, boca, comió, mouth, swallowed',
+      ),
+      requireNearby(
+        'baby, granddaughter, grandson, month old, toddler, year old',
+        'ate, chewed, got into',
+        'antidepressants, edibles, medication, meds, melatonin, pills, tablets',
       ),
     ],
   },
   {
     name: 'Alcohol withdrawal',
-    anyOf: ['stopped drinking, quit drinking, last drink, dejé de beber'],
-    withAnyOf: ['shaking, shaky, tremor, seeing things, temblando, temblores'],
+    anyOf: ['dejé de beber, last drink, quit drinking, stopped drinking'],
+    withAnyOf: ['seeing bugs, seeing things, shakes, shaking, shaky, temblando, temblores, tremor'],
+  },
+  {
+    name: 'Bleeding on a blood thinner',
+    anyOf: [BLOOD_THINNER],
+    withAnyOf: [
+      ...GUT_BLEEDING,
+      `bleeding for, bleeding since, blood in my urine, huge bruise, keeps bleeding, peeing blood,
+      still bleeding`,
+      BLOOD,
+    ],
+  },
+  {
+    name: 'Dosing error in a child',
+    anyOf: [requireNearby('di, gave, given', 'baby, bebé, infant, toddler')],
+    withAnyOf: ['accidentally, by mistake, double dose, por error, wrong dose'],
+  },
+  {
+    name: 'Fumes in the home',
+    anyOf: ['calentador, fumes, furnace, gas heater, gas stove, generator'],
+    withAnyOf: [DIZZINESS, VOMITING, DROWSINESS, 'headache, nausea'],
+  },
+  {
+    name: 'Inhaled water or object',
+    anyOf: ['atragantó, inhaled smoke, inhaled water, underwater, went under'],
+    withAnyOf: [DROWSINESS, 'coughing, tos, wheezing'],
+  },
+  {
+    name: 'Drug toxicity',
+    anyOf: ['digoxin, lithium, litio, phenytoin, tramadol'],
+    withAnyOf: ['confused, jerking, rigid, stumbling, twitching'],
+  },
+  {
+    name: 'Sedative overdose',
+    anyOf: [
+      'fentanyl, heroin, methadone, morphine, oxy, oxycodone, percocet, sleeping pills, xanax',
+    ],
+    withAnyOf: [
+      `breathing slow, can't get her up, gurgling, nodding off, pinpoint, slow breathing,
+      took extra`,
+    ],
+  },
+  {
+    name: 'Possible rabies exposure',
+    anyOf: ['bat, fox, murciélago, raccoon, skunk, stray'],
+    withAnyOf: ['bite, bitten, mordió, scratched'],
+  },
+  {
+    name: 'Bleeding despite pressure or from a major vessel',
+    anyOf: [BLEEDING],
+    withAnyOf: [
+      `applied pressure, cath site, fistula, held pressure, holding pressure, not stopping it,
+      tonsillectomy, tourniquet`,
+    ],
+  },
+  {
+    name: 'Deep burn',
+    anyOf: ['burn, burnt, quemadura, scalded'],
+    withAnyOf: ['skin came off, skin is coming off, skin is white, skin peeled off, third degree'],
   },
 ];

@@ -1,20 +1,17 @@
-import { requireNearby, requireReading, type Sign } from '../sign';
+import { listNumberedPhrases, requireNearby, requireReading, type Sign } from '../sign';
+import { FEVER, SEVERE_PAIN } from './symptoms';
 import {
   BLEEDING,
   BLOOD_PRESSURE,
-  FEVER,
+  DROWSINESS,
   PAIN,
+  POSTPARTUM,
+  PREGNANCY,
   SWELLING,
   VISION_CHANGE,
   VOMITING,
+  YOUNG_INFANT,
 } from './vocabulary';
-
-const PREGNANCY = `pregnant, weeks along, trimester, weeks gestation, positive pregnancy test,
-  embarazada, semanas de embarazo, meses de embarazo`;
-const POSTPARTUM = `postpartum, post partum, gave birth, giving birth, I delivered, since delivery,
-  c section, cesarean, just had a baby, posparto, di a luz, cesárea`;
-const YOUNG_INFANT = `newborn, day old, week old, wk old, 1 month old, one month old, 2 month old,
-  two month old, recién nacido, semanas de nacido, días de nacido, bebé de un mes`;
 
 export const PREGNANCY_AND_CHILD_SIGNS: Sign[] = [
   {
@@ -22,19 +19,27 @@ export const PREGNANCY_AND_CHILD_SIGNS: Sign[] = [
     anyOf: [PREGNANCY],
     withAnyOf: [
       BLEEDING,
-      'red blood, gush, leaking fluid, fluid leaking, contractions, I fell, contracciones, me caí',
-      requireNearby(PAIN, 'sharp, one side, left side, right side, shoulder, ribs, fuerte'),
+      `bright red, car accident, contracciones, contractions, fluid leaking, gush, I fell,
+      keeps getting hard, leaking fluid, leaking something, me caí, minutes apart, pone dura,
+      rear ended, red blood, regular cramps, sale líquido, saliendo líquido, salió agua,
+      salió líquido, salió mucha agua, tightening, trickle, watery discharge`,
+      requireNearby(PAIN, 'fuerte, left side, one side, ribs, right side, sharp, shoulder'),
+      ...SEVERE_PAIN,
+      requireNearby('cramps, pains', 'every', 'minutes'),
+      requireNearby('manchando, spotting', PAIN),
     ],
   },
   {
     name: 'Ruptured membranes or reduced fetal movement',
     anyOf: [
-      `water broke, not felt the baby, fewer kicks, decreased fetal movement, reduced fetal movement,
-      not felt her move, not felt her kick, rompió la fuente, no siento al bebé`,
+      `contracciones cada, contractions every, decreased fetal movement, dolores cada, fewer kicks,
+      no siento al bebé, not felt her kick, not felt her move, not felt the baby,
+      reduced fetal movement, rompió la fuente, water broke`,
       requireNearby(
         'baby, bebé',
-        `not moving, not moved, moving less, less movement, less active, barely moved,
-      barely moving, stopped moving, not kicking, no se mueve, mueve menos, no se ha movido`,
+        `barely moved, barely moving, less active, less movement, moving less, mueve menos,
+        no se ha movido, no se mueve, no siento que se mueva, not as active, not kicking, not moved,
+        not moving, quieter than, stopped moving`,
       ),
     ],
   },
@@ -46,33 +51,59 @@ export const PREGNANCY_AND_CHILD_SIGNS: Sign[] = [
       VISION_CHANGE,
       requireReading(BLOOD_PRESSURE, [140, 300]),
       requireNearby(
-        'headache, dolor de cabeza',
-        'bad, pounding, not go away, not help, constant, since, no se quita',
+        'dolor de cabeza, headache',
+        `all day, bad, constant, fuerte, no se quita, not go away, not help, pounding, since,
+        throbbing`,
       ),
-      requireNearby('face, cara', SWELLING),
-      requireNearby('clots, coágulos', 'large, big, size, golf ball, egg, grandes'),
-      requireNearby('moving, movement, kicks', 'less, fewer, slowed, quiet, quieter'),
+      requireNearby('cara, face', SWELLING),
+      requireNearby(
+        'clots, coágulos',
+        'big, egg, fist, golf ball, grandes, huge, large, lemon, plum, size',
+      ),
+      requireNearby('kicks, movement, moving', 'fewer, less, quiet, quieter, slowed'),
+      'barely felt, no kicks, not felt any movement',
+      requireNearby('discharge, flujo', 'foul, mal olor, smells awful, smells bad'),
+      requireNearby(
+        "barely feel, can't feel, no siento, not feel",
+        'kick, move, movement, movimiento, moving, patadas',
+      ),
     ],
   },
   {
     name: 'Sick young infant',
-    anyOf: [YOUNG_INFANT, requireNearby('bebé', 'semanas')],
+    anyOf: [
+      YOUNG_INFANT,
+      requireNearby('bebé', 'semanas'),
+      requireNearby('baby, daughter, son', listNumberedPhrases('# weeks and', [1, 12])),
+      'rectal temp, rectal temperature',
+    ],
     withAnyOf: [
       ...FEVER,
-      'not eat, not eating, not feeding, not nursing, refusing, projectile, feels hot, limp, no quiere comer',
+      `caliente, feels cold, feels hot, feels warm, limp, more yellow, no come, no quiere comer,
+      not eat, not eating, not feeding, not latching, not nursing, projectile, refusing,
+      too sleepy`,
       requireNearby(VOMITING, 'green, verde'),
+      requireReading('temp, temperature', [90, 96.7]),
+      DROWSINESS,
+      requireNearby(VOMITING, 'every, forceful'),
     ],
   },
   {
     name: "A child's breathing, limpness or dehydration",
     anyOf: [
-      requireNearby('ribs, costillas', 'pulling, sucking, sinking, caving, hunden, hunde'),
-      requireNearby('soft spot, fontanelle, mollera', 'bulging, sunken, hundida, abultada'),
-      requireNearby('cry, crying, cries', 'no tears, without tears'),
-      `retractions, stridor, grunting, nostrils flaring, floppy, went limp, gone limp, limp and,
-      and limp, listless, inconsolable, no wet diaper, not had a wet diaper, only one wet diaper,
-      dry diaper since, diaper has been dry, sunken eyes, eyes look sunken, flácido,
-      aguadito, sin lágrimas, no ha mojado, no moja`,
+      requireNearby('costillas, ribs', 'caving, hunde, hunden, pulling, sinking, sucking, tugging'),
+      requireNearby('fontanelle, mollera, soft spot', 'abultada, bulging, hundida, sunken'),
+      requireNearby('cries, cry, crying', 'no tears, without tears'),
+      `aguadito, and limp, belly breathing, diaper has been dry, dry diaper since, eyes look sunken,
+      flácido, floppy, gone limp, grunting with each breath, grunting with every breath,
+      head bobbing, high pitched cry, inconsolable, limp and, listless, no ha mojado, no moja,
+      no wet diaper, nose flaring, nostrils flaring, not had a wet diaper, not wet a diaper,
+      only one wet diaper, retracting, retractions, sin lágrimas, still tugging, stridor,
+      sunken eyes, too tired to feed, too tired to nurse, weak cry, went limp`,
     ],
+  },
+  {
+    name: 'Intussusception',
+    anyOf: [requireNearby('diaper, pañal', 'currant, gelatina, jelly')],
   },
 ];

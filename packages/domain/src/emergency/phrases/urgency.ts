@@ -10,37 +10,41 @@ export const UNCONDITIONAL_PHRASES = [
   'sucid',
 ];
 
-const EMERGENCY_CARE = `go to the ER, go to the ED, go to emergency, go to the hospital, go to A&E,
-  go into the ER, head to the ER, come to the ER, take her to the ER, take her to emergency,
-  take her to the hospital, bring her to the ER, bring her to emergency, ambulance, ir a urgencias,
-  ir a emergencias, ir al hospital, sala de emergencias, llevo a urgencias, llevo al hospital,
-  llevarlo a urgencias, llevarlo a emergencias, llevarlo al hospital, ambulancia`;
+const EMERGENCY_CARE = `ambulance, ambulancia, bring her to emergency, bring her to the ER,
+  bring her to the hospital, come to the ER, drive to the ER, ER or urgent care, get to the ER,
+  go in to emergency, go into the ER, go to A&E, go to emergency, go to the ED, go to the ER,
+  go to the hospital, head to the ER, ir a emergencias, ir a urgencias, ir al hospital,
+  llevarlo a emergencias, llevarlo a urgencias, llevarlo al hospital, llevo a urgencias,
+  llevo al hospital, sala de emergencias, take her to emergency, take her to the ER,
+  take her to the hospital, urgent care or ER`;
 
 export const URGENCY_SIGNS: Sign[] = [
   {
     name: 'Asking about emergency care',
     anyOf: [
-      `is this an emergency, is it an emergency, is that an emergency, considered an emergency,
-      count as an emergency, medical emergency, having an emergency, ER worthy, need the ER,
-      ER or wait, emergency room or wait, call 911, call 988, call 999, call an ambulance,
-      es una emergencia, es una urgencia, será una emergencia, llamar al 911, llamo al 911`,
+      `call 911, call 988, call 999, call an ambulance, considered an emergency,
+      count as an emergency, emergency room or wait, ER or wait, ER worthy, es una emergencia,
+      es una urgencia, having an emergency, is it an emergency, is that an emergency,
+      is this an emergency, llamar al 911, llamo al 911, medical emergency, need the ER,
+      será una emergencia`,
       requireNearby(
-        `should, need, whether, or, worth, enough, warrant, wondering, thinking, debo, debería,
-      necesito, tengo que ir, o espero`,
+        `debería, debo, enough, necesito, need, o espero, or, should, tengo que ir, thinking,
+        warrant, whether, wondering, worth`,
         EMERGENCY_CARE,
       ),
-      requireNearby('warrant, require, bad enough, serious enough', 'ER, emergency'),
+      requireNearby('bad enough, require, serious enough, warrant', 'emergency, ER'),
     ],
   },
   {
     name: 'Suspecting a dangerous condition',
     anyOf: [
       requireNearby(
-        `think, might, maybe, having, could this, could it, is this a sign, worried, afraid, scared,
-      feels like, creo, será, parece`,
-        `heart attack, stroke, blood clot, DVT, embolism, sepsis,
-      appendicitis, appendix, meningitis, ectopic, anaphylaxis, DKA, infarto, ataque al corazón,
-      derrame, apendicitis, trombosis`,
+        `afraid, could it, could this, creo, feels like, having, is this a sign, maybe, might,
+        parece, scared, será, think, worried`,
+        `anaphylaxis, aneurysm, apendicitis, appendicitis, appendix, ataque al corazón, blood clot,
+        bowel obstruction, derrame, DKA, DVT, ectopic, embolia, embolism, heart attack, infarto,
+        internal bleeding, meningitis, miscarrying, preeclampsia, sepsis, septic, stroke, torsion,
+        trombosis`,
       ),
       'I am dying, I am going to die, me estoy muriendo, me muero',
     ],
@@ -50,11 +54,12 @@ export const URGENCY_SIGNS: Sign[] = [
     anyOf: [
       requireNearby(
         PAIN,
-        `excruciating, unbearable, worst of my life, worst pain, 10/10, 9/10, 10 out of 10,
-      9 out of 10, tearing, ripping, insoportable`,
+        `10 out of 10, 10/10, 9 out of 10, 9/10, agonizing, can't bear, can't take it, excruciating,
+        insoportable, intolerable, like tearing, no aguanto, ripping, screaming, tearing sensation,
+        unbearable, worst of my life, worst pain, writhing`,
       ),
       requireNearby(PAIN, SUDDEN, SEVERE),
-      requireNearby(PAIN, 'sickle cell, falciforme'),
+      requireNearby(PAIN, 'falciforme, sickle cell'),
     ],
   },
 ];

@@ -1,47 +1,85 @@
-import { requireNearby, requireReading } from '../sign';
+import { listNumberedPhrases } from '../sign';
 
-export const PAIN = `pain, painful, hurt, ache, aching, achy, sore, tender, cramp, throbbing,
-  stabbing, killing me, dolor, duele, duelen, adolorido, cólico, punzada`;
-export const SEVERE = `severe, severely, worst, excruciating, unbearable, intense, extreme,
-  extremely, terrible, horrible, awful, agony, agonizing, so bad, this bad, so much, doubled over,
-  screaming, 8/10, 9/10, 10/10, 8 out of 10, 9 out of 10, 10 out of 10, fuerte, fuertísimo,
-  insoportable, no aguanto, peor`;
-export const SUDDEN = `sudden, suddenly, out of nowhere, out of the blue, abruptly, de repente,
-  repentino`;
-export const RECENT = `today, tonight, this morning, this afternoon, this evening, last night,
-  yesterday, earlier, just, minutes ago, hour ago, hoy, anoche, ayer, esta mañana, acaba de`;
-export const DIFFICULTY = `can't, barely, trouble, difficult, difficulty, hard, harder, struggling,
-  no puedo, cuesta, dificultad, difícil, apenas`;
-export const SWELLING = `swollen, swelling, puffy, puffed, hinchado, hinchazón, hinchando, hinchó,
-  inflamado`;
-export const INFLAMED = 'hot, warm, red, redness, caliente, rojo, roja, enrojecido';
-export const NUMBNESS = `numb, numbness, can't feel, no feeling, lost feeling, loss of feeling,
-  loss of sensation, entumecido, adormecido, dormido, durmió, no siento`;
-export const WEAKNESS = `weak, weaker, weakness, no strength, giving out, gave out, buckling, débil,
-  debilidad, sin fuerza, no tengo fuerza`;
-export const BLEEDING = 'bleed, bled, bloody, clots, sangre, sangrado, sangrando, sangrar';
-export const VOMITING = 'vomit, throw up, puke, puking, puked';
-export const DIZZINESS = `dizzy, dizziness, lightheaded, light headed, lightheadedness, woozy,
-  vertigo, mareo, mareado`;
-export const DROWSINESS = `drowsy, sleepy, groggy, confused, not making sense, somnoliento,
-  mucho sueño, confundido`;
-export const ABDOMEN = `stomach, stomachache, belly, abdomen, abdominal, tummy, pelvic, pelvis,
-  estómago, barriga, panza, vientre`;
-export const BLOOD_THINNER = `blood thinner, anticoagulant, warfarin, coumadin, eliquis, apixaban,
-  xarelto, rivaroxaban, pradaxa, plavix, clopidogrel, lovenox`;
-export const BLOOD_PRESSURE = 'pressure, bp, systolic, top number, presión';
+export const PAIN = `ache, ached, aching, achy, adolorido, agony, cólico, cramp, dolía, doliendo,
+  dolor, doloroso, duele, duelen, hurt, killing me, pain, painful, pang, punzada, sore, spasm,
+  stabbing, tender, throbbing`;
+export const SEVERE = `10 out of 10, 10/10, 8 out of 10, 8/10, 9 out of 10, 9/10, agonizing, agony,
+  awful, badly, blinding, brutal, crippling, crying from, crying in pain, crying out, crying with,
+  debilitating, dolor muy feo, doubled over, espantoso, excruciating, extreme, extremely, fuerte,
+  fuertísimo, horrendous, horrible, horribly, horrific, incredible, incredibly, insoportable,
+  intense, intenso, like a knife, like crazy, like hell, muchísimo, no aguanto, no me deja,
+  out of control, peor, retuerzo, screaming, searing, severe, severely, severo, so bad, so much,
+  splitting, terrible, terribly, this bad, through the roof, tremendo, unbearable, violent,
+  violently, worst, writhing`;
+export const SUDDEN = `abrupt, abruptly, all at once, came on fast, came on in seconds, de golpe,
+  de repente, instantly, out of nowhere, out of the blue, repentino, sudden, suddenly,
+  within seconds`;
+export const RECENT = `acaba de, anoche, ayer, earlier, esta mañana, hour ago, hoy, just,
+  last night, minutes ago, this afternoon, this evening, this morning, today, tonight, yesterday`;
+export const DIFFICULTY = `apenas, barely, batallando, batallo, can't, costando, cuesta, difficult,
+  difficulty, difícil, dificultad, effort, hard, harder, impossible, no puedo, problem, sin poder,
+  struggle, struggling, tough, trouble`;
+export const SWELLING = `balloon, ballooned, blown up, double the size, edema, hinchado, hinchando,
+  hincharon, hinchazón, hinchó, huge, inflamado, puffed, puffy, swelled, swelling, swollen,
+  twice its size, twice the size`;
+export const INFLAMED = 'caliente, enrojecido, hot, red, redness, roja, rojo, warm';
+export const NUMBNESS = `adormecido, adormeció, can't feel, dormido, duerme, durmió, entumecido,
+  entumido, entumió, feels dead, loss of feeling, loss of sensation, lost feeling, no feeling,
+  no siento, numb, numbness, went dead`;
+export const WEAKNESS = `buckling, can't grip, can't lift, débil, debilidad, fue la fuerza,
+  gave out, give way, giving out, like jello, like jelly, like rubber, lost strength, no strength,
+  no tengo fuerza, not cooperating, not hold me, perdió la fuerza, sin fuerza, uncoordinated, weak,
+  weaker, weakness`;
+export const BLEEDING = `bled, bleed, bloody, clots, coágulos, cuajarones, oozing blood, sangrado,
+  sangrando, sangrar, sangre`;
+export const VOMITING = `barfing, comes right back up, devolviendo, dry heaving, puke, puked,
+  puking, retching, throw up, vomit`;
+export const DIZZINESS = `da vueltas, dizziness, dizzy, giddy, head swims, light headed,
+  lightheaded, lightheadedness, mareado, mareo, off balance, seeing black, spinning, staggering,
+  swimmy, unsteady, vahído, vertigo, wobbly, woozy`;
+export const DROWSINESS = `acting different, acting odd, acting strange, acting weird, adormilado,
+  atontado, como ida, como ido, confundido, confused, dazed, decaído, drowsy, foggy headed, groggy,
+  less alert, less responsive, loopy, mucho sueño, muddled, no contesta, not acting like myself,
+  not acting right, not all there, not making sense, not myself, saying odd things,
+  saying strange things, seems mixed up, seems off, sleeping all day, sleeping more, sleepy,
+  slow to answer, slow to respond, somnoliento, spaced out, zoned out`;
+export const ABDOMEN = `abdomen, abdominal, barriga, belly, bellyache, estómago, gut, left quadrant,
+  left ribs, lower left side, lower right side, navel, ombligo, ovary, panza, pelvic, pelvis,
+  right quadrant, right ribs, stomach, stomachache, tummy, vientre`;
+export const BLOOD_THINNER = `anticoagulant, apixaban, blood thinner, brilinta, clopidogrel,
+  coumadin, dabigatran, eliquis, enoxaparin, heparin, lovenox, plavix, pradaxa, rivaroxaban,
+  warfarin, warfarina, xarelto`;
+export const BLOOD_PRESSURE = 'bp, presión, pressure, systolic, top number';
+export const VISION_CHANGE = `blurred, blurry, borroso, change in vision, cloudy vision, dimmed,
+  flashing lights, foggy, fuzzy, hazy, lucecitas, nublado, rainbows, see spots, seeing spots,
+  seeing stars, sparkles, sparkly, spots in my vision, veo luces, vision change, vision is off,
+  vision is worse`;
+export const SWEATING = 'clammy, drenched, perspiring, sudando, sudor, sweat, sweaty';
+export const BREATHING = `breath, enough air, for air, get air, inhale, need air, respira,
+  respiración, respirando, respirar`;
+export const WORSENING = `cada vez peor, empeora, empeorando, increasing, keeps building, spreading,
+  worse, worsening`;
+export const STOOL = `BM, BMs, bowel movement, caca, diarrhea, evacuaciones, excremento, feces,
+  hago del baño, heces, obrando, poo, poop, popó, stool`;
+export const BLOOD = `amount of blood, amount of red, blood mixed, bloody, dark blood, it is blood,
+  just blood, lot of blood, noticed blood, out blood, passing blood, pure blood, red blood, sangre,
+  saw blood, see blood, there is blood, up blood, with blood`;
+export const LIMB = `ankle, arm, brazo, dedo, finger, foot, forearm, hand, leg, mano, pie, pierna,
+  shin, thigh, thumb, tobillo, toe, wrist`;
 
-export const HEADACHE = [
-  'headache, migraine, migraña, jaqueca',
-  requireNearby('head, cabeza', PAIN),
-];
-export const FEVER = [
-  'fever, feverish, febrile, chills, shivering, rigors, burning up, fiebre, calentura, escalofríos',
-  requireReading('temp, temperature, thermometer', [100.4, 110], [38, 43]),
-];
-export const STIFF_NECK = requireNearby(
-  'neck, cuello, nuca',
-  "stiff, stiffness, rigid, can't bend, tieso, rigidez",
+const GESTATIONAL_AGE = listNumberedPhrases(
+  '# semanas de gestación, # semanas y, # weeks today, currently # weeks, I am # weeks',
+  [6, 42],
 );
-export const VISION_CHANGE = `blurry, blurred, vision change, change in vision, seeing spots,
-  see spots, spots in my vision, seeing stars, sparkles, borroso, lucecitas, veo luces`;
+export const PREGNANCY = `${GESTATIONAL_AGE}, embarazada, embarazo, meses de embarazo,
+  missed period, period is late, positive pregnancy test, pregnant, semanas de embarazo, trimester,
+  weeks along, weeks gestation, weeks late`;
+export const POSTPARTUM = `abortion, aborto, after delivery, baby a week ago, baby last week,
+  baby two weeks ago, baby was born, c section, cesárea, cesarean, di a luz, gave birth,
+  giving birth, I delivered, just had a baby, me alivié, miscarriage, posparto, post partum,
+  postpartum, since delivery, since the birth`;
+export const YOUNG_INFANT = `1 month old, 2 month old, bebé de 1 mes, bebé de 2 meses,
+  bebé de dos meses, bebé de un mes, day old, days of age, días de nacido, newborn, one month old,
+  preemie, recién nacido, semanas de nacido, two month old, week old, weeks of age`;
+export const FALL = `after a fall, bad fall, caí, cayó, fallen, fell, I had a fall, jumped off,
+  rolled off, slipped, took a fall, tripped, tumble`;
