@@ -15,6 +15,7 @@ import type {
 } from './push-sender';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const INVALID_TOKEN_FAILURE: PushFailure = { status: 'unregistered', errorCode: 'InvalidToken' };
 
 const HttpErrorSchema = v.object({ statusCode: v.number() });
 /** Expo refuses a whole request that mixes projects, and lists the tokens of each project. */
@@ -24,6 +25,10 @@ const MixedProjectsErrorSchema = v.object({
 });
 
 type OutcomeEntry = [pushToken: string, outcome: PushOutcome];
+
+function hasValidToken({ pushToken }: Push): boolean {
+  return Expo.isExpoPushToken(pushToken);
+}
 
 function toExpoMessage({ pushToken, ttlSeconds, ...content }: Push): ExpoPushMessage {
   // Android defers a push of normal priority while the device sleeps.
@@ -82,12 +87,10 @@ export function createExpoPushSender(db: Database, accessToken?: string): PushSe
 
   return {
     async sendPushes(pushes, priority) {
-      const outcomes: OutcomeEntry[] = [];
-      const validPushes: Push[] = [];
-      for (const push of pushes) {
-        if (Expo.isExpoPushToken(push.pushToken)) validPushes.push(push);
-        else outcomes.push([push.pushToken, { status: 'unregistered', errorCode: 'InvalidToken' }]);
-      }
+      const outcomes = pushes
+        .filter((push) => !hasValidToken(push))
+        .map<OutcomeEntry>(({ pushToken }) => [pushToken, INVALID_TOKEN_FAILURE]);
+      const validPushes = pushes.filter(hasValidToken);
       const batchSize = Expo.pushNotificationChunkSizeLimit;
       for (let offset = 0; offset < validPushes.length; offset += batchSize) {
         outcomes.push(

@@ -7,8 +7,8 @@ import { expectProblem, runConcurrently } from '../support/responses';
 import { ACCESS_CASES } from './access-cases';
 import { findMarkedValues, getRightfulCaller, readVictimState, test } from './victim';
 
-/** Sessions and read marks are no part of a chart or a practice. */
-const UNAUDITED_PATH = /\/(login|refresh|logout|read)$/;
+/** Sessions, devices, toggles and read marks are no part of a chart or a practice. */
+const UNAUDITED_PATH = /\/(login|refresh|logout|devices|notification-prefs|read)$/;
 
 function listReads(api, chartId, actorId) {
   return api.queryRows(
