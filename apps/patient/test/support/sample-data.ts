@@ -51,6 +51,7 @@ export function buildAppointment(startsInMs, overrides = {}) {
     calledAt: null,
     cancelCause: null,
     cancelReason: null,
+    refusedChange: null,
     staffNote: null,
     version: 1,
     updatedAt: NOW,

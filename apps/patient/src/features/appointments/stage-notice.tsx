@@ -11,6 +11,8 @@ const STAGE_TONES: Record<VisitStage, Tone> = {
   overdue: 'warning',
   reschedule_requested: 'warning',
   cancel_requested: 'warning',
+  rescheduleRefused: 'warning',
+  cancelRefused: 'warning',
   late: 'warning',
   confirmed: 'success',
   confirmedByPhone: 'success',

@@ -9,11 +9,16 @@ const STAGES_BY_CANCEL_CAUSE = {
   no_show: 'noShow',
 } as const;
 
+const STAGES_BY_REFUSED_CHANGE = {
+  reschedule: 'rescheduleRefused',
+  cancel: 'cancelRefused',
+} as const;
+
 export type VisitStage = ReturnType<typeof getVisitStage>;
 
 /** Refines the status into the cases that need different wording. */
 export function getVisitStage(appointment: Appointment, now: Date) {
-  const { status, startsAt, visitType, calledAt, cancelCause } = appointment;
+  const { status, startsAt, visitType, calledAt, cancelCause, refusedChange } = appointment;
   const sinceStartMs = startsAt === null ? 0 : now.getTime() - Date.parse(startsAt);
   const isLate = sinceStartMs > LATE_ARRIVAL_LIMIT_MS;
   const hasElapsed = sinceStartMs > ELAPSED_AFTER_MS;
@@ -27,6 +32,7 @@ export function getVisitStage(appointment: Appointment, now: Date) {
       return visitType === 'in_person' && !hasElapsed ? 'late' : 'overdue';
     case 'confirmed':
       if (hasElapsed) return 'elapsed';
+      if (refusedChange && !isLate) return STAGES_BY_REFUSED_CHANGE[refusedChange];
       if (visitType === 'phone') return isLate ? 'elapsed' : 'confirmedByPhone';
       return isLate ? 'late' : status;
     case 'checked_in':

@@ -44,6 +44,7 @@ export const appointmentDetail = {
   reason: 'Reason for the visit',
   request: 'Your request',
   newProvider: 'With a different provider',
+  newProviderNamed: 'With {{provider}}',
   newVisitType: { in_person: 'As an in-person visit', phone: 'As a phone visit' },
   newReason: 'Reason: {{reason}}',
   cancelReason: 'Reason for canceling',
@@ -67,6 +68,10 @@ export const appointmentDetail = {
     reschedule_requested:
       'You asked to move this visit. The original time stands until the office answers.',
     cancel_requested: 'You asked to cancel this visit. It stays booked until the office answers.',
+    rescheduleRefused:
+      "The office couldn't move this visit. {{name}} is still booked for the original time.",
+    cancelRefused:
+      "The office didn't cancel this visit, so {{name}} is still booked. Call them if you can't make it.",
     late: "Check-in in the app has closed for this visit. If you're still on your way, call the office.",
     waiting: "{{name}} is checked in. We'll message you when it's your turn.",
     called: "It's your turn. The office is ready for {{name}}.",
