@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from './card';
+import { DoubleTapGuard } from './double-tap-guard';
+import { Modal } from './modal';
 import { Heading } from './text';
 import { createThemedStyles, spacing } from './theme';
 
@@ -30,6 +32,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
           <Card style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
             <Heading variant="title">{title}</Heading>
             {children}
+            <DoubleTapGuard />
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -4,6 +4,7 @@ import { CallOfficeButton } from '../../layout/call-office-button';
 import { EmergencyLine } from '../../layout/emergency-line';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { useNow } from '../../session/use-now';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { AppointmentFrame } from './appointment-frame';
 import { AppointmentSummary } from './appointment-summary';
 import { ArrivalButton } from './arrival-button';
@@ -21,6 +22,7 @@ function CheckInContent({ appointment }: { appointment: Appointment }) {
       <AppointmentSummary appointment={appointment} />
       {!isCheckedIn && <ArrivalButton appointment={appointment} />}
       <CallOfficeButton practice={appointment.practice} />
+      <DoubleTapGuard />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../../locales/use-date-formatter';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { IconButton } from '../../../ui/icon-button';
 import { Column } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
@@ -80,42 +81,50 @@ export function WindowsField({ control, timeZone }: WindowsFieldProps) {
   }
 
   return (
-    <Column gap="sm">
-      <Column gap="xs">
-        <Text variant="label">{t('appointmentForm.preferredTimes')}</Text>
-        <Text variant="small" color="muted">
-          {t(isFull ? 'appointmentForm.preferredTimesFull' : 'appointmentForm.preferredTimesHint', {
-            limit: MAX_PREFERRED_WINDOWS,
-          })}
-        </Text>
-      </Column>
-      {choices.map((choice, index) => (
-        <Fragment key={getChoiceKey(choice)}>
-          <ChoiceRow
-            choice={choice}
-            timeZone={timeZone}
-            onRemove={() => onChange(listOtherChoices(choice))}
+    <>
+      <Column gap="sm">
+        <Column gap="xs">
+          <Text variant="label">{t('appointmentForm.preferredTimes')}</Text>
+          <Text variant="small" color="muted">
+            {t(
+              isFull ? 'appointmentForm.preferredTimesFull' : 'appointmentForm.preferredTimesHint',
+              {
+                limit: MAX_PREFERRED_WINDOWS,
+              },
+            )}
+          </Text>
+        </Column>
+        {choices.map((choice, index) => (
+          <Fragment key={getChoiceKey(choice)}>
+            <ChoiceRow
+              choice={choice}
+              timeZone={timeZone}
+              onRemove={() => onChange(listOtherChoices(choice))}
+            />
+            {errors?.[index] && <FieldError message={t('appointmentForm.timePassed')} />}
+          </Fragment>
+        ))}
+        {!isFull && (
+          <Button
+            variant="secondary"
+            icon={CalendarPlus}
+            label={t('appointmentForm.addTime')}
+            onPress={openDialog}
           />
-          {errors?.[index] && <FieldError message={t('appointmentForm.timePassed')} />}
-        </Fragment>
-      ))}
-      {!isFull && (
-        <Button
-          variant="secondary"
-          icon={CalendarPlus}
-          label={t('appointmentForm.addTime')}
-          onPress={openDialog}
-        />
-      )}
-      {isDialogOpen && (
+        )}
+      </Column>
+      {isDialogOpen ? (
         <WindowDialog
           timeZone={timeZone}
           previousDate={choices.at(-1)?.date}
           onChoose={addChoice}
           onClose={() => setIsDialogOpen(false)}
         />
+      ) : (
+        // Covers the whole form, whose submit button lies under the dialog's buttons.
+        <DoubleTapGuard />
       )}
-    </Column>
+    </>
   );
 }
 
