@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { PatientChip } from '../features/patients/patient-chip';
+import { ContentVisibilityContext, useIsContentVisible } from '../ui/content-visibility';
 import { Screen } from '../ui/screen';
 import { OfflineBar } from './offline-bar';
 import { ScreenHeader } from './screen-header';
@@ -14,6 +16,9 @@ interface PatientScreenProps {
 
 /** The frame of every screen that is scoped to the selected patient. */
 export function PatientScreen({ title, toolbar, footer, children }: PatientScreenProps) {
+  const isFocused = useIsFocused();
+  // A screen under another stays mounted, but must not show its dialogs or make announcements.
+  const isVisible = useIsContentVisible() && isFocused;
   const header = (
     <>
       <ScreenHeader title={title} trailing={<PatientChip />} />
@@ -22,8 +27,10 @@ export function PatientScreen({ title, toolbar, footer, children }: PatientScree
     </>
   );
   return (
-    <Screen header={header} footer={footer}>
-      {children}
-    </Screen>
+    <ContentVisibilityContext value={isVisible}>
+      <Screen header={header} footer={footer}>
+        {children}
+      </Screen>
+    </ContentVisibilityContext>
   );
 }

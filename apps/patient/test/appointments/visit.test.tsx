@@ -2,8 +2,9 @@ import { describe, expect, jest, test } from '@jest/globals';
 import { DAY_MS, MINUTE_MS } from '@portal/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
+import { AccessibilityInfo } from 'react-native';
 import { createProblemResponse, mockRoute } from '../support/mock-api';
-import { fillField, pressControl, renderSignedIn } from '../support/render-app';
+import { fillField, openLink, pressControl, renderSignedIn } from '../support/render-app';
 import { buildAppointment, buildPage, EMPTY_HOME, LEO, MAYA, NOW } from '../support/sample-data';
 
 const CHECKED_IN_TEXT = "You're checked in — we'll message you when it's your turn";
@@ -65,6 +66,8 @@ describe('the detail', () => {
     [/Nothing is booked yet/, 0, { status: 'requested', startsAt: null }],
     [/couldn't offer a visit/, 0, { status: 'declined', startsAt: null }],
     [/no need to check in/, DAY_MS, { visitType: 'phone' }],
+    [/couldn't move this visit/, DAY_MS, { refusedChange: 'reschedule' }],
+    [/didn't cancel this visit/, DAY_MS, { refusedChange: 'cancel' }],
     [/The office canceled/, DAY_MS, { status: 'cancelled', cancelCause: 'practice' }],
     [/marked this visit as missed/, -DAY_MS, { status: 'cancelled', cancelCause: 'no_show' }],
     [/hasn't answered your request/, -DAY_MS, { status: 'reschedule_requested' }],
@@ -78,6 +81,40 @@ describe('the detail', () => {
     mockRoute('get', '/patients', buildPage([MAYA, LEO]));
     await renderDetail(buildAppointment(DAY_MS, { patientId: LEO.id }));
     expect(await screen.findByText('Leo Reyes with Dr. Amara Osei')).toBeOnTheScreen();
+  });
+
+  test("another patient's visit is never announced under the selected patient's name", async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    mockRoute('get', '/patients', buildPage([MAYA, LEO]));
+    await renderDetail(buildAppointment(DAY_MS, { patientId: LEO.id }));
+    await waitFor(() => expect(announce).toHaveBeenCalledWith(expect.stringContaining('Leo')));
+    expect(announce).not.toHaveBeenCalledWith(expect.stringContaining('Maya'));
+  });
+
+  test('a pending change names the requested provider', async () => {
+    const visit = buildAppointment(DAY_MS, { status: 'reschedule_requested' });
+    const { practiceId, practice, visitType, reason } = visit;
+    const provider = { id: 'pr_2', name: 'Dr. Lena Park', specialty: 'Dermatology' };
+    mockRoute('get', '/providers/pr_2', { ...provider, practiceId, practice, subscribed: true });
+    await renderDetail({ ...visit, requestedChange: { providerId: 'pr_2', visitType, reason } });
+    expect(await screen.findByText('With Dr. Lena Park')).toBeOnTheScreen();
+  });
+
+  test('a link to another visit closes the cancel dialog', async () => {
+    const otherVisit = buildAppointment(DAY_MS, { id: 'apt_2', reason: 'Flu shot' });
+    mockRoute('get', '/home', { ...EMPTY_HOME, nextAppointment: otherVisit });
+    mockRoute('get', '/appointments/apt_1', buildAppointment(2 * DAY_MS));
+    mockRoute('get', '/appointments/apt_2', otherVisit);
+    await renderSignedIn();
+    await screen.findByText('Next appointment');
+    openLink('appointments/apt_1');
+    await pressControl('Cancel');
+    await screen.findByText('Keep appointment');
+
+    openLink('appointments/apt_2');
+
+    await screen.findByText('Flu shot');
+    expect(screen.queryByText('Keep appointment')).not.toBeOnTheScreen();
   });
 
   test('the cancel dialog keeps its reason after it closes', async () => {
@@ -160,9 +197,11 @@ describe('check-in', () => {
     'the %s screen withdraws a pending change before it checks in',
     async (_name, renderScreen) => {
       const withdrawals = mockRoute('post', '/appointments/:id/withdraw', OPEN_VISIT);
-      mockRoute('post', '/appointments/:id/checkin', () =>
-        withdrawals.length === 1 ? CHECKED_IN_VISIT : createProblemResponse('wrong_status'),
-      );
+      mockRoute('post', '/appointments/:id/checkin', () => {
+        if (withdrawals.length !== 1) return createProblemResponse('wrong_status');
+        mockRoute('get', '/appointments/:id', CHECKED_IN_VISIT);
+        return CHECKED_IN_VISIT;
+      });
       await renderScreen({ ...OPEN_VISIT, status: 'cancel_requested' });
       await pressControl('Keep this time and check in');
       expect(await screen.findByText(CHECKED_IN_TEXT)).toBeOnTheScreen();

@@ -19,6 +19,12 @@ export async function renderSignedIn(path = '', services = createTestServices())
   return renderApp(path, services);
 }
 
+/** Delivers a deep link to the running app. */
+export function openLink(path) {
+  const [, listener] = Linking.addEventListener.mock.lastCall;
+  listener({ url: `patientportal://${path}` });
+}
+
 export async function pressControl(name, role = 'button') {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
 }

@@ -1,23 +1,10 @@
 import { type Appointment, evaluateAction } from '@portal/domain';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useNow } from '../../session/use-now';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
-
-/** Lists what a reschedule request changes besides the time. */
-function describeRequestedChange(t: TFunction, current: Appointment): string | undefined {
-  if (!current.requestedChange) return undefined;
-  const { providerId, visitType, reason } = current.requestedChange;
-  const lines = [
-    providerId !== current.providerId && t('appointmentDetail.newProvider'),
-    visitType !== current.visitType && t(`appointmentDetail.newVisitType.${visitType}`),
-    reason !== current.reason && t('appointmentDetail.newReason', { reason }),
-  ];
-  return lines.filter(Boolean).join('\n');
-}
 
 export function AppointmentFacts({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
@@ -35,7 +22,6 @@ export function AppointmentFacts({ appointment }: { appointment: Appointment }) 
 
   const facts = [
     { label: t('appointmentDetail.reason'), text: reason },
-    { label: t('appointmentDetail.request'), text: describeRequestedChange(t, appointment) },
     { label: t('appointmentDetail.cancelReason'), text: cancelReason },
     { label: t('appointmentDetail.preregistration'), text: describePreregistration() },
   ].filter(({ text }) => text);

@@ -1,9 +1,9 @@
 import type { Appointment } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { PatientScreen } from '../../layout/patient-screen';
-import { QueryContent } from '../../layout/query-content';
-import { useSelectItemPatient } from '../patients/patient-switching';
-import { useAppointment } from './queries';
+import { QueryFallback } from '../../layout/query-fallback';
+import { ScrollContent } from '../../ui/screen';
+import { useScreenAppointment } from './use-screen-appointment';
 
 interface AppointmentFrameProps {
   appointmentId: string;
@@ -19,11 +19,13 @@ export function AppointmentFrame({
   footer,
   children,
 }: AppointmentFrameProps) {
-  const query = useAppointment(appointmentId);
-  useSelectItemPatient(query.data);
+  const { query, appointment } = useScreenAppointment(appointmentId);
   return (
     <PatientScreen title={title} footer={footer}>
-      <QueryContent query={query}>{children}</QueryContent>
+      {/* A link can change `appointmentId` in place. The key discards the open forms and dialogs. */}
+      <ScrollContent key={appointmentId}>
+        {appointment ? children(appointment) : <QueryFallback query={query} />}
+      </ScrollContent>
     </PatientScreen>
   );
 }

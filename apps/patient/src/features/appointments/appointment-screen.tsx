@@ -5,6 +5,7 @@ import { AppointmentFacts } from './appointment-facts';
 import { AppointmentFrame } from './appointment-frame';
 import { AppointmentSummary } from './appointment-summary';
 import { ChangeActions } from './change-actions';
+import { RequestedChange } from './requested-change';
 import { StaffNote } from './staff-note';
 import { StageNotice } from './stage-notice';
 import { VisitActions } from './visit-actions';
@@ -21,6 +22,7 @@ export function AppointmentScreen({ route }: ScreenProps<'Appointment'>) {
           <AppointmentSummary appointment={appointment} />
           <StageNotice appointment={appointment} />
           <StaffNote appointment={appointment} />
+          <RequestedChange appointment={appointment} />
           <VisitActions appointment={appointment} />
           <AppointmentFacts appointment={appointment} />
           <ChangeActions appointment={appointment} />

@@ -12,7 +12,7 @@ import { getVisitStage, type VisitStage } from './visit-stage';
 import { WithdrawButton } from './withdraw-button';
 
 const CLOSED_STATUSES: readonly AppointmentStatus[] = ['cancelled', 'completed', 'declined'];
-const CHECK_IN_STAGES: readonly VisitStage[] = ['confirmed', 'waiting', 'called'];
+const CHECKED_IN_STAGES: readonly VisitStage[] = ['waiting', 'called'];
 
 /** The buttons that move a visit forward. At most one of them is primary. */
 export function VisitActions({ appointment }: { appointment: Appointment }) {
@@ -23,6 +23,8 @@ export function VisitActions({ appointment }: { appointment: Appointment }) {
   if (!practice.subscribed) return null;
 
   const nextStep = getNextStep(appointment, now);
+  const checkInVerdict = evaluateAction('checkIn', appointment, now);
+  const isBeforeCheckIn = !checkInVerdict.allowed && checkInVerdict.reason === 'too_early';
   const openCheckIn = () => navigation.navigate('CheckIn', { appointmentId });
   return (
     <>
@@ -40,7 +42,7 @@ export function VisitActions({ appointment }: { appointment: Appointment }) {
           onPress={() => navigation.navigate('Preregistration', { appointmentId })}
         />
       )}
-      {nextStep !== 'checkIn' && CHECK_IN_STAGES.includes(getVisitStage(appointment, now)) && (
+      {(isBeforeCheckIn || CHECKED_IN_STAGES.includes(getVisitStage(appointment, now))) && (
         <Button
           variant="secondary"
           label={t('appointmentDetail.viewCheckIn')}

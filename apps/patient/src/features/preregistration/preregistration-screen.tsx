@@ -1,11 +1,10 @@
 import { type Appointment, evaluateAction } from '@portal/domain';
 import { memo, useState } from 'react';
-import { isItemGone, QueryFallback } from '../../layout/query-fallback';
+import { QueryFallback } from '../../layout/query-fallback';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { useAccount } from '../../session/account-context';
 import { useNow } from '../../session/use-now';
-import { useAppointment } from '../appointments/queries';
-import { useSelectItemPatient } from '../patients/patient-switching';
+import { useScreenAppointment } from '../appointments/use-screen-appointment';
 import { getDraftKey } from './draft-key';
 import { EditsSchema } from './edits';
 import { PreregistrationConfirmation } from './preregistration-confirmation';
@@ -31,10 +30,8 @@ const OpenPreregistration = memo(function OpenPreregistration(props: { appointme
 });
 
 export function PreregistrationScreen({ route }: ScreenProps<'Preregistration'>) {
-  const query = useAppointment(route.params.appointmentId);
-  const appointment = isItemGone(query.error) ? undefined : query.data;
+  const { query, appointment } = useScreenAppointment(route.params.appointmentId);
   const now = useNow();
-  useSelectItemPatient(appointment);
 
   if (!appointment) {
     return (
