@@ -9,6 +9,13 @@ function addProvider(clinic, name, specialty, subscribed = true) {
   return clinic.staff.post('/staff/providers', { name, specialty, subscribed });
 }
 
+function scrollToText(app, text) {
+  return expect(async () => {
+    await app.page.mouse.wheel(0, 800);
+    await expect(app.getText(text)).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+}
+
 test('acceptance check 3: Unsubscribed provider', async ({ app, page, api, account }) => {
   const unsubscribed = await createClinic(api, { name: 'Hilltop Heart', subscribed: false });
   await addProvider(unsubscribed, 'Dr. Ingrid Solberg', 'Cardiology');
@@ -54,10 +61,7 @@ test('search ignores case and accents, with both filters and paging', async ({
   await expect(app.getText('Dr. Bea Núñez')).toBeHidden();
 
   await app.getText('Dr. José 10 Núñez').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(app.getText('Dr. José 44 Núñez')).toBeVisible({ timeout: 250 });
-  }).toPass({ timeout: 20_000 });
+  await scrollToText(app, 'Dr. José 44 Núñez');
 });
 
 test("a linked provider's Message button opens the practice's thread", async ({
@@ -72,4 +76,19 @@ test("a linked provider's Message button opens the practice's thread", async ({
 
   await app.pressButton('Message');
   await expect(page).toHaveURL(new RegExp(`/messages/${account.threadId}$`));
+});
+
+test('rows stay in reading order after scrolling', async ({ app, page, clinic, account }) => {
+  for (let index = 10; index < 40; index++) {
+    await addProvider(clinic, `Dr. Kim ${index} Tanaka`, 'Oncology');
+  }
+  await app.signIn(account, 'providers');
+  await app.getField('Search providers').fill('tanaka');
+  await expect(app.getButton(/^Dr\./).first()).toContainText('Dr. Kim 10 Tanaka');
+
+  await app.getText('Dr. Kim 10 Tanaka').hover();
+  await scrollToText(app, 'Dr. Kim 39 Tanaka');
+
+  const rowTexts = await page.getByRole('button', { name: /Tanaka/ }).allTextContents();
+  expect(rowTexts).toEqual(rowTexts.toSorted());
 });

@@ -1,8 +1,7 @@
 import type { Page } from '@portal/domain';
-import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, spacing } from '../ui/theme';
 import { QueryFallback } from './query-fallback';
 
@@ -27,7 +26,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   }
 
   return (
-    <FlashList
+    // FlashList would recycle rows out of order for screen readers and the Tab key.
+    <FlatList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
@@ -39,8 +39,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       }}
       onRefresh={refreshList}
       refreshing={isRefreshing && !query.isPaused}
-      // By default a new first row would be added above the viewport, out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
+      // A search field's keyboard would otherwise cover the last rows.
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 const LIGHT_COLORS = {
   page: '#F4F7F7',
@@ -55,8 +56,18 @@ export const PRESSED_STYLE = { opacity: 0.7 } as const;
 /** Keeps lines readable on tablets and desktops. */
 export const CONTENT_COLUMN = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;
 
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+function getThemeName(): keyof typeof PALETTES {
+  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+/** react-native-web's `useColorScheme` would miss a change between a render and its effects. */
 export function useThemeName(): keyof typeof PALETTES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useSyncExternalStore(subscribeToAppearance, getThemeName);
 }
 
 export function useColors(): Colors {

@@ -1,14 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable } from 'react-native';
+import { FlatList, Pressable } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { QueryFallback } from '../../layout/query-fallback';
 import { ScreenHeader } from '../../layout/screen-header';
 import { EmptyState } from '../../ui/content-states';
 import { Icon } from '../../ui/icon';
+import { Modal } from '../../ui/modal';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { CONTENT_COLUMN, createThemedStyles, spacing } from '../../ui/theme';
@@ -96,13 +96,12 @@ export function SpecialtyPicker({ selected, onSelect, onDismiss }: SpecialtyPick
           automaticOffset
           style={styles.list}
         >
-          <FlashList
+          <FlatList
             data={matches}
             keyExtractor={(specialty) => specialty}
             renderItem={({ item }) => renderOption(item)}
             ListHeaderComponent={searchText === '' ? renderOption(undefined) : null}
             ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
-            maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
           />
         </KeyboardAvoidingView>
