@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { EXPO_ENVIRONMENT } from '../../dev/expo-environment';
 
 const runFile = promisify(execFile);
 
@@ -9,11 +10,10 @@ const runFile = promisify(execFile);
 export default async function buildWebApps() {
   // Expo exports only into the project's own directory.
   const outputDirectory = path.resolve(`dev/browser/dist/${process.pid}`);
-  await runFile(
-    'npx',
-    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
-    { cwd: 'dev/browser', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
-  );
+  await runFile('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory], {
+    cwd: 'dev/browser',
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+  });
   process.env.PATIENT_APP_DIRECTORY = outputDirectory;
   return () => rm(outputDirectory, { recursive: true });
 }

@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import * as domain from '@portal/domain';
+import { PracticeSchema, ProblemSchema } from '@portal/domain';
 import { toJsonSchemaDefs } from '@valibot/to-json-schema';
 import type * as v from 'valibot';
 import type { SocketRoute } from '../live/socket-route';
@@ -21,8 +22,9 @@ const SECURITY_SCHEMES = {
   },
 };
 
+// Enumerating `domain` itself, not a copy, would make knip count every export as used.
 const DOMAIN_SCHEMA_NAMES = new Map<unknown, string>(
-  Object.entries(domain).map(([name, value]) => [value, name.replace(/Schema$/, '')]),
+  Object.entries({ ...domain }).map(([name, value]) => [value, name.replace(/Schema$/, '')]),
 );
 
 /** `GET /appointments/{id}` becomes `getAppointmentsId`. */
@@ -39,7 +41,7 @@ function getTag({ path }: Operation): string {
 
 /** Describes the routes with the same schemas that validate and serialize them. */
 export function buildOpenApiDocument(routes: Route[], socketRoutes: SocketRoute[]) {
-  const componentSchemas: Record<string, v.GenericSchema> = { Practice: domain.PracticeSchema };
+  const componentSchemas: Record<string, v.GenericSchema> = { Practice: PracticeSchema };
 
   function registerComponent(schema: v.GenericSchema, fallbackName: string) {
     const name = DOMAIN_SCHEMA_NAMES.get(schema) ?? fallbackName;
@@ -93,7 +95,7 @@ export function buildOpenApiDocument(routes: Route[], socketRoutes: SocketRoute[
   }
   const problemResponse = {
     description: 'An RFC 9457 problem with a stable `code`. `errors` names each invalid field.',
-    content: { 'application/problem+json': registerComponent(domain.ProblemSchema, 'Problem') },
+    content: { 'application/problem+json': registerComponent(ProblemSchema, 'Problem') },
   };
 
   return {

@@ -18,7 +18,6 @@ export const APPOINTMENT_STATUSES = [
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
 export const VISIT_TYPES = ['in_person', 'phone'] as const;
-export type VisitType = (typeof VISIT_TYPES)[number];
 export const VisitTypeSchema = v.picklist(VISIT_TYPES);
 
 export const PREREG_STATUSES = ['not_started', 'submitted', 'reviewed'] as const;

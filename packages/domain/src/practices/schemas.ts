@@ -50,4 +50,3 @@ export const StaffProfileSchema = v.object({
   role: v.picklist(KEY_ROLES),
   practice: PracticeSchema,
 });
-export type StaffProfile = v.InferOutput<typeof StaffProfileSchema>;

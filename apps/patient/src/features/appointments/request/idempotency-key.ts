@@ -1,10 +1,9 @@
 import type { AppointmentRequest } from '@portal/domain';
-import { customRandom, urlAlphabet } from 'nanoid';
 import * as v from 'valibot';
 import type { Cryptography } from '../../../ports/cryptography';
+import { createRandomId } from '../../../session/random-id';
 import type { DraftKey, DraftStore } from '../../../storage/draft-store';
 
-const KEY_LENGTH = 21;
 const KeysByContentSchema = v.record(v.string(), v.string());
 
 function getDraftKey(patientId: string): DraftKey {
@@ -23,8 +22,7 @@ export function getIdempotencyKey(
   const draftKey = getDraftKey(request.patientId);
   const keysByContent = drafts.find(draftKey, KeysByContentSchema) ?? {};
   const content = JSON.stringify(request);
-  const key =
-    keysByContent[content] ?? customRandom(urlAlphabet, KEY_LENGTH, cryptography.getRandomBytes)();
+  const key = keysByContent[content] ?? createRandomId(cryptography);
   drafts.save(draftKey, { ...keysByContent, [content]: key });
   return key;
 }

@@ -8,23 +8,11 @@ import { PressableCard } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { containsEveryWord } from '../../providers/text-search';
 import { ProviderLabel } from './provider-label';
 
 const INITIAL_OPTION_COUNT = 4;
 const OPTION_COUNT_INCREMENT = 20;
-const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
-
-function normalizeForSearch(text: string): string {
-  return text.normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, '').toLowerCase();
-}
-
-function filterProviders(providers: Provider[], searchText: string): Provider[] {
-  const terms = normalizeForSearch(searchText).split(/[\s,]+/);
-  return providers.filter(({ name, specialty, practice }) => {
-    const description = normalizeForSearch(`${name} ${specialty} ${practice.name}`);
-    return terms.every((term) => description.includes(term));
-  });
-}
 
 interface ProviderOptionsProps {
   providers: Provider[];
@@ -41,7 +29,9 @@ export function ProviderOptions({
 }: ProviderOptionsProps) {
   const { t } = useTranslation();
   const [optionCount, setOptionCount] = useState(INITIAL_OPTION_COUNT);
-  const matches = filterProviders(providers, searchText);
+  const matches = providers.filter(({ name, specialty, practice }) =>
+    containsEveryWord(`${name} ${specialty} ${practice.name}`, searchText),
+  );
 
   if (matches.length === 0)
     return <Text color="muted">{t('appointmentForm.noProviderMatch')}</Text>;

@@ -1,13 +1,12 @@
 import type { Thread } from '@portal/domain';
-import { customRandom, urlAlphabet } from 'nanoid';
 import type { Cryptography } from '../../../ports/cryptography';
+import { createRandomId } from '../../../session/random-id';
 import type { ServerClock } from '../../../session/server-clock';
 import type { AccountStorage } from '../../../storage/account-storage';
 import { loadOutboxStore, type OutboxEntry, type OutboxStore } from './outbox-store';
 import { type SenderOptions, startSender } from './sender';
 import { INITIAL_SEND_STATE, requeueFailedEntries } from './transitions';
 
-const MESSAGE_ID_LENGTH = 21;
 /** Keeps the encrypted outbox below the 2 MB that Android can read from one storage entry. */
 export const MAX_OUTBOX_SIZE = 200;
 
@@ -37,7 +36,6 @@ export interface Outbox extends Pick<OutboxStore, 'getEntries' | 'subscribe'> {
 
 export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   const { storage, cryptography, clock } = options;
-  const createMessageId = customRandom(urlAlphabet, MESSAGE_ID_LENGTH, cryptography.getRandomBytes);
   const store = await loadOutboxStore(storage);
   const stopSender = startSender(store, options);
 
@@ -47,7 +45,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     getUnsentCount: () => store.getEntries().length,
     enqueueMessage({ id: threadId, patientId, practiceId }, body) {
       const entry: OutboxEntry = {
-        id: createMessageId(),
+        id: createRandomId(cryptography),
         threadId,
         patientId,
         practiceId,
