@@ -71,8 +71,8 @@ const rules = [
   {
     name: 'no-data-in-ui',
     comment: 'ui/ receives its data as props.',
-    from: { path: '^apps/patient/src/ui/' },
-    to: { path: ['^apps/patient/src/(features|session|api|storage)/', '^packages/api-client/'] },
+    from: { path: '^apps/(patient|console)/src/ui/' },
+    to: { path: ['^apps/$1/src/(features|session|api|storage)/', '^packages/api-client/'] },
   },
   {
     name: 'no-seal-outside-access',

@@ -2,8 +2,24 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './test/support/chromium';
 
 export default defineConfig({
-  testDir: 'test/journeys',
-  globalSetup: './test/support/build-web-apps.ts',
+  globalSetup: './test/support/build-directories.ts',
+  // A run builds only the apps that its specs need.
+  projects: [
+    { name: 'patient app build', testDir: 'test/support', testMatch: 'patient-app.setup.ts' },
+    { name: 'console build', testDir: 'test/support', testMatch: 'console.setup.ts' },
+    {
+      name: 'patient',
+      testDir: 'test/journeys',
+      testMatch: 'journeys/*.spec.ts',
+      dependencies: ['patient app build'],
+    },
+    { name: 'console', testDir: 'test/journeys/console', dependencies: ['console build'] },
+    {
+      name: 'cross-app',
+      testDir: 'test/journeys/cross-app',
+      dependencies: ['patient app build', 'console build'],
+    },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

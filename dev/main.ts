@@ -19,7 +19,7 @@ function createStopSignal(): AbortSignal {
 }
 
 const { lan, verbose } = new Command('npm run dev --')
-  .description('Starts the API and the patient app, with a demo clinic.')
+  .description('Starts the API, the patient app and the staff console, with a demo clinic.')
   .option('--lan', 'also listen on the local network, and serve the phone app', false)
   .option('--verbose', 'show all output of each server', false)
   .parse()

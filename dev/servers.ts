@@ -44,6 +44,18 @@ function defineBrowserApp({ lanAddress }: Network, apiUrl: string): DevServer {
   };
 }
 
+function defineConsole({ bindAddress, lanAddress }: Network, apiUrl: string): DevServer {
+  const port = readPortSetting('CONSOLE_PORT', '8083');
+  return {
+    name: 'staff console',
+    port,
+    command: ['vite', 'apps/console', '--host', bindAddress, '--port', String(port.value)],
+    environment: { VITE_API_URL: apiUrl },
+    readinessPath: '/console/',
+    links: { 'Staff console': `http://${lanAddress ?? LOOPBACK_ADDRESS}:${port.value}/console/` },
+  };
+}
+
 function definePhoneApp(lanAddress: string, apiUrl: string): DevServer {
   const port = readPortSetting('PHONE_APP_PORT', '8082');
   return {
@@ -70,6 +82,7 @@ export function listDevServers(network: Network): DevServer[] {
   return [
     defineBrowserApp(network, apiUrl),
     ...(lanAddress ? [definePhoneApp(lanAddress, apiUrl)] : []),
+    defineConsole(network, apiUrl),
     defineApi(network, apiPort, apiUrl),
   ];
 }

@@ -24,7 +24,7 @@ export function formatSummary(servers: DevServer[], spareInvites: SpareInvite[])
       'Or create an account with an invite code:',
       spareInvites.map(({ patientName, code }) => [patientName, formatInviteCode(code)]),
     ),
-    formatSection('Sign in to the staff API (POST /staff/auth/login):', [
+    formatSection('Sign in to the staff console:', [
       ['Front desk', DESK_MEMBER.email],
       ['Manager', MANAGER.email],
       ['Password', DEMO_PASSWORD],

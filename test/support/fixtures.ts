@@ -3,23 +3,29 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createAccount, createClinic } from '../../apps/api/test/support/factories';
 import { startTestApi } from '../../apps/api/test/support/test-api';
 import { START_TIME } from '../../apps/api/test/support/test-clock';
+import { createDesk, DESK_CONTEXT_OPTIONS } from './desk';
 import { createPatientApp } from './patient-app';
 
-function servePatientApp(server) {
+function serveSinglePageApp(server, prefix, root) {
   return server.register(
     async (scope) => {
-      await scope.register(fastifyStatic, { root: process.env.PATIENT_APP_DIRECTORY });
+      await scope.register(fastifyStatic, { root });
       scope.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
     },
-    { prefix: '/app' },
+    { prefix },
   );
+}
+
+async function serveWebApps(server) {
+  await serveSinglePageApp(server, '/app', process.env.PATIENT_APP_DIRECTORY);
+  await serveSinglePageApp(server, '/console', process.env.CONSOLE_DIRECTORY);
 }
 
 /** One real API and database per worker. Each test gets a reset clock, a clinic and an account. */
 export const test = baseTest.extend({
   sharedApi: [
     async ({}, provide) => {
-      const api = await startTestApi({ configureServer: servePatientApp });
+      const api = await startTestApi({ configureServer: serveWebApps });
       await provide(api);
       await api.stop();
     },
@@ -35,6 +41,14 @@ export const test = baseTest.extend({
     const uncaughtErrors = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await provide(createPatientApp(page, api.url));
+    expect(uncaughtErrors).toEqual([]);
+  },
+  desk: async ({ browser, clinic }, provide) => {
+    const context = await browser.newContext(DESK_CONTEXT_OPTIONS);
+    const page = await context.newPage();
+    await provide(createDesk(page, clinic));
+    const uncaughtErrors = await page.pageErrors();
+    await context.close();
     expect(uncaughtErrors).toEqual([]);
   },
 });

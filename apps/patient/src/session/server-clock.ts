@@ -1,21 +1,14 @@
-import { SECOND_MS } from '@portal/domain';
+import { createServerClock, type ServerClock } from '@portal/api-client';
+import * as v from 'valibot';
+import type { AccountStorage } from '../storage/account-storage';
 
-/** The Date header has whole seconds and arrives late, so a smaller change is noise. */
-const OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
+const ENTRY_NAME = 'clock-offset';
 
-/** The server's clock decides every time window, so the app corrects the device's by it. */
-export interface ServerClock {
-  now(): Date;
-  recordResponse(response: Response): void;
-}
-
-export function createServerClock(): ServerClock {
-  let offsetMs = 0;
-  return {
-    now: () => new Date(Date.now() + offsetMs),
-    recordResponse({ headers }) {
-      const measuredOffsetMs = Date.parse(headers.get('date') ?? '') - Date.now();
-      if (Math.abs(measuredOffsetMs - offsetMs) > OFFSET_TOLERANCE_MS) offsetMs = measuredOffsetMs;
-    },
-  };
+/** Starts from the last stored offset, so that the correction also applies offline. */
+export async function loadServerClock(storage: AccountStorage): Promise<ServerClock> {
+  const storedOffsetMs = (await storage.read(ENTRY_NAME, v.number())) ?? 0;
+  return createServerClock(storedOffsetMs, (offsetMs) => {
+    // After a failed write, the first response of the next start corrects the clock.
+    storage.write(ENTRY_NAME, offsetMs).catch(() => undefined);
+  });
 }

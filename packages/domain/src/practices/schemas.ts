@@ -50,3 +50,4 @@ export const StaffProfileSchema = v.object({
   role: v.picklist(KEY_ROLES),
   practice: PracticeSchema,
 });
+export type StaffProfile = v.InferOutput<typeof StaffProfileSchema>;

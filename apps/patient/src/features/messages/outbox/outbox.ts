@@ -1,7 +1,6 @@
 import type { Thread } from '@portal/domain';
 import type { Cryptography } from '../../../ports/cryptography';
 import { createRandomId } from '../../../session/random-id';
-import type { ServerClock } from '../../../session/server-clock';
 import type { AccountStorage } from '../../../storage/account-storage';
 import { loadOutboxStore, type OutboxEntry, type OutboxStore } from './outbox-store';
 import { type SenderOptions, startSender } from './sender';

@@ -1,0 +1,30 @@
+import { AppShell, Stack } from '@mantine/core';
+import { ModalsProvider } from '@mantine/modals';
+import { Notifications, notifications } from '@mantine/notifications';
+import { useEffect } from 'react';
+import { Outlet } from 'react-router';
+import { useLiveUpdates } from '../session/use-live-updates';
+import { ConnectionBanner } from './connection-banner';
+import classes from './shell.module.css';
+import { Sidebar } from './sidebar';
+
+export function Shell() {
+  const { isConnected } = useLiveUpdates();
+  // A toast can name a patient, and Mantine's store would keep it for the next sign-in.
+  useEffect(() => () => notifications.clean(), []);
+
+  return (
+    <ModalsProvider>
+      <AppShell navbar={{ width: 240, breakpoint: 0 }} padding={24}>
+        <Sidebar />
+        <AppShell.Main>
+          <Stack gap="xs" className={classes.banners}>
+            {!isConnected && <ConnectionBanner />}
+          </Stack>
+          <Outlet />
+          <Notifications withinPortal={false} />
+        </AppShell.Main>
+      </AppShell>
+    </ModalsProvider>
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  type ApiClient,
+  createApiClient,
+  createServerClock,
+  createStaffAuthClient,
+  createTokenSource,
+  type ServerClock,
+  type TokenSource,
+} from '@portal/api-client';
+import { type Session, SessionSchema, type SignIn } from '@portal/domain';
+import type { QueryClient } from '@tanstack/react-query';
+import * as v from 'valibot';
+import { createQueryClient } from './query-client';
+
+const SESSION_KEY = 'console.session';
+const StoredSessionSchema = v.pipe(v.string(), v.parseJson(), SessionSchema);
+
+export interface StaffSession {
+  apiUrl: string;
+  api: ApiClient;
+  tokenSource: TokenSource;
+  clock: ServerClock;
+  signOut: () => void;
+}
+
+type SessionStatus =
+  { status: 'signedIn'; session: StaffSession } | { status: 'signedOut' | 'expired' };
+type SessionState = SessionStatus & { queryClient: QueryClient };
+
+export interface SessionManager {
+  getState: () => SessionState;
+  subscribe: (listener: () => void) => () => void;
+  signIn: (credentials: SignIn) => Promise<void>;
+}
+
+/** A desk computer is shared, so tokens are in sessionStorage and last only as long as the tab. */
+function storeTokens(tokens: Session): void {
+  sessionStorage.setItem(SESSION_KEY, JSON.stringify(tokens));
+}
+
+export function createSessionManager(apiUrl: string): SessionManager {
+  const auth = createStaffAuthClient(apiUrl);
+  const listeners = new Set<() => void>();
+  let state: SessionState = { status: 'signedOut', queryClient: createQueryClient() };
+
+  /** Replaces the query cache too, so that no data passes from one sign-in to the next. */
+  function setStatus(status: SessionStatus): void {
+    state.queryClient.clear();
+    state = { ...status, queryClient: createQueryClient() };
+    for (const listener of listeners) listener();
+  }
+
+  function startSession(tokens: Session): void {
+    let hasEnded = false;
+
+    function endSession(status: 'signedOut' | 'expired'): void {
+      if (hasEnded) return;
+      hasEnded = true;
+      sessionStorage.removeItem(SESSION_KEY);
+      setStatus({ status });
+    }
+
+    function signOut(): void {
+      endSession('signedOut');
+      // If the request fails, no copy of the tokens remains and the session expires unused.
+      auth.signOut(tokens.refresh_token).catch(() => undefined);
+    }
+
+    const tokenSource = createTokenSource({
+      session: tokens,
+      refreshSession: auth.refreshSession,
+      saveSession(refreshedTokens) {
+        if (!hasEnded) storeTokens(refreshedTokens);
+        return Promise.resolve();
+      },
+      onSessionExpired: () => endSession('expired'),
+    });
+    const clock = createServerClock();
+    const api = createApiClient({ baseUrl: apiUrl, tokenSource });
+    api.use({ onResponse: ({ response }) => clock.recordResponse(response) });
+    storeTokens(tokens);
+    setStatus({ status: 'signedIn', session: { apiUrl, api, tokenSource, clock, signOut } });
+  }
+
+  const storedSession = v.safeParse(StoredSessionSchema, sessionStorage.getItem(SESSION_KEY));
+  if (storedSession.success) startSession(storedSession.output);
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    signIn: async (credentials) => startSession(await auth.signIn(credentials)),
+  };
+}
