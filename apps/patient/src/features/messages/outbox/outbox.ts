@@ -1,3 +1,4 @@
+import type { ServerClock } from '@portal/api-client';
 import type { Thread } from '@portal/domain';
 import type { Cryptography } from '../../../ports/cryptography';
 import { createRandomId } from '../../../session/random-id';
