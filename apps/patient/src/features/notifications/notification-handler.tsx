@@ -1,4 +1,4 @@
-import { type PushData, PushDataSchema } from '@portal/domain';
+import { type Patient, type PushData, PushDataSchema } from '@portal/domain';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -15,10 +15,10 @@ import { getItemRoute } from './item-route';
 /** The cache answers offline. A miss asks the API: another device may have added the patient. */
 async function hasPatient({ api, queryClient }: Account, patientId: string): Promise<boolean> {
   const query = createPatientsQuery(api);
-  const isCached = () =>
-    queryClient.getQueryData(query.queryKey)?.some(({ id }) => id === patientId) ?? false;
-  if (!isCached()) await queryClient.prefetchQuery(query);
-  return isCached();
+  const isMatch = ({ id }: Patient) => id === patientId;
+  if (queryClient.getQueryData(query.queryKey)?.some(isMatch)) return true;
+  const patients = await queryClient.query({ ...query, staleTime: 0 }).catch(() => []);
+  return patients.some(isMatch);
 }
 
 /** Returns the function that queues a tap. The latest tap opens its item once `account` is set. */
