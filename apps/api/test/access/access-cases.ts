@@ -13,6 +13,7 @@ import {
 } from '../support/factories';
 import {
   buildChartRequest,
+  buildDayCancellationRequest,
   buildDocumentRequest,
   buildPatientQuery,
   buildThreadRequest,
@@ -121,10 +122,20 @@ export const ACCESS_CASES = {
     },
   ),
   'GET /staff/patients': defineStaffListCase(() => ({ query: { q: MARKER } })),
+  'POST /staff/patients/search': defineStaffListCase(() => ({ body: { q: MARKER } })),
   'POST /staff/patients': defineStaffCreateCase(() => ({
     body: { firstName: 'Noah', lastName: 'Kim', dateOfBirth: '1990-05-01' },
   })),
   'GET /staff/patients/{id}': defineStaffItemCase(buildChartRequest),
+  'PUT /staff/patients/{id}': defineStaffItemCase(async ({ manager, patientId }) => {
+    const chart = await manager.get(`/staff/patients/${patientId}`);
+    return { params: { id: patientId }, body: { ...chart, expectedVersion: chart.version } };
+  }),
+  'PUT /staff/patients/{id}/demographics': defineStaffItemCase(async ({ manager, patientId }) => {
+    const { version } = await manager.get(`/staff/patients/${patientId}/demographics`);
+    const body = { ...MARKED_DEMOGRAPHICS, groupNumber: randomUUID(), expectedVersion: version };
+    return { params: { id: patientId }, body };
+  }),
   'POST /staff/patients/{id}/invites': defineStaffItemCase(buildChartRequest),
   'GET /staff/patients/{id}/grants': defineStaffItemCase(buildChartRequest),
   'DELETE /staff/grants/{id}': defineStaffItemCase(async ({ clinic, patientId }) => {
@@ -171,6 +182,11 @@ export const ACCESS_CASES = {
   'POST /staff/appointments': defineStaffItemCase(({ patientId, clinic }) => ({
     body: { patientId, providerId: clinic.provider.id, visitType: 'phone', ...SLOT },
   })),
+  'GET /staff/appointment-requests': defineStaffListCase(
+    defineVisitRequest({ priorAction: 'cancel' }),
+  ),
+  'GET /staff/appointment-counts': defineStaffListCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'POST /staff/providers/{id}/cancel-day': defineStaffItemCase(buildDayCancellationRequest),
   'GET /staff/appointments/{id}': defineStaffItemCase(defineVisitRequest()),
   'POST /staff/appointments/{id}/confirm': defineStaffItemCase(
     defineVisitRequest({ priorAction: 'reschedule', body: SLOT }),
@@ -209,6 +225,7 @@ export const ACCESS_CASES = {
   })),
   'GET /staff/patients/{id}/demographics': defineStaffItemCase(buildChartRequest),
   'GET /staff/preregistrations': defineStaffListCase(),
+  'GET /staff/preregistrations/summary': defineStaffListCase(buildEmptyRequest, NO_PATIENT_DATA),
   'POST /staff/preregistrations/{id}/review': defineStaffItemCase(async (victim) => {
     const correction = { ...MARKED_DEMOGRAPHICS, groupNumber: randomUUID() };
     await victim.account.put(`/demographics/${victim.patientId}`, correction);
@@ -224,6 +241,12 @@ export const ACCESS_CASES = {
   'POST /threads/{id}/messages': definePatientItemCase(buildMessageRequest),
   'POST /threads/{id}/read': definePatientItemCase(buildReadMarkRequest),
   'GET /staff/threads': defineStaffListCase(buildPatientQuery),
+  'GET /staff/threads/summary': defineStaffListCase(async ({ account }) => {
+    await sendPatientMessage(account, 'She has chest pain');
+    return {};
+  }),
+  'GET /staff/threads/{id}': defineStaffItemCase(buildThreadRequest),
+  'POST /staff/threads/{id}/done': defineStaffItemCase(buildReadMarkRequest),
   'GET /staff/threads/{id}/messages': defineStaffItemCase(buildThreadRequest),
   'POST /staff/threads/{id}/messages': defineStaffItemCase(buildMessageRequest),
   'POST /staff/threads/{id}/read': defineStaffItemCase(buildReadMarkRequest),

@@ -76,6 +76,19 @@ export function defineVisitRequest({ startsInMs = DAY_MS, priorAction, body } = 
   };
 }
 
+export async function buildDayCancellationRequest({ clinic, patientId }) {
+  const provider = await clinic.staff.post('/staff/providers', {
+    name: 'Dr. Lee',
+    specialty: 'ENT',
+  });
+  const { id, version } = await bookVisit(clinic, patientId, 0, {
+    providerId: provider.id,
+    startsAt: '2027-02-10T15:00:00Z',
+  });
+  const visits = [{ id, expectedVersion: version }];
+  return { params: { id: provider.id }, body: { date: '2027-02-10', visits } };
+}
+
 export async function buildDocumentRequest({ clinic, patientId }) {
   const { id } = await uploadPdf(clinic, patientId, `%PDF-1.4 ${MARKER} ${randomUUID()}`);
   return { params: { id } };

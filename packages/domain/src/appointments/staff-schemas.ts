@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { InstantInputSchema, PlainDateSchema } from '../fields/dates';
+import { failWith } from '../fields/field-errors';
 import { createIntegerSchema } from '../fields/numbers';
 import { IdSchema } from '../fields/text';
 import { PageQuerySchema } from '../http/pagination';
@@ -13,11 +14,16 @@ import {
 
 export const DEFAULT_VISIT_MINUTES = 20;
 export const MAX_VISIT_MINUTES = 720;
+const MAX_VISITS_PER_DAY_CANCELLATION = 500;
 
 export const StaffAppointmentSchema = v.object({
   ...AppointmentSchema.entries,
   patient: ChartSchema,
   overdue: v.pipe(v.boolean(), v.description('The request is unanswered and its time has passed.')),
+  preregChangeCount: v.pipe(
+    v.number(),
+    v.description('The number of fields that its unreviewed preregistrations changed.'),
+  ),
 });
 export type StaffAppointment = v.InferOutput<typeof StaffAppointmentSchema>;
 
@@ -26,6 +32,7 @@ export const StaffAppointmentQuerySchema = v.object({
   status: v.optional(v.picklist(APPOINTMENT_STATUSES)),
   providerId: v.optional(IdSchema),
   patientId: v.optional(IdSchema),
+  order: v.optional(v.picklist(['asc', 'desc'])),
   ...PageQuerySchema.entries,
 });
 export type StaffAppointmentQuery = v.InferOutput<typeof StaffAppointmentQuerySchema>;
@@ -59,3 +66,20 @@ export const SchedulingSchema = v.object({
   ...StaffActionSchema.entries,
 });
 export type Scheduling = v.InferOutput<typeof SchedulingSchema>;
+
+export const AppointmentCountsSchema = v.object({
+  openRequests: v.number(),
+  waitingPatients: v.pipe(v.number(), v.description("Today's arrivals who are not called in yet.")),
+});
+export type AppointmentCounts = v.InferOutput<typeof AppointmentCountsSchema>;
+
+export const DayCancellationSchema = v.object({
+  date: PlainDateSchema,
+  note: OptionalReasonSchema,
+  visits: v.pipe(
+    v.array(v.object({ id: IdSchema, expectedVersion: v.number() })),
+    v.maxLength(MAX_VISITS_PER_DAY_CANCELLATION, failWith('too_many')),
+    v.description('Every scheduled visit of that day whose patient is not called in yet.'),
+  ),
+});
+export type DayCancellation = v.InferOutput<typeof DayCancellationSchema>;

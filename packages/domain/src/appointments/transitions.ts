@@ -69,6 +69,12 @@ export const PENDING_CHANGE_STATUSES: readonly AppointmentStatus[] = [
   'cancel_requested',
 ];
 
+/** Staff have yet to answer the patient in these statuses. */
+export const OPEN_REQUEST_STATUSES: readonly AppointmentStatus[] = [
+  'requested',
+  ...PENDING_CHANGE_STATUSES,
+];
+
 /** The appointment occupies its provider's time in these statuses. */
 export const SCHEDULED_STATUSES: readonly AppointmentStatus[] = [
   'confirmed',

@@ -6,6 +6,7 @@ import {
   MAX_PREFERRED_WINDOWS,
   MAX_REASON_LENGTH,
   MAX_VISIT_MINUTES,
+  OPEN_REQUEST_STATUSES,
   type PreferredWindow,
   PREREG_STATUSES,
   type RequestedChange,
@@ -66,6 +67,9 @@ export const appointments = pgTable(
     index('appointments_by_chart').on(table.chartId, table.sortAt, table.id),
     index('appointments_by_practice').on(table.practiceId, table.sortAt, table.id),
     index('appointments_by_provider').on(table.providerId, table.startsAt),
+    index('appointments_awaiting_answer')
+      .on(table.practiceId)
+      .where(isOneOf(table.status, OPEN_REQUEST_STATUSES)),
     uniqueIndex('appointments_idempotency_key')
       .on(table.chartId, table.idempotencyKey)
       .where(sql`${table.idempotencyKey} is not null`),

@@ -1,7 +1,7 @@
 import { addMilliseconds, MAX_VISIT_MINUTES, MINUTE_MS, SCHEDULED_STATUSES } from '@portal/domain';
 import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../access/policy';
-import type { ChartScope } from '../../access/scopes';
+import type { ChartScope, PracticeScope } from '../../access/scopes';
 import { isOneOf } from '../../db/columns';
 import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
@@ -15,8 +15,22 @@ interface Slot {
   allowOverlap: boolean;
 }
 
+/** Blocks other bookings for the provider until the transaction ends. */
+export async function lockProvider(
+  transaction: Database,
+  scope: ChartScope | PracticeScope,
+  providerId: string,
+): Promise<{ id: string } | undefined> {
+  const [provider] = await transaction
+    .select({ id: providers.id })
+    .from(providers)
+    .where(and(eq(providers.id, providerId), eq(providers.practiceId, scope.practiceId)))
+    .for('no key update');
+  return provider;
+}
+
 /**
- * Locks the provider's schedule until the transaction ends, and refuses an unintended overlap.
+ * Locks the provider's schedule, and refuses an unintended overlap.
  * An exclusion constraint cannot do this, because staff may overlap visits on purpose.
  */
 export async function reserveSlot(
@@ -25,11 +39,7 @@ export async function reserveSlot(
   appointmentId: string,
   { providerId, startsAt, durationMinutes, allowOverlap }: Slot,
 ): Promise<void> {
-  const [provider] = await transaction
-    .select({ id: providers.id })
-    .from(providers)
-    .where(and(eq(providers.id, providerId), eq(providers.practiceId, scope.practiceId)))
-    .for('no key update');
+  const provider = await lockProvider(transaction, scope, providerId);
   if (!provider) throw createNotFoundError('providerId');
   if (allowOverlap) return;
 

@@ -69,7 +69,7 @@ export const isUpcoming = sql<boolean>`case
     then ${appointments.startsAt} + interval '8 hours' > ${bind('now')}
   else false end`;
 
-const newestFirst = defineKeyset(
+export const newestFirst = defineKeyset(
   'desc',
   [appointments.sortAt, 'timestamptz'],
   [appointments.id, 'text'],

@@ -1,12 +1,14 @@
 import {
   type Appointment,
-  HOUR_MS,
+  exceedsBackdatingLimit,
+  MAX_BACKDATING_HOURS,
   type Scheduling,
   type StaffAction,
   type StaffActionInput,
   type StaffAppointment,
 } from '@portal/domain';
 import type { ChartScope } from '../../access/scopes';
+import type { Database } from '../../db/database';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
 import { appendYourTurnMessage, publishMessage } from '../messages/send-message';
@@ -19,9 +21,6 @@ type ActionServices = Pick<Services, 'db' | 'live'>;
 export type SchedulingAction = Extract<StaffAction, 'confirm' | 'move'>;
 export type StatusAction = Exclude<StaffAction, SchedulingAction>;
 
-/** Staff may record a visit that began earlier in the day. An older start is a typing error. */
-const MAX_BACKDATING_HOURS = 12;
-
 /** Gives an appointment its time. Confirming also applies what a reschedule request asked for. */
 export async function scheduleAppointment(
   { db, live }: ActionServices,
@@ -30,7 +29,7 @@ export async function scheduleAppointment(
   action: SchedulingAction,
   input: Scheduling,
 ): Promise<StaffAppointment> {
-  if (scope.now.getTime() - Date.parse(input.startsAt) > MAX_BACKDATING_HOURS * HOUR_MS) {
+  if (exceedsBackdatingLimit(input.startsAt, scope.now)) {
     throw new ApiError('too_late', `startsAt is more than ${MAX_BACKDATING_HOURS} hours ago.`);
   }
   const appointment = await db.transaction(async (transaction) => {
@@ -88,23 +87,35 @@ function getStatusChanges(
   }
 }
 
+/** Applies the transition and enqueues its notifications. The caller publishes the hint. */
+export async function applyStatusAction(
+  transaction: Database,
+  scope: ChartScope,
+  id: string,
+  action: StatusAction,
+  { note, expectedVersion }: StaffActionInput,
+): Promise<Appointment> {
+  const changed = await applyTransition(transaction, scope, id, {
+    action,
+    expectedVersion,
+    getChanges: (current) =>
+      getStatusChanges(action, current, note || null, scope.now.toISOString()),
+  });
+  await notifyStaffAction(transaction, scope, action, changed);
+  return changed;
+}
+
 export async function changeAppointmentStatus(
   { db, live }: ActionServices,
   scope: ChartScope,
   id: string,
   action: StatusAction,
-  { note, expectedVersion }: StaffActionInput,
+  input: StaffActionInput,
 ): Promise<StaffAppointment> {
   const { appointment, message } = await db.transaction(async (transaction) => {
-    const changed = await applyTransition(transaction, scope, id, {
-      action,
-      expectedVersion,
-      getChanges: (current) =>
-        getStatusChanges(action, current, note || null, scope.now.toISOString()),
-    });
+    const changed = await applyStatusAction(transaction, scope, id, action, input);
     const appended =
-      action === 'callIn' ? await appendYourTurnMessage(transaction, scope, note) : null;
-    await notifyStaffAction(transaction, scope, action, changed);
+      action === 'callIn' ? await appendYourTurnMessage(transaction, scope, input.note) : null;
     return { appointment: changed, message: appended };
   });
   publishAppointmentChange(live, appointment);

@@ -4,20 +4,32 @@ import {
   getStartOfDay,
   isRequestOverdue,
   type Page,
+  type PageQuery,
   type StaffAppointment,
   type StaffAppointmentQuery,
 } from '@portal/domain';
-import { and, eq, gte, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
 import type { ChartScope, PracticeScope } from '../../access/scopes';
 import { recordPageReads } from '../../access/staff-access';
 import type { Database } from '../../db/database';
-import { defineKeyset } from '../../db/keyset';
+import { defineKeyset, type Keyset } from '../../db/keyset';
 import { appointments } from '../../db/schema/appointments';
 import { charts } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
+import { preregistrations } from '../../db/schema/preregistration';
 import { providers } from '../../db/schema/providers';
-import { chartColumns, getChart } from '../patients/charts';
-import { appointmentColumns } from './queries';
+import { getOnlyRow } from '../../db/statements';
+import { chartColumns } from '../patients/charts';
+import { appointmentColumns, newestFirst } from './queries';
+
+const staffOnlyColumns = {
+  patient: chartColumns,
+  preregChangeCount: sql<number>`(
+    select count(distinct change ->> 'field')::int
+    from ${preregistrations}, jsonb_array_elements(${preregistrations.changes}) as change
+    where ${preregistrations.appointmentId} = ${appointments.id}
+      and ${preregistrations.reviewedAt} is null)`,
+};
 
 const earliestFirst = defineKeyset(
   'asc',
@@ -25,7 +37,7 @@ const earliestFirst = defineKeyset(
   [appointments.id, 'text'],
 );
 
-function startsOnDate(date: string, timeZone: string) {
+export function startsOnDate(date: string, timeZone: string) {
   return and(
     isNotNull(appointments.startsAt),
     gte(appointments.sortAt, getStartOfDay(date, timeZone)),
@@ -33,37 +45,29 @@ function startsOnDate(date: string, timeZone: string) {
   );
 }
 
-export async function listStaffAppointments(
+/** `keyset` may take the parameter `now`. */
+export async function readStaffAppointmentPage(
   db: Database,
   scope: PracticeScope,
-  query: StaffAppointmentQuery,
+  { keyset, filter }: { keyset: Keyset; filter: SQL | undefined },
+  query: PageQuery,
 ): Promise<Page<StaffAppointment>> {
-  const { date, status, providerId, patientId } = query;
-  const { items, nextCursor } = await earliestFirst.readPage(query, (page) =>
+  const { items, nextCursor } = await keyset.readPage(query, (page) =>
     db
       .select({
         ...appointmentColumns,
+        ...staffOnlyColumns,
         patientId: appointments.chartId,
-        patient: chartColumns,
-        position: earliestFirst.position,
+        position: keyset.position,
       })
       .from(appointments)
       .innerJoin(providers, eq(providers.id, appointments.providerId))
       .innerJoin(practices, eq(practices.id, appointments.practiceId))
       .innerJoin(charts, eq(charts.id, appointments.chartId))
-      .where(
-        and(
-          eq(appointments.practiceId, scope.practiceId),
-          date ? startsOnDate(date, scope.timeZone) : undefined,
-          status ? eq(appointments.status, status) : undefined,
-          providerId ? eq(appointments.providerId, providerId) : undefined,
-          patientId ? eq(appointments.chartId, patientId) : undefined,
-          earliestFirst.isAfterCursor,
-        ),
-      )
-      .orderBy(...earliestFirst.orderBy)
-      .limit(earliestFirst.limit)
-      .execute(page),
+      .where(and(eq(appointments.practiceId, scope.practiceId), filter, keyset.isAfterCursor))
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.limit)
+      .execute({ ...page, now: scope.now }),
   );
   const results = {
     items: items.map((item) => ({ ...item, overdue: isRequestOverdue(item, scope.now) })),
@@ -72,14 +76,31 @@ export async function listStaffAppointments(
   return recordPageReads(db, scope, results, (appointment) => appointment.patientId);
 }
 
+export function listStaffAppointments(
+  db: Database,
+  scope: PracticeScope,
+  query: StaffAppointmentQuery,
+): Promise<Page<StaffAppointment>> {
+  const { date, status, providerId, patientId } = query;
+  const filter = and(
+    date ? startsOnDate(date, scope.timeZone) : undefined,
+    status ? eq(appointments.status, status) : undefined,
+    providerId ? eq(appointments.providerId, providerId) : undefined,
+    patientId ? eq(appointments.chartId, patientId) : undefined,
+  );
+  const keyset = query.order === 'desc' ? newestFirst : earliestFirst;
+  return readStaffAppointmentPage(db, scope, { keyset, filter }, query);
+}
+
 export async function toStaffAppointment(
   db: Database,
   scope: ChartScope,
   appointment: Appointment,
 ): Promise<StaffAppointment> {
-  return {
-    ...appointment,
-    patient: await getChart(db, scope),
-    overdue: isRequestOverdue(appointment, scope.now),
-  };
+  const rows = await db
+    .select(staffOnlyColumns)
+    .from(appointments)
+    .innerJoin(charts, eq(charts.id, appointments.chartId))
+    .where(and(eq(appointments.id, appointment.id), eq(appointments.chartId, scope.chartId)));
+  return { ...appointment, ...getOnlyRow(rows), overdue: isRequestOverdue(appointment, scope.now) };
 }

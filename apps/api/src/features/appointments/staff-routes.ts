@@ -1,6 +1,9 @@
 import {
+  AppointmentCountsSchema,
   BookingSchema,
   createPageSchema,
+  DayCancellationSchema,
+  PageQuerySchema,
   SchedulingSchema,
   StaffActionSchema,
   StaffAppointmentQuerySchema,
@@ -10,6 +13,9 @@ import { requireStaff, requireStaffItem, staffChartInBody } from '../../access/s
 import { appointments } from '../../db/schema/appointments';
 import { defineRoute, IdParamsSchema } from '../../http/route';
 import { bookAppointment } from './book-appointment';
+import { cancelProviderDay } from './cancel-day';
+import { getAppointmentCounts } from './counts';
+import { listOpenRequests } from './open-requests';
 import { getAppointment } from './queries';
 import {
   changeAppointmentStatus,
@@ -76,6 +82,35 @@ export const staffAppointmentRoutes = [
     summary: 'Get an appointment',
     handle: async ({ db }, { scope, params }) =>
       toStaffAppointment(db, scope, await getAppointment(db, scope, params.id)),
+  }),
+  defineRoute({
+    method: 'GET',
+    path: '/staff/appointment-requests',
+    summary: 'List unanswered requests: overdue ones first, then the soonest visit or window',
+    access: requireStaff(),
+    query: PageQuerySchema,
+    response: createPageSchema(StaffAppointmentSchema),
+    handle: ({ db }, { scope, query }) => listOpenRequests(db, scope, query),
+  }),
+  defineRoute({
+    method: 'GET',
+    path: '/staff/appointment-counts',
+    summary: 'Count unanswered requests and waiting patients',
+    access: requireStaff(),
+    response: AppointmentCountsSchema,
+    handle: ({ db }, { scope }) => getAppointmentCounts(db, scope),
+  }),
+  defineRoute({
+    method: 'POST',
+    path: '/staff/providers/{id}/cancel-day',
+    summary: "Cancel a provider's visits on one day, with one note to all patients",
+    description:
+      'Cancels all or none. Answers `version_conflict` when `visits` differs from the schedule.',
+    access: requireStaff(),
+    params: IdParamsSchema,
+    body: DayCancellationSchema,
+    handle: (services, { scope, params, body }) =>
+      cancelProviderDay(services, scope, params.id, body),
   }),
   defineSchedulingRoute('confirm', 'Confirm a request at a time'),
   defineSchedulingRoute('move', 'Move a confirmed visit'),
