@@ -146,3 +146,39 @@ test('one of two concurrent reviews is told of the other', async ({ clinic, acco
 
   expect(countStatuses(responses)).toEqual({ 204: 1, 409: 1 });
 });
+
+test("a submission names its visit's time", async ({ clinic, account, visit }) => {
+  await submitForm(account, visit);
+
+  expect(await listSubmissions(clinic)).toMatchObject([
+    { appointment: { status: 'confirmed', startsAt: visit.startsAt } },
+  ]);
+});
+
+test('the summary counts only unreviewed submissions', async ({ clinic, account, visit }) => {
+  await submitForm(account, visit);
+  await submitForm(account, visit, { memberId: 'HH-0099' });
+  await sendReview(clinic, (await listSubmissions(clinic))[0]);
+
+  expect(await clinic.staff.get('/staff/preregistrations/summary')).toEqual({ unreviewedCount: 1 });
+});
+
+test('an outdated expectedVersion cannot overwrite a newer change', async ({ account, visit }) => {
+  const { version } = await getDemographics(account);
+  await submitForm(account, visit, { memberId: 'HH-0099', expectedVersion: version });
+
+  const response = await submitForm(account, visit, { expectedVersion: version });
+
+  expectProblem(response, 409, 'version_conflict');
+  expect(await getDemographics(account)).toMatchObject({ memberId: 'HH-0099' });
+});
+
+test('a repeated submission passes with its original expectedVersion', async ({
+  account,
+  visit,
+}) => {
+  const { version } = await getDemographics(account);
+  await submitForm(account, visit, { expectedVersion: version });
+
+  expect((await submitForm(account, visit, { expectedVersion: version })).status).toBe(200);
+});

@@ -3,7 +3,6 @@ import { InstantSchema } from '../fields/dates';
 import { createIntegerSchema } from '../fields/numbers';
 import { createRequiredTextSchema, IdSchema } from '../fields/text';
 import { createPageSchema, PageQuerySchema } from '../http/pagination';
-import { ChartSchema } from '../patients/schemas';
 import { PracticeSchema } from '../practices/schemas';
 
 export const MAX_MESSAGE_LENGTH = 1000;
@@ -12,7 +11,7 @@ export const MESSAGE_KINDS = ['text', 'your_turn'] as const;
 /** Replaces the body of a retracted message for patients, and in every thread preview. */
 export const RETRACTED_MESSAGE_BODY = 'The office removed this message.';
 
-const SequenceSchema = createIntegerSchema(0, 2 ** 31 - 1);
+export const SequenceSchema = createIntegerSchema(0, 2 ** 31 - 1);
 
 export const MessageSchema = v.object({
   id: v.string(),
@@ -62,7 +61,7 @@ export const ReadMarkSchema = v.object({
   ),
 });
 
-const ThreadBaseSchema = v.object({
+export const ThreadBaseSchema = v.object({
   id: v.string(),
   patientId: v.string(),
   practiceId: v.string(),
@@ -78,17 +77,3 @@ export const ThreadSchema = v.object({
   retractedSequences: RetractedSequencesSchema,
 });
 export type Thread = v.InferOutput<typeof ThreadSchema>;
-
-export const StaffThreadSchema = v.object({
-  ...ThreadBaseSchema.entries,
-  awaitingReplySince: v.nullable(InstantSchema),
-  possibleEmergency: v.boolean(),
-  patient: ChartSchema,
-});
-export type StaffThread = v.InferOutput<typeof StaffThreadSchema>;
-
-export const StaffThreadQuerySchema = v.object({
-  patientId: v.optional(IdSchema),
-  ...PageQuerySchema.entries,
-});
-export type StaffThreadQuery = v.InferOutput<typeof StaffThreadQuerySchema>;

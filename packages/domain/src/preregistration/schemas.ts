@@ -1,7 +1,9 @@
 import * as v from 'valibot';
+import { AppointmentSchema } from '../appointments/schemas';
 import { createPhoneSchema, createPostalCodeSchema, EmailSchema } from '../fields/contact';
 import { InstantSchema } from '../fields/dates';
 import { failWith } from '../fields/field-errors';
+import { createIntegerSchema } from '../fields/numbers';
 import { createTextSchema, MAX_NAME_LENGTH, NameSchema } from '../fields/text';
 import { ChartSchema } from '../patients/schemas';
 
@@ -25,6 +27,17 @@ export const DemographicsInputSchema = v.object({
   holderRelationship: OptionalTextSchema,
 });
 export type DemographicsInput = v.InferOutput<typeof DemographicsInputSchema>;
+
+export const DemographicsUpdateSchema = v.object({
+  ...DemographicsInputSchema.entries,
+  expectedVersion: v.optional(
+    v.pipe(
+      createIntegerSchema(1, 2 ** 31 - 1),
+      v.description('The `version` last read. Overwriting a newer one is refused with 409.'),
+    ),
+  ),
+});
+export type DemographicsUpdate = v.InferOutput<typeof DemographicsUpdateSchema>;
 
 export function createDemographicsFormSchema(country: string) {
   const { entries } = DemographicsInputSchema;
@@ -68,6 +81,7 @@ export const DemographicsSchema = v.object({
   groupNumber: v.string(),
   policyHolder: v.string(),
   holderRelationship: v.string(),
+  version: v.number(),
   updatedAt: InstantSchema,
 });
 export type Demographics = v.InferOutput<typeof DemographicsSchema>;
@@ -100,8 +114,11 @@ export const PreregistrationSchema = v.object({
   patientId: v.string(),
   patient: ChartSchema,
   appointmentId: v.nullable(v.string()),
+  appointment: v.nullable(v.pick(AppointmentSchema, ['status', 'startsAt'])),
   changes: v.array(FieldChangeSchema),
   submittedAt: InstantSchema,
   reviewedAt: v.nullable(InstantSchema),
 });
 export type Preregistration = v.InferOutput<typeof PreregistrationSchema>;
+
+export const PreregistrationSummarySchema = v.object({ unreviewedCount: v.number() });

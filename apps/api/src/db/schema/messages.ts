@@ -22,9 +22,15 @@ export const threads = pgTable(
     lastSequence: integer().notNull().default(0),
     lastMessageAt: instant(),
     staffReadSequence: integer().notNull().default(0),
+    /** Staff marked the thread as done up to this message. */
+    doneSequence: integer().notNull().default(0),
+    /** Set exactly while the thread is open. */
     awaitingReplySince: instant(),
     /** An unanswered message may describe an emergency. */
     possibleEmergency: boolean().notNull().default(false),
+    inboxPriority: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`case when possible_emergency then 0 else 1 end`),
     sortAt: instant()
       .notNull()
       .generatedAlwaysAs(sql`coalesce(last_message_at, '1970-01-01T00:00:00Z')`),
@@ -33,6 +39,9 @@ export const threads = pgTable(
     createChartForeignKey('threads_chart', table),
     unique('threads_one_per_chart').on(table.chartId),
     index('threads_by_practice').on(table.practiceId, table.sortAt, table.id),
+    index('threads_open')
+      .on(table.practiceId, table.inboxPriority, table.awaitingReplySince, table.id)
+      .where(sql`${table.awaitingReplySince} is not null`),
     check('threads_staff_read_sequence', sql`${table.staffReadSequence} <= ${table.lastSequence}`),
   ],
 );

@@ -1,6 +1,6 @@
 import type { FieldChange } from '@portal/domain';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { id, instant } from '../columns';
 import { appointments } from './appointments';
 import { charts, createChartColumns, createChartForeignKey } from './patients';
@@ -23,6 +23,10 @@ export const demographics = pgTable('demographics', {
   groupNumber: createFieldColumn(),
   policyHolder: createFieldColumn(),
   holderRelationship: createFieldColumn(),
+  version: integer()
+    .notNull()
+    .default(1)
+    .$onUpdate(() => sql`demographics.version + 1`),
   updatedAt: instant().notNull(),
 });
 

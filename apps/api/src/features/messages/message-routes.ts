@@ -2,8 +2,10 @@ import {
   MessageListQuerySchema,
   MessagePageSchema,
   MessageSchema,
-  NewMessageSchema,
+  type NewMessage,
+  type NewReply,
 } from '@portal/domain';
+import type * as v from 'valibot';
 import type { AccessPolicy, ItemRequest } from '../../access/policy';
 import type { ChartScope } from '../../access/scopes';
 import { defineRoute, IdParamsSchema, type Route } from '../../http/route';
@@ -14,6 +16,7 @@ import { sendMessage } from './send-message';
 export function defineMessageRoutes(
   path: string,
   access: AccessPolicy<ChartScope, ItemRequest>,
+  bodySchema: v.GenericSchema<unknown, NewMessage | NewReply>,
 ): Route[] {
   return [
     defineRoute({
@@ -33,7 +36,7 @@ export function defineMessageRoutes(
       summary: 'Send a message',
       access,
       params: IdParamsSchema,
-      body: NewMessageSchema,
+      body: bodySchema,
       response: MessageSchema,
       status: 201,
       handle: (services, { scope, params, body }) => sendMessage(services, scope, params.id, body),

@@ -1,4 +1,10 @@
-import { createPageSchema, PageQuerySchema, ReadMarkSchema, ThreadSchema } from '@portal/domain';
+import {
+  createPageSchema,
+  NewMessageSchema,
+  PageQuerySchema,
+  ReadMarkSchema,
+  ThreadSchema,
+} from '@portal/domain';
 import * as v from 'valibot';
 import { requirePatient, requirePatientItem } from '../../access/patient-access';
 import { threads } from '../../db/schema/messages';
@@ -29,7 +35,7 @@ export const patientMessageRoutes = [
     response: ThreadSchema,
     handle: ({ db }, { scope }) => getThread(db, scope),
   }),
-  ...defineMessageRoutes('/threads/{id}/messages', ownThread.access),
+  ...defineMessageRoutes('/threads/{id}/messages', ownThread.access, NewMessageSchema),
   defineRoute({
     ...ownThread,
     method: 'POST',

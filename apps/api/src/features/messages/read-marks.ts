@@ -1,6 +1,7 @@
 import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 import type { ChartScope } from '../../access/scopes';
 import { threadReads, threads } from '../../db/schema/messages';
+import type { LiveHub } from '../../live/live-hub';
 import { getPracticeTopic, getThreadTopic } from '../../live/topics';
 import type { Services } from '../../services';
 
@@ -13,7 +14,7 @@ function clampSequence(sequence: number | undefined): SQL<number> {
   return sql<number>`least(${threads.lastSequence}, ${sequence ?? null})`;
 }
 
-function isScopedThread(scope: ChartScope, threadId: string) {
+export function isScopedThread(scope: ChartScope, threadId: string) {
   return and(eq(threads.id, threadId), eq(threads.chartId, scope.chartId));
 }
 
@@ -47,7 +48,10 @@ export async function markReadByStaff(
     .update(threads)
     .set({ staffReadSequence: readSequence })
     .where(and(isScopedThread(scope, threadId), lt(threads.staffReadSequence, readSequence)));
-  if (!rowCount) return;
+  if (rowCount) publishStaffRead(live, scope, threadId);
+}
+
+export function publishStaffRead(live: LiveHub, scope: ChartScope, threadId: string): void {
   for (const topic of [getThreadTopic(threadId), getPracticeTopic(scope.practiceId)]) {
     live.publish(topic, { event: 'thread', id: threadId });
   }

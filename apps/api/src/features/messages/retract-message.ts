@@ -16,6 +16,15 @@ async function recomputeInboxState(transaction: Database, threadId: string): Pro
     .select({ sequence: sql`coalesce(max(${messages.sequence}), 0)` })
     .from(messages)
     .where(and(isInThread, isReply, isNull(messages.retractedAt)));
+  const doneSequence = transaction
+    .select({ sequence: threads.doneSequence })
+    .from(threads)
+    .where(eq(threads.id, threadId));
+  const isUnanswered = and(
+    eq(messages.sender, 'patient'),
+    gt(messages.sequence, lastReplySequence),
+    gt(messages.sequence, doneSequence),
+  );
   const inboxState = getOnlyRow(
     await transaction
       .select({
@@ -23,9 +32,7 @@ async function recomputeInboxState(transaction: Database, threadId: string): Pro
         possibleEmergency: sql<boolean>`coalesce(bool_or(${messages.possibleEmergency}), false)`,
       })
       .from(messages)
-      .where(
-        and(isInThread, eq(messages.sender, 'patient'), gt(messages.sequence, lastReplySequence)),
-      ),
+      .where(and(isInThread, isUnanswered)),
   );
   await transaction.update(threads).set(inboxState).where(eq(threads.id, threadId));
 }

@@ -1,4 +1,4 @@
-import type { Message, NewMessage } from '@portal/domain';
+import type { Message, NewReply } from '@portal/domain';
 import { eq } from 'drizzle-orm';
 import { assertSubscribed } from '../../access/license';
 import type { ChartScope } from '../../access/scopes';
@@ -13,6 +13,7 @@ import type { Services } from '../../services';
 import { enqueueChartNotice } from '../notifications/chart-notices';
 import { appendMessage } from './append-message';
 import { findOwnMessage, getSenderSide } from './message-queries';
+import { assertNoUnseenMessage } from './unseen-messages';
 
 const YOUR_TURN_TEXT = "It's your turn. Please come to the front desk.";
 
@@ -27,13 +28,14 @@ export function publishMessage(
 }
 
 /** A staff reply commits with its notice. A patient's message stays a single statement. */
-function storeMessage(db: Database, scope: ChartScope, threadId: string, newMessage: NewMessage) {
+function storeMessage(db: Database, scope: ChartScope, threadId: string, newMessage: NewReply) {
   const textMessage = { ...newMessage, kind: 'text' } as const;
   if (getSenderSide(scope) === 'patient') return appendMessage(db, scope, threadId, textMessage);
 
   return db.transaction(async (transaction) => {
     const message = await appendMessage(transaction, scope, threadId, textMessage);
     if (message) {
+      await assertNoUnseenMessage(transaction, scope, threadId, newMessage.lastSeenSequence);
       await enqueueChartNotice(transaction, {
         kind: 'message',
         chartId: scope.chartId,
@@ -50,7 +52,7 @@ export async function sendMessage(
   { db, live }: Pick<Services, 'db' | 'live'>,
   scope: ChartScope,
   threadId: string,
-  newMessage: NewMessage,
+  newMessage: NewReply,
 ): Promise<Message> {
   const appended = scope.isSubscribed
     ? await storeMessage(db, scope, threadId, newMessage)

@@ -1,10 +1,21 @@
-import type { Page, StaffThread, StaffThreadQuery } from '@portal/domain';
-import { and, eq, sql } from 'drizzle-orm';
-import type { PracticeScope } from '../../access/scopes';
+import type {
+  InboxSummary,
+  Page,
+  StaffThread,
+  StaffThreadDetail,
+  StaffThreadQuery,
+  ThreadAccount,
+} from '@portal/domain';
+import { and, count, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { isGrantActive } from '../../access/active-grant';
+import type { ChartScope, PracticeScope } from '../../access/scopes';
 import { recordPageReads } from '../../access/staff-access';
 import type { Database } from '../../db/database';
+import { defineKeyset } from '../../db/keyset';
+import { accounts } from '../../db/schema/auth';
 import { threads } from '../../db/schema/messages';
-import { charts } from '../../db/schema/patients';
+import { charts, grants } from '../../db/schema/patients';
+import { getOnlyRow } from '../../db/statements';
 import { chartColumns } from '../patients/charts';
 import {
   countUnread,
@@ -14,12 +25,29 @@ import {
   threadColumns,
 } from './thread-queries';
 
-export async function listStaffThreads(
+export const isThreadOpen = isNotNull(threads.awaitingReplySince);
+
+const mostUrgentFirst = defineKeyset(
+  'asc',
+  [threads.inboxPriority, 'bigint'],
+  [threads.awaitingReplySince, 'timestamptz'],
+  [threads.id, 'text'],
+);
+
+const THREAD_FILTERS = {
+  all: { condition: undefined, keyset: mostRecentFirst },
+  // Empty threads sort at the epoch, so this bound ends the index scan before them.
+  nonempty: { condition: gt(threads.sortAt, sql`'epoch'`), keyset: mostRecentFirst },
+  open: { condition: isThreadOpen, keyset: mostUrgentFirst },
+};
+
+function readThreadPage(
   db: Database,
-  scope: PracticeScope,
+  scope: PracticeScope | ChartScope,
   query: StaffThreadQuery,
 ): Promise<Page<StaffThread>> {
-  const results = await mostRecentFirst.readPage(query, (page) =>
+  const { condition, keyset } = THREAD_FILTERS[query.filter];
+  return keyset.readPage(query, (page) =>
     db
       .select({
         ...threadColumns,
@@ -28,7 +56,7 @@ export async function listStaffThreads(
         unreadCount: countUnread('patient', sql`${threads.staffReadSequence}`),
         awaitingReplySince: threads.awaitingReplySince,
         possibleEmergency: threads.possibleEmergency,
-        position: mostRecentFirst.position,
+        position: keyset.position,
       })
       .from(threads)
       .innerJoin(charts, eq(charts.id, threads.chartId))
@@ -37,12 +65,61 @@ export async function listStaffThreads(
         and(
           eq(threads.practiceId, scope.practiceId),
           query.patientId ? eq(threads.chartId, query.patientId) : undefined,
-          mostRecentFirst.isAfterCursor,
+          condition,
+          keyset.isAfterCursor,
         ),
       )
-      .orderBy(...mostRecentFirst.orderBy)
-      .limit(mostRecentFirst.limit)
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.limit)
       .execute(page),
   );
-  return recordPageReads(db, scope, results, (thread) => thread.patientId);
+}
+
+export async function listStaffThreads(
+  db: Database,
+  scope: PracticeScope,
+  query: StaffThreadQuery,
+): Promise<Page<StaffThread>> {
+  const page = await readThreadPage(db, scope, query);
+  return recordPageReads(db, scope, page, (thread) => thread.patientId);
+}
+
+/** An account with several grants is described by its active one, or else by its newest. */
+function listThreadAccounts(db: Database, { chartId, now }: ChartScope): Promise<ThreadAccount[]> {
+  const hasAccess = isGrantActive(now);
+  return db
+    .selectDistinctOn([accounts.id], {
+      id: accounts.id,
+      email: accounts.email,
+      relationship: grants.relationship,
+      hasAccess,
+    })
+    .from(grants)
+    .innerJoin(accounts, eq(accounts.id, grants.accountId))
+    .where(eq(grants.chartId, chartId))
+    .orderBy(accounts.id, desc(hasAccess), desc(grants.createdAt));
+}
+
+export async function getStaffThread(db: Database, scope: ChartScope): Promise<StaffThreadDetail> {
+  const [page, threadAccounts] = await Promise.all([
+    readThreadPage(db, scope, { filter: 'all', patientId: scope.chartId, limit: 1 }),
+    listThreadAccounts(db, scope),
+  ]);
+  return { ...getOnlyRow(page.items), accounts: threadAccounts };
+}
+
+export async function getInboxSummary(db: Database, scope: PracticeScope): Promise<InboxSummary> {
+  const counts = getOnlyRow(
+    await db
+      .select({
+        openCount: count(),
+        emergencyCount: sql<number>`count(*) filter (where ${threads.possibleEmergency})::int`,
+      })
+      .from(threads)
+      .where(and(eq(threads.practiceId, scope.practiceId), isThreadOpen)),
+  );
+  if (counts.emergencyCount === 0) return { ...counts, oldestEmergency: null };
+
+  const { items } = await listStaffThreads(db, scope, { filter: 'open', limit: 1 });
+  return { ...counts, oldestEmergency: items.find((thread) => thread.possibleEmergency) ?? null };
 }

@@ -2,16 +2,19 @@ import {
   createDemographicsFormSchema,
   type Demographics,
   type DemographicsInput,
+  type DemographicsUpdate,
   type FieldChange,
   flattenDemographics,
   listFieldChanges,
 } from '@portal/domain';
 import { eq } from 'drizzle-orm';
+import type * as v from 'valibot';
 import { recordChange } from '../../access/audit';
 import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { demographics } from '../../db/schema/preregistration';
 import { getOnlyRow } from '../../db/statements';
+import { ApiError } from '../../http/api-error';
 import { parseInput } from '../../http/validation';
 import { getPractice } from '../practices/practices';
 
@@ -30,23 +33,33 @@ export async function getDemographics(db: Database, scope: ChartScope): Promise<
   };
 }
 
+type SchemaFactory = (country: string) => v.GenericSchema<unknown, DemographicsInput>;
+
 /** Validates by the practice's country, stores the values and returns those that changed. */
 export async function saveDemographics(
   transaction: Database,
   scope: ChartScope,
-  input: DemographicsInput,
+  { expectedVersion, ...input }: DemographicsUpdate,
+  createSchema: SchemaFactory = createDemographicsFormSchema,
 ): Promise<FieldChange[]> {
   const { country } = await getPractice(transaction, scope.practiceId);
-  const values = flattenDemographics(parseInput(createDemographicsFormSchema(country), input));
+  const values = flattenDemographics(parseInput(createSchema(country), input));
 
   const stored = getOnlyRow(await selectDemographics(transaction, scope).for('no key update'));
   const changes = listFieldChanges(stored, values);
-  if (changes.length > 0) {
-    await transaction
-      .update(demographics)
-      .set({ ...values, updatedAt: scope.now.toISOString() })
-      .where(eq(demographics.chartId, scope.chartId));
-    await recordChange(transaction, scope, 'demographics.update', scope.chartId);
+  // Equal values overwrite nothing, so a repeated request passes despite its old expectedVersion.
+  if (changes.length === 0) return changes;
+
+  if (expectedVersion !== undefined && expectedVersion !== stored.version) {
+    throw new ApiError(
+      'version_conflict',
+      `version is ${stored.version}; expected ${expectedVersion}.`,
+    );
   }
+  await transaction
+    .update(demographics)
+    .set({ ...values, updatedAt: scope.now.toISOString() })
+    .where(eq(demographics.chartId, scope.chartId));
+  await recordChange(transaction, scope, 'demographics.update', scope.chartId);
   return changes;
 }

@@ -1,4 +1,4 @@
-import { DemographicsInputSchema, DemographicsSchema, IdSchema } from '@portal/domain';
+import { DemographicsSchema, DemographicsUpdateSchema, IdSchema } from '@portal/domain';
 import * as v from 'valibot';
 import { requirePatient, selectChart } from '../../access/patient-access';
 import { defineRoute, PatientIdSchema } from '../../http/route';
@@ -22,7 +22,7 @@ export const patientPreregistrationRoutes = [
     method: 'POST',
     path: '/appointments/{id}/preregistration',
     summary: 'Submit preregistration',
-    body: DemographicsInputSchema,
+    body: DemographicsUpdateSchema,
     handle: (services, { scope, params, body }) =>
       submitPreregistration(services, scope, params.id, body),
   }),
@@ -36,7 +36,7 @@ export const patientPreregistrationRoutes = [
     ...ownDemographics,
     method: 'PUT',
     summary: "Correct a patient's demographics",
-    body: DemographicsInputSchema,
+    body: DemographicsUpdateSchema,
     handle: (services, { scope, query, body }) =>
       correctDemographics(services, selectChart(scope, query.practiceId), body),
   }),

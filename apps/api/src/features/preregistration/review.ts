@@ -35,6 +35,7 @@ export async function listUnreviewedSubmissions(
         patientId: preregistrations.chartId,
         patient: chartColumns,
         appointmentId: preregistrations.appointmentId,
+        appointment: { status: appointments.status, startsAt: appointments.startsAt },
         changes: preregistrations.changes,
         submittedAt: preregistrations.submittedAt,
         reviewedAt: preregistrations.reviewedAt,
@@ -42,12 +43,20 @@ export async function listUnreviewedSubmissions(
       })
       .from(preregistrations)
       .innerJoin(charts, eq(charts.id, preregistrations.chartId))
+      .leftJoin(appointments, eq(appointments.id, preregistrations.appointmentId))
       .where(and(isOwn, isUnreviewed, oldestFirst.isAfterCursor))
       .orderBy(...oldestFirst.orderBy)
       .limit(oldestFirst.limit)
       .execute(page),
   );
   return recordPageReads(db, scope, results, (submission) => submission.patientId);
+}
+
+export function countUnreviewedSubmissions(db: Database, scope: PracticeScope): Promise<number> {
+  return db.$count(
+    preregistrations,
+    and(eq(preregistrations.practiceId, scope.practiceId), isUnreviewed),
+  );
 }
 
 export async function hasUnreviewedSubmission(

@@ -1,25 +1,15 @@
 import {
   createPageSchema,
-  DemographicsSchema,
   PageQuerySchema,
   PreregistrationSchema,
+  PreregistrationSummarySchema,
 } from '@portal/domain';
-import { requireStaff, requireStaffItem, staffChartInPath } from '../../access/staff-access';
+import { requireStaff, requireStaffItem } from '../../access/staff-access';
 import { preregistrations } from '../../db/schema/preregistration';
 import { defineRoute, IdParamsSchema } from '../../http/route';
-import { getDemographics } from './demographics';
-import { listUnreviewedSubmissions, markReviewed } from './review';
+import { countUnreviewedSubmissions, listUnreviewedSubmissions, markReviewed } from './review';
 
 export const staffPreregistrationRoutes = [
-  defineRoute({
-    method: 'GET',
-    path: '/staff/patients/{id}/demographics',
-    summary: "Get a patient's demographics",
-    access: staffChartInPath,
-    params: IdParamsSchema,
-    response: DemographicsSchema,
-    handle: ({ db }, { scope }) => getDemographics(db, scope),
-  }),
   defineRoute({
     method: 'GET',
     path: '/staff/preregistrations',
@@ -28,6 +18,16 @@ export const staffPreregistrationRoutes = [
     query: PageQuerySchema,
     response: createPageSchema(PreregistrationSchema),
     handle: ({ db }, { scope, query }) => listUnreviewedSubmissions(db, scope, query),
+  }),
+  defineRoute({
+    method: 'GET',
+    path: '/staff/preregistrations/summary',
+    summary: 'Count the unreviewed preregistrations',
+    access: requireStaff(),
+    response: PreregistrationSummarySchema,
+    handle: async ({ db }, { scope }) => ({
+      unreviewedCount: await countUnreviewedSubmissions(db, scope),
+    }),
   }),
   defineRoute({
     method: 'POST',

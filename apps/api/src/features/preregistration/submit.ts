@@ -1,4 +1,4 @@
-import type { Appointment, Demographics, DemographicsInput, FieldChange } from '@portal/domain';
+import type { Appointment, Demographics, DemographicsUpdate, FieldChange } from '@portal/domain';
 import { assertSubscribed } from '../../access/license';
 import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
@@ -25,7 +25,7 @@ export async function submitPreregistration(
   { db, live }: SubmitServices,
   scope: ChartScope,
   appointmentId: string,
-  input: DemographicsInput,
+  input: DemographicsUpdate,
 ): Promise<Appointment> {
   const id = createId('preregistration');
   const appointment = await db.transaction(async (transaction) => {
@@ -48,7 +48,7 @@ export async function submitPreregistration(
 export async function correctDemographics(
   { db, live }: SubmitServices,
   scope: ChartScope,
-  input: DemographicsInput,
+  input: DemographicsUpdate,
 ): Promise<Demographics> {
   assertSubscribed(scope);
   const id = createId('preregistration');
