@@ -4,24 +4,27 @@ import { type ComponentType, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppLockGate } from './features/app-lock/app-lock-gate';
 import { createI18n } from './locales/i18n';
 import { AppNavigation } from './navigation/app-navigation';
 import type { AppServices } from './ports/app-services';
 import { connectQueryManagers } from './session/connectivity';
 import { ServicesContext } from './session/services-context';
 import { createSessionManager } from './session/session-manager';
+import { createSessionRevoker } from './session/session-revoker';
 
 /** Builds the root component. Every entry point, and every screen test, starts here. */
-export function createApp(services: AppServices): ComponentType {
+export function createApp(services: AppServices, appStore = createStore()): ComponentType {
   const i18n = createI18n();
-  const appStore = createStore();
-  const sessionManager = createSessionManager(services, appStore);
+  const sessionRevoker = createSessionRevoker(services);
+  const sessionManager = createSessionManager(services, appStore, sessionRevoker);
   const contextValue = { ...services, sessionManager };
 
   return function App() {
     useEffect(() => {
       connectQueryManagers(services.networkMonitor);
       void sessionManager.restoreSession();
+      return sessionRevoker.start();
     }, []);
 
     return (
@@ -31,7 +34,9 @@ export function createApp(services: AppServices): ComponentType {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <StatusBar style="auto" />
-                <AppNavigation />
+                <AppLockGate>
+                  <AppNavigation />
+                </AppLockGate>
               </KeyboardProvider>
             </SafeAreaProvider>
           </I18nextProvider>

@@ -10,8 +10,17 @@ import {
 import { sendJson, sendProblem, startStubServer } from './support/stub-server';
 
 const user = { id: 'acc_1', email: 'elena@example.com' };
-const EXPIRED_SESSION = { access_token: 'access-1', refresh_token: 'refresh-1', user };
-const RENEWED_SESSION = { access_token: 'access-2', refresh_token: 'refresh-2', user };
+const EXPIRED_SESSION = {
+  access_token: 'access-1',
+  refresh_token: 'refresh-1',
+  revocation_token: 'revocation-1',
+  user,
+};
+const RENEWED_SESSION = {
+  ...EXPIRED_SESSION,
+  access_token: 'access-2',
+  refresh_token: 'refresh-2',
+};
 
 /** The stub API refuses the client's first access token, and echoes the body for its second. */
 async function createExpiredClient() {

@@ -8,7 +8,11 @@ import { ACCESS_CASES } from './access-cases';
 import { findMarkedValues, getRightfulCaller, readVictimState, test } from './victim';
 
 /** Sessions, devices, toggles and read marks are no part of a chart or a practice. */
-const UNAUDITED_PATH = /\/(login|refresh|logout|devices|notification-prefs|read)$/;
+const UNAUDITED_PATH = /\/(login|refresh|logout|revoke|devices|notification-prefs|read)$/;
+
+function isRead({ method, path }) {
+  return method === 'GET' || path.endsWith('/search');
+}
 
 function listReads(api, chartId, actorId) {
   return api.queryRows(
@@ -20,7 +24,7 @@ function listReads(api, chartId, actorId) {
 
 describe('a change commits only with its audit row:', () => {
   const changes = OPERATIONS.filter(
-    ({ method, path }) => method !== 'GET' && !UNAUDITED_PATH.test(path),
+    (operation) => !isRead(operation) && !UNAUDITED_PATH.test(operation.path),
   );
   for (const operation of changes) {
     test(operation.name, async ({ api, victim }) => {
@@ -42,8 +46,8 @@ describe('a change commits only with its audit row:', () => {
 
 describe('a staff response that names a chart records a read:', () => {
   const reads = OPERATIONS.filter(
-    ({ method, audience, successStatus }) =>
-      method === 'GET' && audience === 'staff' && successStatus === 200,
+    (operation) =>
+      isRead(operation) && operation.audience === 'staff' && operation.successStatus === 200,
   );
   for (const operation of reads) {
     test(operation.name, async ({ api, victim }) => {
@@ -52,7 +56,10 @@ describe('a staff response that names a chart records a read:', () => {
 
       const response = await sendOperation(reader, operation, request);
 
-      const hasRead = findMarkedValues(victim, response).length > 0;
+      const staffValues = Object.values(victim.manager.session.user);
+      const hasRead = findMarkedValues(victim, response).some(
+        (value) => !staffValues.includes(value),
+      );
       expect(response.status).toBe(200);
       expect(await listReads(api, victim.patientId, reader.id)).toHaveLength(hasRead ? 1 : 0);
     });

@@ -121,3 +121,31 @@ test('staff sign-out ends the access token at once', async ({ api, clinic }) => 
 
   expectProblem(await member.send('GET', '/staff/patients'), 401, 'unauthenticated');
 });
+
+function sendRevocation(api, revocation_token) {
+  return api.createClient().post('/auth/revoke', { revocation_token });
+}
+
+test('a revocation token ends its session, also after a refresh', async ({ api, account }) => {
+  const refreshed = await refreshSession(api, account.session);
+
+  await sendRevocation(api, account.session.revocation_token);
+
+  expect(await getAccessStatus(api, refreshed)).toBe(401);
+  expectProblem(await sendRefresh(api, refreshed), 401, 'unauthenticated');
+});
+
+test('a revocation token grants no access', async ({ api, account }) => {
+  const token = account.session.revocation_token;
+
+  expect(await getAccessStatus(api, { access_token: token })).toBe(401);
+  expectProblem(await sendRefresh(api, { refresh_token: token }), 401, 'unauthenticated');
+});
+
+test('a revocation token with a wrong signature ends nothing', async ({ api, account }) => {
+  const [sessionId, signature] = account.session.revocation_token.split('.');
+
+  await sendRevocation(api, `${sessionId}.${'A'.repeat(signature.length)}`);
+
+  expect(await getAccessStatus(api, account.session)).toBe(200);
+});

@@ -5,5 +5,5 @@ export interface Auth {
   signUp(form: SignUp): Promise<Session>;
   signIn(credentials: SignIn): Promise<Session>;
   refreshSession(refreshToken: string): Promise<Session>;
-  signOut(refreshToken: string): Promise<void>;
+  revokeSession(revocationToken: string): Promise<void>;
 }

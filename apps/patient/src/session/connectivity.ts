@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { NetworkMonitor } from '../ports/network-monitor';
 
-/** False after a query timed out or met a server error, until one succeeds. */
+/** False while a query on screen is slow, has timed out or has met a server error. */
 export const isApiReachableAtom = atom(true);
 
 /** Makes queries pause without a network, and refetch on reconnect and on return to the app. */

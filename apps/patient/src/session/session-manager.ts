@@ -3,7 +3,9 @@ import type { Session } from '@portal/domain';
 import { atom, type createStore } from 'jotai';
 import type { AppServices } from '../ports/app-services';
 import { wipeAccountStorage } from '../storage/account-storage';
+import { createSerialQueue } from '../storage/serial-queue';
 import { type Account, openAccount } from './account';
+import type { SessionRevoker } from './session-revoker';
 import { readStoredSession, removeStoredSession, writeStoredSession } from './stored-session';
 
 type SessionState =
@@ -14,14 +16,18 @@ export const sessionStateAtom = atom<SessionState>({ status: 'restoring' });
 export interface SessionManager {
   restoreSession(): Promise<void>;
   startSession(session: Session): Promise<void>;
-  /** Wipes the account's data from the device. It needs no network. */
+  /** Wipes the account's data from the device. The server's session ends once there is a network. */
   signOut(): Promise<void>;
 }
 
 export function createSessionManager(
   services: AppServices,
   appStore: ReturnType<typeof createStore>,
+  revoker: SessionRevoker,
 ): SessionManager {
+  // A sign-in waits for the previous sign-out, whose wipe would otherwise delete its data.
+  const transitionQueue = createSerialQueue();
+
   function findOpenAccount(): Account | undefined {
     const state = appStore.get(sessionStateAtom);
     return state.status === 'signedIn' ? state.account : undefined;
@@ -30,49 +36,58 @@ export function createSessionManager(
   /** Keeps the account's storage, so that its drafts and unsent messages survive. */
   async function expireSession(account: Account): Promise<void> {
     appStore.set(sessionStateAtom, { status: 'expired' });
-    await removeStoredSession(services);
-    await account.close();
+    await transitionQueue.enqueue(async () => {
+      await removeStoredSession(services);
+      await account.close();
+    });
   }
 
-  async function activateSession(session: Session): Promise<void> {
+  async function openSession(session: Session): Promise<Account> {
     // A refresh can finish after sign-out, and must then not touch the next account's session.
     const isCurrent = () => findOpenAccount() === account;
     const tokenSource = createTokenSource({
       session,
       refreshSession: (refreshToken) => services.auth.refreshSession(refreshToken),
       async saveSession(refreshed) {
-        if (isCurrent()) await writeStoredSession(services, refreshed);
+        if (isCurrent())
+          await transitionQueue.enqueue(() => writeStoredSession(services, refreshed));
       },
       onSessionExpired() {
         if (isCurrent()) void expireSession(account);
       },
     });
     const account: Account = await openAccount(services, session.user, tokenSource);
-    appStore.set(sessionStateAtom, { status: 'signedIn', account });
+    return account;
   }
 
   return {
     async restoreSession() {
       try {
         const session = await readStoredSession(services);
-        if (session) await activateSession(session);
+        if (!session) return;
+        const account = await openSession(session);
+        account.appLock.lock();
+        appStore.set(sessionStateAtom, { status: 'signedIn', account });
       } finally {
         if (!findOpenAccount()) appStore.set(sessionStateAtom, { status: 'signedOut' });
       }
     },
-    async startSession(session) {
-      await writeStoredSession(services, session);
-      await activateSession(session);
-    },
-    async signOut() {
+    startSession: (session) =>
+      transitionQueue.enqueue(async () => {
+        await writeStoredSession(services, session);
+        appStore.set(sessionStateAtom, { status: 'signedIn', account: await openSession(session) });
+      }),
+    signOut() {
       const account = findOpenAccount();
-      const session = await readStoredSession(services);
-      await removeStoredSession(services);
       appStore.set(sessionStateAtom, { status: 'signedOut' });
-      await account?.close();
-      await wipeAccountStorage(services);
-      // Without a network, the server's session runs out unused: the device has no token left.
-      if (session) await services.auth.signOut(session.refresh_token).catch(() => undefined);
+      return transitionQueue.enqueue(async () => {
+        const session = await readStoredSession(services);
+        if (session) await revoker.enqueueToken(session.revocation_token);
+        await removeStoredSession(services);
+        await account?.close();
+        services.unloadWarning?.setEnabled(false);
+        await wipeAccountStorage(services);
+      });
     },
   };
 }

@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import type { AppServices } from '../ports/app-services';
+import { type CacheStore, createCacheStore } from './cache-store';
+import { createEncryptedStore, type EncryptedStore, listEntryKeys } from './encrypted-store';
 
 const KEY_SECRET_NAME = 'storage-key';
-const ENTRY_PREFIX = 'account:';
-/** Raise this, and migrate in `read`, when the shape of a stored value changes. */
-const FORMAT_VERSION = 1;
 
 const KeyRecordSchema = v.pipe(
   v.string(),
@@ -14,22 +13,15 @@ const KeyRecordSchema = v.pipe(
 
 type StorageServices = Pick<AppServices, 'secretStore' | 'keyValueStore' | 'cryptography'>;
 
-/** Encrypted entries of one account. Names are not encrypted, so they may hold only ids. */
-export interface AccountStorage {
-  /** Returns undefined for an entry that is missing, damaged or not of this schema. */
-  read<Value>(name: string, schema: v.GenericSchema<unknown, Value>): Promise<Value | undefined>;
-  write(name: string, value: unknown): Promise<void>;
-  remove(name: string): Promise<void>;
-  /** Finishes the queued operations and refuses later ones. */
-  close(): Promise<void>;
+/** The encrypted entries of one account. `write` takes precedence over everything in `cache`. */
+export interface AccountStorage extends Pick<EncryptedStore, 'read' | 'write' | 'close'> {
+  cache: CacheStore;
 }
 
 export async function wipeAccountStorage({ secretStore, keyValueStore }: StorageServices) {
   // The key goes first, so that an interrupted wipe leaves nothing readable.
   await secretStore.removeItem(KEY_SECRET_NAME);
-  const entryKeys = (await keyValueStore.getAllKeys()).filter((key) =>
-    key.startsWith(ENTRY_PREFIX),
-  );
+  const entryKeys = await listEntryKeys(keyValueStore);
   await Promise.all(entryKeys.map((key) => keyValueStore.removeItem(key)));
 }
 
@@ -48,41 +40,12 @@ export async function openAccountStorage(
   services: StorageServices,
   accountId: string,
 ): Promise<AccountStorage> {
-  const { keyValueStore, cryptography } = services;
-  const key = await loadOrCreateKey(services, accountId);
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  let isClosed = false;
-
-  /** Encryption is asynchronous, so unqueued writes to one entry could land out of order. */
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    if (isClosed) return Promise.reject(new Error('The account storage is closed'));
-    const result = lastOperation.then(operation);
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  }
-
+  const store = createEncryptedStore(services, await loadOrCreateKey(services, accountId));
+  const cache = createCacheStore(store);
   return {
-    read: (name, schema) =>
-      enqueueOperation(async () => {
-        const ciphertext = await keyValueStore.getItem(ENTRY_PREFIX + name);
-        if (ciphertext === null) return undefined;
-        const plaintext = await cryptography.decrypt(ciphertext, key).catch(() => undefined);
-        const entrySchema = v.object({ version: v.literal(FORMAT_VERSION), value: schema });
-        const entry = v.safeParse(v.pipe(v.string(), v.parseJson(), entrySchema), plaintext);
-        return entry.success ? entry.output.value : undefined;
-      }),
-    write: (name, value) =>
-      enqueueOperation(async () => {
-        const plaintext = JSON.stringify({ version: FORMAT_VERSION, value });
-        await keyValueStore.setItem(
-          ENTRY_PREFIX + name,
-          await cryptography.encrypt(plaintext, key),
-        );
-      }),
-    remove: (name) => enqueueOperation(() => keyValueStore.removeItem(ENTRY_PREFIX + name)),
-    async close() {
-      isClosed = true;
-      await lastOperation;
-    },
+    cache,
+    read: store.read,
+    close: store.close,
+    write: (name, value) => store.write(name, value, () => cache.clear()),
   };
 }

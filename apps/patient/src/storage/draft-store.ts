@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { AccountStorage } from './account-storage';
+import { MAX_DRAFTS_BYTES, measureJsonBytes, selectWithinBudget } from './budgets';
 
 const ENTRY_NAME = 'drafts';
 
@@ -24,6 +25,7 @@ export interface DraftStore {
   find<Value>(key: DraftKey, schema: v.GenericSchema<unknown, Value>): Value | undefined;
   save(key: DraftKey, value: unknown): void;
   discard(key: DraftKey): void;
+  discardMatching(predicate: (key: DraftKey) => boolean): void;
 }
 
 function isSameDraft(first: DraftKey, second: DraftKey): boolean {
@@ -36,8 +38,10 @@ export async function loadDraftStore(storage: AccountStorage): Promise<DraftStor
 
   function replaceDrafts(nextDrafts: typeof drafts): void {
     drafts = nextDrafts;
+    // The latest edit comes first. A draft beyond the budget lasts only until the app closes.
+    const storedDrafts = selectWithinBudget(drafts, MAX_DRAFTS_BYTES, measureJsonBytes);
     // After a failed write the draft is still in memory, and the next keystroke writes it again.
-    storage.write(ENTRY_NAME, drafts).catch(() => undefined);
+    storage.write(ENTRY_NAME, storedDrafts).catch(() => undefined);
   }
 
   const listOtherDrafts = (key: DraftKey) => drafts.filter((draft) => !isSameDraft(draft, key));
@@ -47,7 +51,10 @@ export async function loadDraftStore(storage: AccountStorage): Promise<DraftStor
       const result = v.safeParse(schema, drafts.find((draft) => isSameDraft(draft, key))?.value);
       return result.success ? result.output : undefined;
     },
-    save: (key, value) => replaceDrafts([...listOtherDrafts(key), { ...key, value }]),
+    save: (key, value) => replaceDrafts([{ ...key, value }, ...listOtherDrafts(key)]),
     discard: (key) => replaceDrafts(listOtherDrafts(key)),
+    discardMatching(predicate) {
+      if (drafts.some(predicate)) replaceDrafts(drafts.filter((draft) => !predicate(draft)));
+    },
   };
 }

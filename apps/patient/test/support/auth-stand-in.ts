@@ -4,11 +4,13 @@ import { buildProblem } from './mock-api';
 export const EMAIL = 'elena@example.com';
 export const PASSWORD = 'maple river lantern';
 export const INVITE_CODE = 'ABCD2345';
+export const REVOCATION_TOKEN = 'ses_1.signature';
 
 export function buildSession(email = EMAIL, tokenVersion = 1) {
   return {
     access_token: `access-${tokenVersion}`,
     refresh_token: `refresh-${tokenVersion}`,
+    revocation_token: REVOCATION_TOKEN,
     user: { id: `acc_${Buffer.from(email).toString('hex')}`, email },
   };
 }
@@ -25,6 +27,6 @@ export function createAuthStandIn() {
       return buildSession(email);
     },
     refreshSession: async () => buildSession(EMAIL, 2),
-    signOut: async () => undefined,
+    revokeSession: async () => undefined,
   };
 }

@@ -35,6 +35,10 @@ function createHandler(method, path, result, receivedRequests = []) {
 export const mockApi = setupServer(
   createHandler('get', '/patients', buildPage([MAYA])),
   createHandler('get', '/home', EMPTY_HOME),
+  createHandler('get', '/discount-card/:patientId', createProblemResponse('not_found')),
+  ...['/appointments', '/broadcasts', '/documents', '/providers', '/threads'].map((path) =>
+    createHandler('get', path, buildPage([])),
+  ),
 );
 
 /** Answers a route for the current test. Returns the list to which its requests are added. */

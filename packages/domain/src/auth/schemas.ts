@@ -28,11 +28,21 @@ export const SignUpSchema = v.object({
 });
 export type SignUp = v.InferOutput<typeof SignUpSchema>;
 
+export const PasswordChangeSchema = v.object({
+  currentPassword: PasswordSchema,
+  newPassword: NewPasswordSchema,
+});
+export type PasswordChange = v.InferOutput<typeof PasswordChangeSchema>;
+
 export const RefreshTokenBodySchema = v.object({ refresh_token: createRequiredTextSchema(2048) });
+export const RevocationTokenBodySchema = v.object({
+  revocation_token: createRequiredTextSchema(2048),
+});
 
 export const SessionSchema = v.object({
   access_token: v.string(),
   refresh_token: v.string(),
+  revocation_token: v.pipe(v.string(), v.description('Can only end this session.')),
   user: v.object({ id: v.string(), email: v.string() }),
 });
 export type Session = v.InferOutput<typeof SessionSchema>;

@@ -1,4 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
+import { INVITE_CODE_ALPHABET } from '@portal/domain';
+import { customAlphabet } from 'nanoid';
+
+export const createTemporaryPassword = customAlphabet(INVITE_CODE_ALPHABET.toLowerCase(), 16);
 
 // The library's defaults are argon2id with OWASP's minimum cost: 19 MiB, 2 passes, 1 lane.
 // Keyboards encode accented letters in more than one way, hence the normalization.

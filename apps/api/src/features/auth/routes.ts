@@ -1,8 +1,14 @@
-import { RefreshTokenBodySchema, SessionSchema, SignInSchema, SignUpSchema } from '@portal/domain';
+import {
+  RefreshTokenBodySchema,
+  RevocationTokenBodySchema,
+  SessionSchema,
+  SignInSchema,
+  SignUpSchema,
+} from '@portal/domain';
 import { publicAccess } from '../../access/policy';
 import type { AccountKind } from '../../db/schema/auth';
 import { defineRoute, type Route } from '../../http/route';
-import { endSession, refreshSession } from './sessions';
+import { endSession, refreshSession, revokeSession } from './sessions';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
 
@@ -51,6 +57,15 @@ export const patientAuthRoutes = [
     handle: (services, { body, clientAddress }) => signUp(services, body, clientAddress),
   }),
   ...defineSessionRoutes('patient', '/auth'),
+  defineRoute({
+    method: 'POST',
+    path: '/auth/revoke',
+    summary: 'End a session by its revocation token',
+    description: 'For a device that signed out offline and kept no token that could sign in.',
+    access: publicAccess,
+    body: RevocationTokenBodySchema,
+    handle: (services, { body }) => revokeSession(services, body.revocation_token),
+  }),
 ];
 
 export const staffAuthRoutes = defineSessionRoutes('staff', '/staff/auth');

@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS, HOUR_MS, type Session } from '@portal/domain';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import { createUnauthenticatedError } from '../../access/credentials';
 import { createRandomToken, hashSha256 } from '../../access/secrets';
 import { createId } from '../../db/ids';
@@ -8,7 +8,7 @@ import { getAccessTopic } from '../../live/topics';
 import type { Services } from '../../services';
 import { type Account, accountColumns } from './accounts';
 
-type SessionServices = Pick<Services, 'db' | 'accessTokens' | 'clock'>;
+type SessionServices = Pick<Services, 'db' | 'accessTokens' | 'revocationTokens' | 'clock'>;
 
 const SESSION_LIFETIMES: Record<AccountKind, { idleMs: number; absoluteMs: number }> = {
   patient: { idleMs: 30 * DAY_MS, absoluteMs: 180 * DAY_MS },
@@ -28,7 +28,7 @@ function hashRefreshToken(kind: AccountKind, refreshToken: string): string {
 }
 
 async function issueTokens(
-  { db, accessTokens, clock }: SessionServices,
+  { db, accessTokens, revocationTokens, clock }: SessionServices,
   { id, kind, email }: Account,
   sessionId: string,
   predecessorHash: string | null,
@@ -40,6 +40,7 @@ async function issueTokens(
   return {
     access_token: accessTokens.sign({ kind, accountId: id, sessionId }, clock.now()),
     refresh_token: refreshToken,
+    revocation_token: revocationTokens.sign(sessionId),
     user: { id, email },
   };
 }
@@ -56,21 +57,34 @@ export async function startSession(services: SessionServices, account: Account):
   return issueTokens(services, account, sessionId, null);
 }
 
+async function deleteSession({ db, live }: Pick<Services, 'db' | 'live'>, filter: SQL) {
+  const [ended] = await db
+    .delete(sessions)
+    .where(filter)
+    .returning({ accountId: sessions.accountId });
+  if (ended) live.publish(getAccessTopic(ended.accountId));
+}
+
+/** Ends the session that `revocationToken` names. An unknown token is not an error. */
+export async function revokeSession(
+  services: Pick<Services, 'db' | 'live' | 'revocationTokens'>,
+  revocationToken: string,
+): Promise<void> {
+  const sessionId = services.revocationTokens.verify(revocationToken);
+  if (sessionId !== undefined) await deleteSession(services, eq(sessions.id, sessionId));
+}
+
 /** Ends the session that issued `refreshToken`. An unknown token is not an error. */
 export async function endSession(
-  { db, live }: Pick<Services, 'db' | 'live'>,
+  services: Pick<Services, 'db' | 'live'>,
   kind: AccountKind,
   refreshToken: string,
 ): Promise<void> {
-  const sessionIds = db
+  const sessionIds = services.db
     .select({ id: refreshTokens.sessionId })
     .from(refreshTokens)
     .where(eq(refreshTokens.hash, hashRefreshToken(kind, refreshToken)));
-  const [ended] = await db
-    .delete(sessions)
-    .where(inArray(sessions.id, sessionIds))
-    .returning({ accountId: sessions.accountId });
-  if (ended) live.publish(getAccessTopic(ended.accountId));
+  await deleteSession(services, inArray(sessions.id, sessionIds));
 }
 
 /** Returns undefined when the token is unknown, expired or superseded. */

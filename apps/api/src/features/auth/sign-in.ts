@@ -1,10 +1,15 @@
 import type { Session, SignIn } from '@portal/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { type AccountKind, accounts } from '../../db/schema/auth';
+import { staffMembers } from '../../db/schema/practices';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
 import { verifyPassword } from './passwords';
 import { startSession } from './sessions';
+
+const isNotDeactivated = sql`not exists (
+  select from ${staffMembers}
+  where ${staffMembers.accountId} = ${accounts.id} and not ${staffMembers.active})`;
 
 export async function signIn(
   services: Pick<Services, 'db' | 'clock' | 'accessTokens' | 'guessLimiter'>,
@@ -22,7 +27,7 @@ export async function signIn(
     const [candidate] = await services.db
       .select()
       .from(accounts)
-      .where(and(eq(accounts.email, email), eq(accounts.kind, kind)));
+      .where(and(eq(accounts.email, email), eq(accounts.kind, kind), isNotDeactivated));
     return (await verifyPassword(password, candidate?.passwordHash)) ? candidate : undefined;
   });
   if (!account) throw new ApiError('invalid_credentials', 'email or password is incorrect.');

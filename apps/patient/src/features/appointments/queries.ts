@@ -1,6 +1,6 @@
 import { type ApiClient, readResponse } from '@portal/api-client';
 import { type Appointment, AppointmentSchema, createPageSchema, SECOND_MS } from '@portal/domain';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../session/account-context';
 import { CURSOR_PAGING } from '../../session/paging';
 import { useScreenRefresh } from '../../session/use-screen-refresh';
@@ -35,9 +35,8 @@ export function useAppointment(appointmentId: string) {
   });
 }
 
-export function useAppointments(patientId: string, period: Period) {
-  const { api } = useAccount();
-  return useInfiniteQuery({
+export function createAppointmentsQuery(api: ApiClient, patientId: string, period: Period) {
+  return infiniteQueryOptions({
     queryKey: getListKey(patientId, period),
     queryFn: ({ pageParam: cursor }) =>
       readResponse(
@@ -45,6 +44,13 @@ export function useAppointments(patientId: string, period: Period) {
         api.GET('/appointments', { params: { query: { patientId, period, cursor } } }),
       ),
     ...CURSOR_PAGING,
+  });
+}
+
+export function useAppointments(patientId: string, period: Period) {
+  const { api } = useAccount();
+  return useInfiniteQuery({
+    ...createAppointmentsQuery(api, patientId, period),
     ...useScreenRefresh(),
   });
 }

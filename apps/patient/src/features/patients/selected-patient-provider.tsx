@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/content-states';
 import { Screen } from '../../ui/screen';
 import { SplitRow } from '../../ui/stack';
 import { Heading } from '../../ui/text';
+import { useCloseOnRevocation } from '../offline/use-close-on-revocation';
 import { SettingsButton } from '../settings/settings-button';
 import { usePatients } from './queries';
 import { SelectedPatientContext } from './selected-patient-context';
@@ -21,6 +22,7 @@ export function SelectedPatientProvider({ children }: { children: ReactNode }) {
   const query = usePatients();
   const selectedId = useAtomValue(selectedPatientIdAtom);
   const patient = query.data?.find(({ id }) => id === selectedId) ?? query.data?.[0];
+  useCloseOnRevocation(patient?.id);
 
   if (patient) {
     // The key discards the screen's state, so that nothing of one patient shows under another.

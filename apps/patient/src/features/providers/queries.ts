@@ -12,6 +12,7 @@ import {
 } from '@portal/domain';
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   keepPreviousData,
   type QueryClient,
   useInfiniteQuery,
@@ -27,6 +28,8 @@ const DIRECTORY_GC_TIME_MS = 5 * MINUTE_MS;
 
 type DirectoryFilters = Partial<Pick<ProviderSearch, 'q' | 'specialty' | 'subscribed'>>;
 
+export const UNFILTERED_SEARCH: DirectoryFilters = { q: '', subscribed: false };
+
 function readProviderPage(api: ApiClient, query: Partial<ProviderSearch>) {
   return readResponse(
     createPageSchema(ProviderSchema),
@@ -34,16 +37,24 @@ function readProviderPage(api: ApiClient, query: Partial<ProviderSearch>) {
   );
 }
 
+export function createProviderSearchQuery(api: ApiClient, filters: DirectoryFilters) {
+  const isFiltered = Object.values(filters).some(Boolean);
+  return infiniteQueryOptions({
+    ...CURSOR_PAGING,
+    queryKey: [...SEARCH_QUERY_KEY, filters],
+    queryFn: ({ pageParam }) => readProviderPage(api, { ...filters, cursor: pageParam }),
+    // The unfiltered list is kept for use offline.
+    gcTime: isFiltered ? DIRECTORY_GC_TIME_MS : Infinity,
+  });
+}
+
 export function useProviderSearch(filters: DirectoryFilters) {
   const { api } = useAccount();
   const hasNetwork = useHasNetwork();
   return useInfiniteQuery({
-    ...CURSOR_PAGING,
-    queryKey: [...SEARCH_QUERY_KEY, filters],
-    queryFn: ({ pageParam }) => readProviderPage(api, { ...filters, cursor: pageParam }),
+    ...createProviderSearchQuery(api, filters),
     // Offline, the previous results would stay on screen as if they matched `filters`.
     placeholderData: hasNetwork ? keepPreviousData : undefined,
-    gcTime: DIRECTORY_GC_TIME_MS,
   });
 }
 

@@ -1,30 +1,36 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
+import { OfflineBar } from '../../layout/offline-bar';
 import { ScreenHeader } from '../../layout/screen-header';
 import { useAccount } from '../../session/account-context';
-import { useServices } from '../../session/services-context';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Screen, ScrollContent } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { Heading, Text } from '../../ui/text';
+import { AppLockSettings } from '../app-lock/app-lock-settings';
+import { NotificationSettings } from '../notifications/notification-settings';
+import { SignOutButton } from './sign-out-button';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { sessionManager } = useServices();
   const { user } = useAccount();
+  const header = (
+    <>
+      <ScreenHeader title={t('settings.title')} />
+      <OfflineBar />
+    </>
+  );
   return (
-    <Screen header={<ScreenHeader title={t('settings.title')} />}>
+    <Screen header={header}>
       <ScrollContent>
+        <NotificationSettings />
+        <AppLockSettings />
         <Card>
-          <Text color="muted">{t('settings.signedInAs')}</Text>
-          <Text variant="label">{user.email}</Text>
+          <Heading>{t('settings.account')}</Heading>
+          <Text>{t('settings.signedInAs', { email: user.email })}</Text>
+          <Text variant="small" color="muted">
+            {t('settings.signOutEffect')}
+          </Text>
+          <SignOutButton />
         </Card>
-        <Button
-          variant="secondary"
-          icon={LogOut}
-          label={t('settings.signOut')}
-          onPress={() => void sessionManager.signOut()}
-        />
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { InstantSchema } from '@portal/domain';
 import * as v from 'valibot';
 import type { AccountStorage } from '../../../storage/account-storage';
+import { createSerialQueue } from '../../../storage/serial-queue';
 
 const STORAGE_ENTRY_NAME = 'outbox';
 
@@ -34,21 +35,19 @@ export interface OutboxStore {
 export async function loadOutboxStore(storage: AccountStorage): Promise<OutboxStore> {
   const listeners = new Set<() => void>();
   let entries = (await storage.read(STORAGE_ENTRY_NAME, v.array(OutboxEntrySchema))) ?? [];
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  const updateQueue = createSerialQueue();
 
   /** Updates run serially, so that each one starts from the result of the previous one. */
   function enqueueUpdate(
     update: EntriesUpdate,
     persistEntries: (nextEntries: OutboxEntry[]) => Promise<void>,
   ): Promise<void> {
-    const result = lastUpdate.then(async () => {
+    return updateQueue.enqueue(async () => {
       const nextEntries = update(entries);
       await persistEntries(nextEntries);
       entries = nextEntries;
       for (const listener of listeners) listener();
     });
-    lastUpdate = Promise.allSettled([result]);
-    return result;
   }
 
   const writeEntries = (nextEntries: OutboxEntry[]) =>
