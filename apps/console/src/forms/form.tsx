@@ -5,12 +5,14 @@ import { ErrorAlert } from '../layout/error-alert';
 interface FormProps {
   form: {
     handleSubmit: ComponentProps<'form'>['onSubmit'];
-    mutation: { error: Error | null; isPending: boolean };
+    mutation: { error: Error | null; isPending: boolean; isSuccess: boolean };
   };
   submitLabel: string;
   isDestructive?: boolean;
   cancelLabel?: string;
   onCancel?: () => void;
+  /** Replaces the generic error. Hidden from submission on, when a change may be the form's own. */
+  refusal?: ReactNode;
   children: ReactNode;
 }
 
@@ -20,14 +22,16 @@ export function Form({
   isDestructive,
   cancelLabel = 'Cancel',
   onCancel,
+  refusal,
   children,
 }: FormProps) {
-  const { error, isPending } = form.mutation;
+  const { error, isPending, isSuccess } = form.mutation;
   return (
     <form noValidate autoComplete="off" onSubmit={form.handleSubmit}>
       <Stack>
         {children}
-        {error && <ErrorAlert error={error} />}
+        {!isPending && !isSuccess && refusal}
+        {error && !refusal && <ErrorAlert error={error} />}
         <Group justify="flex-end" gap="xs">
           {onCancel && (
             <Button variant="default" onClick={onCancel}>

@@ -1,6 +1,18 @@
 import type { Role } from '@portal/domain';
-import { Bell, type LucideIcon } from 'lucide-react';
+import {
+  Bell,
+  Calendar,
+  Clock,
+  ClipboardCheck,
+  type LucideIcon,
+  Settings,
+  MessageCircle,
+  Users,
+} from 'lucide-react';
 import type { ComponentType } from 'react';
+import { useOpenRequestCount, useWaitingPatientCount } from '../features/appointments/queries';
+import { useOpenThreadCount } from '../features/messages/queries';
+import { useUnreviewedCount } from '../features/preregistration/queries';
 
 export interface ConsolePage {
   /** The page also receives every path below this one, for its own `<Routes>`. */
@@ -16,10 +28,54 @@ export interface ConsolePage {
 /** In sidebar order. The console opens on the first. */
 export const PAGES: ConsolePage[] = [
   {
+    path: 'today',
+    label: 'Today',
+    icon: Clock,
+    loadComponent: async () =>
+      (await import('../features/appointments/today/today-page')).TodayPage,
+    useCount: useWaitingPatientCount,
+  },
+  {
+    path: 'requests',
+    label: 'Requests',
+    icon: Calendar,
+    loadComponent: async () =>
+      (await import('../features/appointments/requests/requests-page')).RequestsPage,
+    useCount: useOpenRequestCount,
+  },
+  {
+    path: 'inbox',
+    label: 'Inbox',
+    icon: MessageCircle,
+    loadComponent: async () => (await import('../features/messages/inbox-page')).InboxPage,
+    useCount: useOpenThreadCount,
+  },
+  {
+    path: 'preregistrations',
+    label: 'Preregistrations',
+    icon: ClipboardCheck,
+    loadComponent: async () =>
+      (await import('../features/preregistration/preregistrations-page')).PreregistrationsPage,
+    useCount: useUnreviewedCount,
+  },
+  {
+    path: 'patients',
+    label: 'Patients',
+    icon: Users,
+    loadComponent: async () => (await import('../features/patients/patients-page')).PatientsPage,
+  },
+  {
     path: 'broadcasts',
     label: 'Broadcasts',
     icon: Bell,
     loadComponent: async () => (await import('../features/alerts/broadcasts-page')).BroadcastsPage,
+  },
+  {
+    path: 'practice',
+    label: 'Practice',
+    icon: Settings,
+    loadComponent: async () => (await import('../features/practices/practice-page')).PracticePage,
+    requiredRole: 'manager',
   },
 ];
 

@@ -1,0 +1,74 @@
+import { type ApiClient, CURSOR_PAGING, readAllPages, readResponse } from '@portal/api-client';
+import {
+  AppointmentCountsSchema,
+  createPageSchema,
+  MAX_PAGE_SIZE,
+  StaffAppointmentSchema,
+} from '@portal/domain';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useStaff } from '../../session/staff-context';
+
+export const APPOINTMENT_QUERY_KEY = ['appointment'] as const;
+const AppointmentPageSchema = createPageSchema(StaffAppointmentSchema);
+
+export function fetchAppointment(api: ApiClient, id: string) {
+  return readResponse(
+    StaffAppointmentSchema,
+    api.GET('/staff/appointments/{id}', { params: { path: { id } } }),
+  );
+}
+
+export function useAppointment(id: string) {
+  const { api } = useStaff();
+  return useQuery({
+    queryKey: [...APPOINTMENT_QUERY_KEY, 'item', id],
+    queryFn: () => fetchAppointment(api, id),
+  });
+}
+
+export function useDayVisits(date: string, providerId?: string) {
+  const { api } = useStaff();
+  return useQuery({
+    queryKey: [...APPOINTMENT_QUERY_KEY, 'day', date, providerId],
+    async queryFn() {
+      const visits = await readAllPages((cursor) => {
+        const query = { date, providerId, cursor, limit: MAX_PAGE_SIZE };
+        return readResponse(
+          AppointmentPageSchema,
+          api.GET('/staff/appointments', { params: { query } }),
+        );
+      });
+      // A visit that is moved between two requests can appear on both pages.
+      return [...new Map(visits.map((visit) => [visit.id, visit])).values()];
+    },
+  });
+}
+
+export function useOpenRequests() {
+  const { api } = useStaff();
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: [...APPOINTMENT_QUERY_KEY, 'requests'],
+    queryFn: ({ pageParam: cursor }) =>
+      readResponse(
+        AppointmentPageSchema,
+        api.GET('/staff/appointment-requests', { params: { query: { cursor } } }),
+      ),
+  });
+}
+
+function useAppointmentCounts() {
+  const { api } = useStaff();
+  return useQuery({
+    queryKey: [...APPOINTMENT_QUERY_KEY, 'counts'],
+    queryFn: () => readResponse(AppointmentCountsSchema, api.GET('/staff/appointment-counts')),
+  });
+}
+
+export function useOpenRequestCount() {
+  return useAppointmentCounts().data?.openRequests;
+}
+
+export function useWaitingPatientCount() {
+  return useAppointmentCounts().data?.waitingPatients;
+}

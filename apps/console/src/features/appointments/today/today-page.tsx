@@ -1,0 +1,87 @@
+import { Button, Group } from '@mantine/core';
+import { isCanceledWithDay, isValidPlainDate } from '@portal/domain';
+import { useSearchParams } from 'react-router';
+import { QueryContent } from '../../../layout/query-content';
+import { EmptyState } from '../../../ui/content-states';
+import { openDialog } from '../../../ui/dialogs';
+import { Page } from '../../../ui/page';
+import { useDateFormatter } from '../../../wording/use-date-formatter';
+import { BookVisitButton } from '../book-visit-button';
+import { DayStepper } from '../day-stepper';
+import { ProviderSelect } from '../provider-select';
+import { useDayVisits } from '../queries';
+import { CancelDayForm } from './cancel-day-form';
+import { VisitTable } from './visit-table';
+
+/** The URL omits today's date, so that a page left open overnight moves to the new day. */
+function useDayFilter(today: string) {
+  const [searchParams, setSearchParams] = useSearchParams();
+  const dateParam = searchParams.get('date') ?? '';
+
+  function setParam(name: string, value: string): void {
+    const nextParams = new URLSearchParams(searchParams);
+    if (value === '') nextParams.delete(name);
+    else nextParams.set(name, value);
+    setSearchParams(nextParams, { replace: true });
+  }
+
+  return {
+    date: isValidPlainDate(dateParam) ? dateParam : today,
+    providerId: searchParams.get('provider') ?? '',
+    setDate: (date: string) => setParam('date', date === today ? '' : date),
+    setProviderId: (providerId: string) => setParam('provider', providerId),
+  };
+}
+
+export function TodayPage() {
+  const { today, formatPlainDay } = useDateFormatter();
+  const { date, providerId, setDate, setProviderId } = useDayFilter(today);
+  const query = useDayVisits(date);
+  const dayVisits = query.data ?? [];
+  const visits = dayVisits.filter((visit) => providerId === '' || visit.providerId === providerId);
+
+  const openCancelDayDialog = () =>
+    openDialog(
+      'Cancel a provider’s day',
+      <CancelDayForm date={date} initialProviderId={providerId} initialVisits={dayVisits} />,
+      560,
+    );
+
+  return (
+    <Page
+      title={formatPlainDay(date)}
+      actions={<BookVisitButton date={date} providerId={providerId} />}
+    >
+      <Group gap="xs" align="flex-start">
+        <DayStepper value={date} onChange={setDate} isLabelHidden />
+        <Button variant="default" onClick={() => setDate(today)}>
+          Today
+        </Button>
+        <ProviderSelect
+          aria-label="Show visits of"
+          emptyLabel="All providers"
+          w={220}
+          value={providerId}
+          onChange={setProviderId}
+        />
+        {date >= today && visits.some(isCanceledWithDay) && (
+          <Button variant="subtle" color="red" ml="auto" onClick={openCancelDayDialog}>
+            Cancel a provider’s day
+          </Button>
+        )}
+      </Group>
+      <QueryContent query={query}>
+        {() =>
+          visits.length > 0 ? (
+            <VisitTable visits={visits} />
+          ) : (
+            <EmptyState
+              title="No visits on this day"
+              hint="Choose another day or provider, or book a visit."
+            />
+          )
+        }
+      </QueryContent>
+    </Page>
+  );
+}

@@ -1,0 +1,42 @@
+import { useDebouncedValue } from '@mantine/hooks';
+import { hasProblemCode } from '@portal/api-client';
+import { getFullName, type StaffAppointment } from '@portal/domain';
+import { useStaff } from '../../../session/staff-context';
+import { useWrite } from '../../../session/use-action';
+import { showErrorToast } from '../../../ui/toasts';
+import { describeError } from '../../../wording/describe-error';
+import { describeChange } from '../describe-change';
+import { APPOINTMENT_QUERY_KEY, fetchAppointment } from '../queries';
+import { sendStatusAction, type StatusAction } from '../status-actions';
+import type { DateFormatter } from '../wording';
+import type { VisitCommand } from './visit-commands';
+
+/** A click this soon after a row changed was aimed at its previous button. */
+const COOLDOWN_MS = 600;
+
+export function useCommandRunner(visit: StaffAppointment, formatter: DateFormatter) {
+  const { api } = useStaff();
+  const [settledVersion] = useDebouncedValue(visit.version, COOLDOWN_MS);
+
+  async function showRefusal(error: Error): Promise<void> {
+    const latest = hasProblemCode(error, 'version_conflict')
+      ? await fetchAppointment(api, visit.id).catch(() => undefined)
+      : undefined;
+    const message = latest ? describeChange(visit, latest, formatter) : describeError(error);
+    showErrorToast(`Not done for ${getFullName(visit.patient)}. ${message}`);
+  }
+
+  const mutation = useWrite({
+    submit: (action: StatusAction) => sendStatusAction(api, action, visit),
+    invalidates: [APPOINTMENT_QUERY_KEY],
+  });
+  const isBusy = mutation.isPending || settledVersion !== visit.version;
+
+  function runCommand(command: VisitCommand): void {
+    if (isBusy) return;
+    if ('openDialog' in command) command.openDialog(visit);
+    else mutation.mutate(command.action, { onError: (error) => void showRefusal(error) });
+  }
+
+  return { runCommand, isBusy };
+}

@@ -1,0 +1,81 @@
+import { Card, Table, Text, VisuallyHidden } from '@mantine/core';
+import type { StaffAppointment } from '@portal/domain';
+import { memo } from 'react';
+import { useNow } from '../../../session/use-now';
+import { useDateFormatter } from '../../../wording/use-date-formatter';
+import { PatientCell } from '../patient-cell';
+import type { DateFormatter } from '../wording';
+import { VisitActions } from './visit-actions';
+import { PreregistrationBadge, StatusBadge } from './visit-badges';
+
+interface VisitRowProps {
+  visit: StaffAppointment;
+  now: Date;
+  formatter: DateFormatter;
+}
+
+/** A refetch preserves the identity of unchanged visits, so a hint renders only the changed row. */
+const VisitRow = memo(function VisitRow({ visit, now, formatter }: VisitRowProps) {
+  const { startsAt, patient, provider, visitType, reason } = visit;
+  return (
+    <Table.Tr>
+      <Table.Td>
+        <b>{startsAt && formatter.formatTime(startsAt)}</b>
+        {visitType === 'phone' && (
+          <Text size="sm" c="dimmed">
+            Phone
+          </Text>
+        )}
+      </Table.Td>
+      <Table.Td>
+        <PatientCell patient={patient} formatter={formatter} />
+      </Table.Td>
+      <Table.Td>
+        {provider.name}
+        <Text size="sm" c="dimmed" truncate title={reason}>
+          {reason}
+        </Text>
+      </Table.Td>
+      <Table.Td>
+        <PreregistrationBadge visit={visit} />
+      </Table.Td>
+      <Table.Td>
+        <StatusBadge visit={visit} now={now} formatter={formatter} />
+      </Table.Td>
+      <Table.Td>
+        <VisitActions visit={visit} now={now} formatter={formatter} />
+      </Table.Td>
+    </Table.Tr>
+  );
+});
+
+export function VisitTable({ visits }: { visits: StaffAppointment[] }) {
+  const now = useNow();
+  const formatter = useDateFormatter();
+  return (
+    <Card padding={0}>
+      <Table.ScrollContainer minWidth={920} type="native">
+        {/* A fixed layout keeps the buttons in place when a status changes. */}
+        <Table aria-label="Visits" layout="fixed" horizontalSpacing="sm">
+          <Table.Thead>
+            <Table.Tr>
+              <Table.Th w={100}>Time</Table.Th>
+              <Table.Th>Patient</Table.Th>
+              <Table.Th>Provider</Table.Th>
+              <Table.Th w={132}>Preregistration</Table.Th>
+              <Table.Th w={170}>Status</Table.Th>
+              <Table.Th w={252}>
+                <VisuallyHidden>Actions</VisuallyHidden>
+              </Table.Th>
+            </Table.Tr>
+          </Table.Thead>
+          <Table.Tbody>
+            {visits.map((visit) => (
+              <VisitRow key={visit.id} visit={visit} now={now} formatter={formatter} />
+            ))}
+          </Table.Tbody>
+        </Table>
+      </Table.ScrollContainer>
+    </Card>
+  );
+}
