@@ -13,6 +13,7 @@ import { staffMessageRoutes } from './features/messages/staff-routes';
 import { patientNotificationRoutes } from './features/notifications/patient-routes';
 import { patientFamilyRoutes } from './features/patients/patient-routes';
 import { staffPatientRoutes } from './features/patients/staff-routes';
+import { managerPracticeRoutes } from './features/practices/manager-routes';
 import { practiceSocketRoute, staffPracticeRoutes } from './features/practices/staff-routes';
 import { patientPreregistrationRoutes } from './features/preregistration/patient-routes';
 import { staffPreregistrationRoutes } from './features/preregistration/staff-routes';
@@ -43,6 +44,7 @@ export const routes = [
   ...staffAlertRoutes,
   ...staffDiscountCardRoutes,
   ...staffPracticeRoutes,
+  ...managerPracticeRoutes,
 
   ...systemRoutes,
 ];

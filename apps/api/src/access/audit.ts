@@ -12,6 +12,7 @@ export type AuditAction =
   | 'broadcast.publish'
   | 'broadcast.retract'
   | 'chart.create'
+  | 'chart.update'
   | 'demographics.update'
   | 'discountCard.issue'
   | 'discountCard.remove'
@@ -20,15 +21,22 @@ export type AuditAction =
   | 'grant.create'
   | 'grant.revoke'
   | 'invite.create'
+  | 'invite.revoke'
   | 'key.create'
   | 'key.revoke'
   | 'message.retract'
   | 'message.send'
   | 'practice.create'
   | 'practice.setLicense'
+  | 'practice.update'
   | 'preregistration.review'
   | 'provider.create'
-  | 'staff.create';
+  | 'provider.update'
+  | 'staff.changePassword'
+  | 'staff.create'
+  | 'staff.resetPassword'
+  | 'staff.update'
+  | 'thread.markDone';
 
 function getActorValues({ actor, now }: ActorContext) {
   return { occurredAt: now.toISOString(), actorKind: actor.kind, actorId: actor.id };

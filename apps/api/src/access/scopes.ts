@@ -44,3 +44,6 @@ export type NetworkScope = Sealed<ActorContext & { practiceId: null }>;
 export type PracticeScope = Sealed<
   ActorContext & { practiceId: string; role: Role; timeZone: string; isSubscribed: boolean }
 >;
+
+/** One practice, for a signed-in staff member. */
+export type StaffSessionScope = PracticeScope & { sessionId: string };

@@ -17,7 +17,7 @@ import {
   createNotFoundError,
   type ItemRequest,
 } from './policy';
-import type { ChartScope, PracticeScope } from './scopes';
+import type { ChartScope, PracticeScope, StaffSessionScope } from './scopes';
 import { sealScope } from './seal';
 
 export const practiceScopeColumns = {
@@ -37,7 +37,7 @@ const selectStaffMember = defineStatement((db) =>
     .from(sessions)
     .innerJoin(staffMembers, eq(staffMembers.accountId, sessions.accountId))
     .innerJoin(practices, eq(practices.id, staffMembers.practiceId))
-    .where(isSessionCurrent)
+    .where(and(isSessionCurrent, eq(staffMembers.active, true)))
     .prepare('authorize_staff_member'),
 );
 
@@ -77,6 +77,18 @@ async function authorizeStaff(
 export function requireStaff(roles: readonly Role[] = STAFF_ROLES): AccessPolicy<PracticeScope> {
   return { audience: 'staff', authorize: (db, caller) => authorizeStaff(db, caller, roles) };
 }
+
+/** The caller's own staff account, which a practice key does not have. */
+export const staffSessionAccess: AccessPolicy<StaffSessionScope> = {
+  audience: 'staff',
+  async authorize(db, caller) {
+    const scope = await authorizeStaff(db, caller, STAFF_ROLES);
+    if (caller.type !== 'session') {
+      throw new ApiError('role_not_permitted', 'The token is a practice key; expected a session.');
+    }
+    return sealScope({ ...scope, sessionId: caller.sessionId });
+  },
+};
 
 /** For a chart that a query restricted to `scope.practiceId` has returned or inserted. */
 export function narrowToChart(scope: PracticeScope, chartId: string): ChartScope {

@@ -11,6 +11,7 @@ import {
   sendStaffMessage,
   signInAgain,
 } from '../support/factories';
+import { buildStaffMember, buildUpdate } from '../support/practices';
 import {
   buildChartRequest,
   buildDayCancellationRequest,
@@ -26,6 +27,7 @@ import {
   definePatientCase,
   definePatientItemCase,
   definePublicCase,
+  defineStaffCommandCase,
   defineStaffCreateCase,
   defineStaffItemCase,
   defineStaffListCase,
@@ -50,6 +52,12 @@ function buildMessageRequest(victim) {
 async function buildReadMarkRequest(victim) {
   await sendPatientMessage(victim.account, MARKER);
   return buildThreadRequest(victim);
+}
+
+async function buildStaffMemberRequest({ clinic }) {
+  const member = buildStaffMember();
+  const { id } = await clinic.staff.post('/staff/members', member);
+  return { params: { id }, body: { ...member, active: false, expectedVersion: 1 } };
 }
 
 async function buildAlertRequest({ clinic }) {
@@ -137,6 +145,10 @@ export const ACCESS_CASES = {
     return { params: { id: patientId }, body };
   }),
   'POST /staff/patients/{id}/invites': defineStaffItemCase(buildChartRequest),
+  'DELETE /staff/patients/{id}/invites': defineStaffItemCase(async (victim) => {
+    await victim.manager.post(`/staff/patients/${victim.patientId}/invites`, {});
+    return buildChartRequest(victim);
+  }),
   'GET /staff/patients/{id}/grants': defineStaffItemCase(buildChartRequest),
   'DELETE /staff/grants/{id}': defineStaffItemCase(async ({ clinic, patientId }) => {
     const grant = await findGrant(clinic, await createAccount(clinic, { chartId: patientId }));
@@ -162,6 +174,10 @@ export const ACCESS_CASES = {
     NO_PATIENT_DATA,
   ),
   'GET /staff/providers': defineStaffListCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'PUT /staff/providers/{id}': defineStaffItemCase(async ({ clinic }) => {
+    const provider = await clinic.staff.post('/staff/providers', clinic.provider);
+    return { params: { id: provider.id }, body: buildUpdate(provider) };
+  }),
   'POST /staff/providers': defineStaffCreateCase(() => ({
     body: { name: 'Dr. Lena Park', specialty: 'Cardiology' },
   })),
@@ -287,6 +303,19 @@ export const ACCESS_CASES = {
 
   // Practices
   'GET /staff/me': defineStaffListCase(),
+  'POST /staff/me/password': defineStaffCommandCase(() => ({
+    body: { currentPassword: PASSWORD, newPassword: randomUUID() },
+  })),
+  'GET /staff/practice': defineStaffListCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'PUT /staff/practice': defineStaffListCase(async ({ clinic }) => ({
+    body: buildUpdate(await clinic.staff.get('/staff/practice')),
+  })),
+  'GET /staff/members': defineStaffListCase(),
+  'POST /staff/members': defineStaffCreateCase(() => ({ body: buildStaffMember() })),
+  'PUT /staff/members/{id}': defineStaffItemCase(buildStaffMemberRequest),
+  'POST /staff/members/{id}/reset-password': defineStaffItemCase(buildStaffMemberRequest),
+  'GET /staff/keys': defineStaffListCase(buildEmptyRequest, NO_PATIENT_DATA),
+  'POST /staff/keys': defineStaffCreateCase(() => ({ body: { role: 'desk' } })),
   'GET /staff/live': defineStaffSocketCase(),
   'DELETE /staff/keys/{id}': defineStaffItemCase(async ({ clinic }) => {
     const key = await createKeyClient(clinic, 'desk');

@@ -46,6 +46,8 @@ export const defineStaffItemCase = defineStaffCaseType(404);
 export const defineStaffListCase = defineStaffCaseType(200);
 /** Any staff may create the item, in their own practice. */
 export const defineStaffCreateCase = defineStaffCaseType(201);
+/** Any staff may ask, change only their own account, and receive no body. */
+export const defineStaffCommandCase = defineStaffCaseType(204);
 /** Any staff may connect, and receive only their own practice's hints. */
 export const defineStaffSocketCase = defineStaffCaseType(101);
 

@@ -62,3 +62,21 @@ test('a revoked key stops working at once', async ({ clinic }) => {
 
   expectProblem(await deskKey.send('GET', '/staff/patients'), 401, 'unauthenticated');
 });
+
+test('a new key works with its role', async ({ api, clinic }) => {
+  const { key } = await clinic.staff.post('/staff/keys', { name: 'Scheduler', role: 'desk' });
+
+  expect(await api.createClient({ token: key }).get('/staff/me')).toMatchObject({
+    name: 'Scheduler',
+    role: 'desk',
+  });
+});
+
+test('the key list holds no secret and no revoked key', async ({ api, clinic }) => {
+  const deskKey = await createKeyClient(clinic, 'desk');
+  await clinic.staff.delete(`/staff/keys/${deskKey.id}`);
+
+  expect((await clinic.staff.get('/staff/keys')).items).toEqual([
+    { id: clinic.staff.id, name: 'Test key', role: 'manager', createdAt: api.clock.getInstant() },
+  ]);
+});

@@ -15,12 +15,16 @@ export const PROBLEM_STATUSES = {
 
   already_called: 409,
   already_checked_in: 409,
+  already_done: 409,
   email_taken: 409,
   idempotency_key_reused: 409,
   message_id_taken: 409,
   patient_already_linked: 409,
+  possible_duplicate: 409,
   provider_overlap: 409,
   record_number_taken: 409,
+  unseen_patient_message: 409,
+  unseen_staff_reply: 409,
   version_conflict: 409,
 
   body_too_large: 413,
@@ -28,12 +32,16 @@ export const PROBLEM_STATUSES = {
 
   cancel_too_late: 422,
   invalid_invite_code: 422,
+  last_manager: 422,
   not_in_person: 422,
   not_subscribed: 422,
+  password_unchanged: 422,
   practice_not_linked: 422,
+  provider_inactive: 422,
   relationship_not_allowed: 422,
   too_early: 422,
   too_late: 422,
+  wrong_password: 422,
   wrong_status: 422,
 
   upgrade_required: 426,

@@ -1,9 +1,8 @@
 import { getBirthday } from '../time/plain-date';
 import { getStartOfDay } from '../time/zoned-time';
 import { ALLOWED, type Verdict } from '../verdict';
+import { ADULT_AGE } from './adult-age';
 import type { Relationship } from './schemas';
-
-export const ADULT_AGE = 18;
 
 export interface GuardianshipTerms {
   dateOfBirth: string;

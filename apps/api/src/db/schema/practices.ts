@@ -17,6 +17,9 @@ export const practices = pgTable(
     subscribed: boolean().notNull(),
     checkinWindowMinutes: integer().notNull().default(30),
     childAccessEndAge: integer().notNull().default(ADULT_AGE),
+    officeHours: text().notNull().default(''),
+    replyTime: text().notNull().default(''),
+    version: integer().notNull().default(1),
   },
   (table) => [
     check('practices_name_length', hasLengthBetween(table.name, 1, MAX_NAME_LENGTH)),
@@ -44,6 +47,9 @@ export const staffMembers = pgTable(
     practiceId: createPracticeIdColumn(),
     name: text().notNull(),
     role: text({ enum: STAFF_ROLES }).notNull(),
+    active: boolean().notNull().default(true),
+    mustChangePassword: boolean().notNull().default(false),
+    version: integer().notNull().default(1),
   },
   (table) => [
     index('staff_members_by_practice').on(table.practiceId),

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '@portal/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { hasLengthBetween, id } from '../columns';
 import { createPracticeIdColumn } from './practices';
 
@@ -12,6 +12,8 @@ export const providers = pgTable(
     name: text().notNull(),
     specialty: text().notNull(),
     subscribed: boolean().notNull(),
+    active: boolean().notNull().default(true),
+    version: integer().notNull().default(1),
     sortName: text()
       .notNull()
       .generatedAlwaysAs(sql`regexp_replace(fold_text(name), '^dra? ', '')`),

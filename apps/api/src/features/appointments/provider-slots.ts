@@ -20,9 +20,9 @@ export async function lockProvider(
   transaction: Database,
   scope: ChartScope | PracticeScope,
   providerId: string,
-): Promise<{ id: string } | undefined> {
+): Promise<{ active: boolean; version: number } | undefined> {
   const [provider] = await transaction
-    .select({ id: providers.id })
+    .select({ active: providers.active, version: providers.version })
     .from(providers)
     .where(and(eq(providers.id, providerId), eq(providers.practiceId, scope.practiceId)))
     .for('no key update');
@@ -41,6 +41,9 @@ export async function reserveSlot(
 ): Promise<void> {
   const provider = await lockProvider(transaction, scope, providerId);
   if (!provider) throw createNotFoundError('providerId');
+  if (!provider.active) {
+    throw new ApiError('provider_inactive', 'providerId names a deactivated provider.');
+  }
   if (allowOverlap) return;
 
   const [overlapping] = await transaction

@@ -1,4 +1,4 @@
-import type { NewPracticeKey } from '@portal/domain';
+import type { NewPracticeKey, Page, PageQuery, PracticeKey } from '@portal/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import { PRACTICE_KEY_PREFIX } from '../../access/credentials';
@@ -7,9 +7,33 @@ import type { PracticeScope } from '../../access/scopes';
 import { createRandomToken, hashSha256 } from '../../access/secrets';
 import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
+import { defineKeyset } from '../../db/keyset';
 import { practiceKeys } from '../../db/schema/practices';
 import { getAccessTopic } from '../../live/topics';
 import type { Services } from '../../services';
+
+const newestFirst = defineKeyset(
+  'desc',
+  [practiceKeys.createdAt, 'timestamptz'],
+  [practiceKeys.id, 'text'],
+);
+
+export function listKeys(
+  db: Database,
+  scope: PracticeScope,
+  query: PageQuery,
+): Promise<Page<PracticeKey>> {
+  const { id, name, role, createdAt, practiceId, revokedAt } = practiceKeys;
+  return newestFirst.readPage(query, (page) =>
+    db
+      .select({ id, name, role, createdAt, position: newestFirst.position })
+      .from(practiceKeys)
+      .where(and(eq(practiceId, scope.practiceId), isNull(revokedAt), newestFirst.isAfterCursor))
+      .orderBy(...newestFirst.orderBy)
+      .limit(newestFirst.limit)
+      .execute(page),
+  );
+}
 
 /** Returns the only copy of the key. */
 export async function addKey(

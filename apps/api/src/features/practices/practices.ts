@@ -20,6 +20,8 @@ export const practiceColumns = {
   country: practices.country,
   subscribed: practices.subscribed,
   checkinWindowMinutes: practices.checkinWindowMinutes,
+  officeHours: practices.officeHours,
+  replyTime: practices.replyTime,
 };
 
 export async function getPractice(db: Database, practiceId: string): Promise<Practice> {
@@ -28,14 +30,18 @@ export async function getPractice(db: Database, practiceId: string): Promise<Pra
   );
 }
 
+export function parsePhone(input: string, country: string): string {
+  const phone = normalizePhone(input, country);
+  if (!phone) throw new InvalidInputError([{ field: 'phone', code: 'invalid_phone' }]);
+  return phone;
+}
+
 export async function addPractice(
   db: Database,
   practice: NewPractice,
   now: Date,
 ): Promise<{ id: string }> {
-  const phone = normalizePhone(practice.phone, practice.country);
-  if (!phone) throw new InvalidInputError([{ field: 'phone', code: 'invalid_phone' }]);
-
+  const phone = parsePhone(practice.phone, practice.country);
   const id = createId('practice');
   await db.transaction(async (transaction) => {
     await transaction.insert(practices).values({ ...practice, id, phone });

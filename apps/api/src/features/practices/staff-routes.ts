@@ -1,11 +1,11 @@
-import { KEY_ROLES, StaffProfileSchema } from '@portal/domain';
+import { KEY_ROLES, PasswordChangeSchema, StaffProfileSchema } from '@portal/domain';
 import * as v from 'valibot';
-import { requireStaff } from '../../access/staff-access';
-import { defineRoute, IdParamsSchema } from '../../http/route';
+import { requireStaff, staffSessionAccess } from '../../access/staff-access';
+import { defineRoute } from '../../http/route';
 import { defineSocketRoute } from '../../live/socket-route';
 import { getPracticeTopic } from '../../live/topics';
-import { revokeKey } from './keys';
 import { getPractice } from './practices';
+import { changePassword, hasTemporaryPassword } from './staff-passwords';
 
 export const staffPracticeRoutes = [
   defineRoute({
@@ -18,16 +18,17 @@ export const staffPracticeRoutes = [
       id: scope.actor.id,
       name: scope.actor.name ?? '',
       role: scope.role,
+      mustChangePassword: await hasTemporaryPassword(db, scope),
       practice: await getPractice(db, scope.practiceId),
     }),
   }),
   defineRoute({
-    method: 'DELETE',
-    path: '/staff/keys/{id}',
-    summary: 'Revoke a practice key',
-    access: requireStaff(['manager']),
-    params: IdParamsSchema,
-    handle: (services, { scope, params }) => revokeKey(services, scope, params.id),
+    method: 'POST',
+    path: '/staff/me/password',
+    summary: 'Change your own password and end your other sessions',
+    access: staffSessionAccess,
+    body: PasswordChangeSchema,
+    handle: (services, { scope, body }) => changePassword(services, scope, body),
   }),
 ];
 

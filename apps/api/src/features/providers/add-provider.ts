@@ -1,4 +1,4 @@
-import type { NewProvider, Provider } from '@portal/domain';
+import type { NewProvider, StaffProvider } from '@portal/domain';
 import { recordChange } from '../../access/audit';
 import type { PracticeScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
@@ -10,7 +10,7 @@ export function addProvider(
   db: Database,
   scope: PracticeScope,
   provider: NewProvider,
-): Promise<Provider> {
+): Promise<StaffProvider> {
   const id = createId('provider');
   return db.transaction(async (transaction) => {
     await transaction.insert(providers).values({ id, practiceId: scope.practiceId, ...provider });

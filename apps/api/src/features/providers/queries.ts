@@ -1,4 +1,4 @@
-import type { Page, PageQuery, Provider, ProviderSearch } from '@portal/domain';
+import type { Page, PageQuery, ProviderSearch, StaffProvider } from '@portal/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { defineKeyset } from '../../db/keyset';
@@ -9,7 +9,8 @@ import { containsEveryWord, foldText } from '../../db/text-search';
 import { ApiError } from '../../http/api-error';
 import { practiceColumns } from '../practices/practices';
 
-const isSubscribed = sql<boolean>`(${providers.subscribed} and ${practices.subscribed})`;
+const isActive = eq(providers.active, true);
+const isSubscribed = sql<boolean>`(${providers.active} and ${providers.subscribed} and ${practices.subscribed})`;
 
 const byName = defineKeyset('asc', [providers.sortName, 'text'], [providers.id, 'text']);
 
@@ -21,6 +22,9 @@ function selectProviders(db: Database) {
       specialty: providers.specialty,
       practiceId: providers.practiceId,
       subscribed: isSubscribed,
+      subscriptionEnabled: providers.subscribed,
+      active: providers.active,
+      version: providers.version,
       practice: practiceColumns,
       position: byName.position,
     })
@@ -28,7 +32,10 @@ function selectProviders(db: Database) {
     .innerJoin(practices, eq(practices.id, providers.practiceId));
 }
 
-export function searchProviders(db: Database, search: ProviderSearch): Promise<Page<Provider>> {
+export function searchProviders(
+  db: Database,
+  search: ProviderSearch & { includeInactive?: boolean },
+): Promise<Page<StaffProvider>> {
   const query = selectProviders(db)
     .where(
       and(
@@ -36,6 +43,7 @@ export function searchProviders(db: Database, search: ProviderSearch): Promise<P
         search.specialty ? eq(providers.specialtyKey, foldText(search.specialty)) : undefined,
         search.subscribed ? isSubscribed : undefined,
         search.practiceId ? eq(providers.practiceId, search.practiceId) : undefined,
+        search.includeInactive ? undefined : isActive,
         byName.isAfterCursor,
       ),
     )
@@ -50,7 +58,7 @@ const selectProviderById = defineStatement((db) =>
     .prepare('select_provider'),
 );
 
-export async function getProvider(db: Database, providerId: string): Promise<Provider> {
+export async function getProvider(db: Database, providerId: string): Promise<StaffProvider> {
   const [provider] = await selectProviderById(db).execute({ providerId });
   if (!provider) throw new ApiError('not_found', 'No provider has this providerId.');
   return provider;
@@ -66,7 +74,7 @@ export function listSpecialties(db: Database, query: PageQuery): Promise<Page<{ 
         position: bySpecialty.position,
       })
       .from(providers)
-      .where(bySpecialty.isAfterCursor)
+      .where(and(isActive, bySpecialty.isAfterCursor))
       .orderBy(...bySpecialty.orderBy)
       .limit(bySpecialty.limit)
       .execute(page),

@@ -1,14 +1,15 @@
 import {
   createPageSchema,
   NewProviderSchema,
-  ProviderSchema,
-  ProviderSearchSchema,
+  ProviderUpdateSchema,
+  StaffProviderSchema,
+  StaffProviderSearchSchema,
 } from '@portal/domain';
-import * as v from 'valibot';
 import { requireStaff } from '../../access/staff-access';
-import { defineRoute } from '../../http/route';
+import { defineRoute, IdParamsSchema } from '../../http/route';
 import { addProvider } from './add-provider';
 import { searchProviders } from './queries';
+import { updateProvider } from './update-provider';
 
 export const staffProviderRoutes = [
   defineRoute({
@@ -16,8 +17,8 @@ export const staffProviderRoutes = [
     path: '/staff/providers',
     summary: "List the practice's providers",
     access: requireStaff(),
-    query: v.omit(ProviderSearchSchema, ['practiceId']),
-    response: createPageSchema(ProviderSchema),
+    query: StaffProviderSearchSchema,
+    response: createPageSchema(StaffProviderSchema),
     handle: ({ db }, { scope, query }) =>
       searchProviders(db, { ...query, practiceId: scope.practiceId }),
   }),
@@ -27,8 +28,20 @@ export const staffProviderRoutes = [
     summary: 'Add a provider',
     access: requireStaff(['manager']),
     body: NewProviderSchema,
-    response: ProviderSchema,
+    response: StaffProviderSchema,
     status: 201,
     handle: ({ db }, { scope, body }) => addProvider(db, scope, body),
+  }),
+  defineRoute({
+    method: 'PUT',
+    path: '/staff/providers/{id}',
+    summary: 'Change or deactivate a provider',
+    description:
+      'An inactive provider leaves the directory and takes no new visit. Booked visits stay.',
+    access: requireStaff(['manager']),
+    params: IdParamsSchema,
+    body: ProviderUpdateSchema,
+    response: StaffProviderSchema,
+    handle: ({ db }, { scope, params, body }) => updateProvider(db, scope, params.id, body),
   }),
 ];
