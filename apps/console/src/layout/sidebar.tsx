@@ -1,8 +1,10 @@
 import { AppShell, Badge, NavLink, Stack, Text } from '@mantine/core';
-import { LogOut } from 'lucide-react';
+import { KeyRound, LogOut } from 'lucide-react';
 import { NavLink as RouterLink } from 'react-router';
+import { PasswordForm } from '../features/auth/password-form';
 import { type ConsolePage, listPages } from '../navigation/pages';
 import { useStaff } from '../session/staff-context';
+import { openDialog } from '../ui/dialogs';
 
 function CountBadge({ useCount }: Required<Pick<ConsolePage, 'useCount'>>) {
   const count = useCount();
@@ -37,6 +39,12 @@ export function Sidebar() {
       <Text size="sm" c="dimmed" p="sm" pb={4}>
         {profile.name}
       </Text>
+      <NavLink
+        component="button"
+        label="Change password"
+        leftSection={<KeyRound size={20} />}
+        onClick={() => openDialog('Change password', <PasswordForm />)}
+      />
       <NavLink
         component="button"
         label="Sign out"

@@ -72,6 +72,7 @@ function getPaletteVariables(palette: Palette) {
     '--console-page': palette.page,
     '--console-divider': palette.divider,
     '--mantine-color-body': palette.card,
+    '--mantine-primary-color-contrast': palette.card,
     '--mantine-color-text': palette.text,
     '--mantine-color-dimmed': palette.mutedText,
     '--mantine-color-placeholder': palette.mutedText,

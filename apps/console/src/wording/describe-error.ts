@@ -4,13 +4,18 @@ import type { ProblemCode } from '@portal/domain';
 const PROBLEM_MESSAGES: Partial<Record<string, string>> = {
   already_called: 'A colleague has already called this patient in.',
   already_checked_in: 'This patient is already checked in.',
+  already_done: 'This conversation has already been answered or marked done.',
   body_too_large: 'That is too large to send.',
   email_taken: 'A staff account with this e-mail already exists.',
+  idempotency_key_reused: 'Your first attempt was saved after all. Close this form and check it.',
   invalid_credentials: 'The e-mail or password is incorrect.',
   invalid_input: 'Some details need correcting. Nothing was saved.',
+  last_manager: 'The practice needs an active manager. Make someone else a manager first.',
   not_found: 'This item no longer exists.',
   not_in_person: 'A phone visit has no check-in.',
   not_subscribed: 'The practice or provider is not subscribed, so nothing new can be sent.',
+  password_unchanged: 'Choose a password that differs from the current one.',
+  provider_inactive: 'This provider is no longer active. Choose another.',
   provider_overlap: 'The provider already has a visit at that time.',
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
   record_number_taken: 'Another patient already has this record number.',
@@ -19,7 +24,12 @@ const PROBLEM_MESSAGES: Partial<Record<string, string>> = {
   too_early: 'It is too early to do this.',
   too_late: 'It is too late to do this.',
   unauthenticated: 'Your session has ended. Sign in again.',
+  unseen_patient_message:
+    'The patient wrote again in the meantime, so nothing was sent or closed. Read the new message, then try again.',
+  unseen_staff_reply:
+    'A colleague replied in the meantime, so nothing was sent or closed. Read their reply first.',
   version_conflict: 'Someone else changed this in the meantime, so your change was not saved.',
+  wrong_password: 'The current password is incorrect.',
   wrong_status: 'A colleague or the patient has already changed this, so nothing was done.',
 } satisfies Partial<Record<ProblemCode, string>>;
 

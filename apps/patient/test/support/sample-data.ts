@@ -13,6 +13,8 @@ export const PRACTICE = {
   country: 'US',
   subscribed: true,
   checkinWindowMinutes: 30,
+  officeHours: '',
+  replyTime: '',
 };
 
 export const MAYA = {

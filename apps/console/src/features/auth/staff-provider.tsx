@@ -1,12 +1,14 @@
 import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { ErrorAlert } from '../../layout/error-alert';
 import { getProfileQuery } from '../../session/profile-query';
 import type { StaffSession } from '../../session/session-manager';
 import { StaffContext } from '../../session/staff-context';
 import { CenteredPage } from '../../ui/centered-page';
 import { LoadingState } from '../../ui/content-states';
+import { PasswordForm } from './password-form';
+import { discardOtherOwnersDrafts } from '../messages/reply-draft';
 
 interface StaffProviderProps {
   session: StaffSession;
@@ -16,8 +18,23 @@ interface StaffProviderProps {
 export function StaffProvider({ session, children }: StaffProviderProps) {
   const { data: profile, error, refetch } = useQuery(getProfileQuery(session.api));
   const staff = useMemo(() => profile && { ...session, profile }, [session, profile]);
+  useEffect(() => {
+    if (profile) discardOtherOwnersDrafts(profile.id);
+  }, [profile]);
 
-  if (staff) return <StaffContext value={staff}>{children}</StaffContext>;
+  if (staff) {
+    return (
+      <StaffContext value={staff}>
+        {staff.profile.mustChangePassword ? (
+          <CenteredPage title="Choose your password">
+            <PasswordForm />
+          </CenteredPage>
+        ) : (
+          children
+        )}
+      </StaffContext>
+    );
+  }
   if (!error) return <LoadingState />;
   return (
     <CenteredPage title="Staff console">

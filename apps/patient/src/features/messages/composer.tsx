@@ -18,6 +18,7 @@ import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { FieldError, TextField } from '../../ui/text-field';
 import { spacing } from '../../ui/theme';
+import { OfficeAvailability } from './office-availability';
 import { OutboxFullError } from './outbox/outbox';
 
 const COUNTER_THRESHOLD = 0.8 * MAX_MESSAGE_LENGTH;
@@ -86,6 +87,7 @@ export function Composer({ thread, onEmergencyChange }: ComposerProps) {
 
   return (
     <Column gap="xs" style={styles.composer}>
+      {!isEmergency && <OfficeAvailability practice={thread.practice} />}
       <Row gap="sm" style={styles.controls}>
         <Column fills>
           {/* No maxLength: it counts UTF-16 code units, and silently truncates pasted text. */}

@@ -32,6 +32,8 @@ export const messages = {
   delete: 'Delete',
   keep: 'Keep it',
 
+  replyTime: 'Usually replies within {{replyTime}}',
+  officeHours: 'Office hours: {{officeHours}}',
   field: 'Message',
   send: 'Send',
   storageFailed: "Not sent. We couldn't save it on this device. Free up some space and try again.",

@@ -1,0 +1,37 @@
+import { Button, CopyButton, Group, Stack, Text, Textarea } from '@mantine/core';
+import { closeDialog } from '../../ui/dialogs';
+
+interface OneTimeSecretProps {
+  label: string;
+  secret: string;
+  instructions: string;
+}
+
+export function OneTimeSecret({ label, secret, instructions }: OneTimeSecretProps) {
+  return (
+    <Stack>
+      <Text>{instructions}</Text>
+      <Textarea
+        label={label}
+        description="It is shown only this once."
+        value={secret}
+        size="md"
+        readOnly
+        autosize
+        autoFocus
+        onFocus={(event) => event.currentTarget.select()}
+        styles={{ input: { fontFamily: 'var(--mantine-font-family-monospace)' } }}
+      />
+      <Group justify="flex-end" gap="xs">
+        <CopyButton value={secret}>
+          {({ copied, copy }) => (
+            <Button variant="default" onClick={copy}>
+              {copied ? 'Copied' : 'Copy'}
+            </Button>
+          )}
+        </CopyButton>
+        <Button onClick={closeDialog}>Done</Button>
+      </Group>
+    </Stack>
+  );
+}
