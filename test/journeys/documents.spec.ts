@@ -77,6 +77,7 @@ test('a linked page is isolated from the session', async ({
   const heading = page.getByTitle(link.title).contentFrame().getByRole('heading');
   await expect(heading).toHaveText('Keep a regular bedtime');
   expect(await heading.evaluate(() => globalThis.origin)).toBe('null');
+  expect(await heading.evaluate(() => globalThis.credentialless)).toBe(true);
   await expect(app.getText(/This page is from library\.example/)).toBeVisible();
   await expectAccessibleScreen(page, 'document-link');
 

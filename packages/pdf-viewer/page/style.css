@@ -9,7 +9,7 @@
   position: absolute;
   inset: 0;
   overflow: auto;
-  scrollbar-gutter: stable;
+  scrollbar-gutter: stable both-edges;
   /* The viewer handles pinches itself, so that zoomed pages render sharply. */
   touch-action: pan-x pan-y;
   outline-offset: -2px;
