@@ -1,8 +1,12 @@
-import { type ApiClient, readOptionalResponse, readResponse } from '@portal/api-client';
+import {
+  type ApiClient,
+  CURSOR_PAGING,
+  readOptionalResponse,
+  readResponse,
+} from '@portal/api-client';
 import { BroadcastSchema, createPageSchema } from '@portal/domain';
 import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../session/account-context';
-import { CURSOR_PAGING } from '../../session/paging';
 import { useScreenRefresh } from '../../session/use-screen-refresh';
 
 export const ALERT_LISTS_KEY = ['alerts'];

@@ -1,8 +1,7 @@
-import { type ApiClient, readResponse } from '@portal/api-client';
+import { type ApiClient, CURSOR_PAGING, readResponse } from '@portal/api-client';
 import { type Appointment, AppointmentSchema, createPageSchema, SECOND_MS } from '@portal/domain';
 import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../session/account-context';
-import { CURSOR_PAGING } from '../../session/paging';
 import { useScreenRefresh } from '../../session/use-screen-refresh';
 import { findListedAppointment, getItemKey, getListKey, type Period } from './cache';
 

@@ -2,6 +2,7 @@ import {
   type ApiClient,
   assertSuccess,
   createApiClient,
+  CURSOR_PAGING,
   readOptionalResponse,
   readResponse,
   UnreachableError,
@@ -10,7 +11,6 @@ import { createPageSchema, DocumentSchema, MINUTE_MS, PdfFileSchema } from '@por
 import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { useAccount } from '../../session/account-context';
-import { CURSOR_PAGING } from '../../session/paging';
 import { useServices } from '../../session/services-context';
 import { useScreenRefresh } from '../../session/use-screen-refresh';
 
@@ -74,7 +74,8 @@ export function usePdfBytes(id: string) {
       if (!v.is(PdfFileSchema, bytes)) throw new UnreachableError('The response is not a PDF');
       return bytes;
     },
-    staleTime: Infinity,
+    // Unlike Infinity, this also ignores the invalidation that follows every push.
+    staleTime: 'static',
     gcTime: 0,
   });
 }

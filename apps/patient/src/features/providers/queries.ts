@@ -1,4 +1,4 @@
-import { type ApiClient, readAllPages, readResponse } from '@portal/api-client';
+import { type ApiClient, CURSOR_PAGING, readAllPages, readResponse } from '@portal/api-client';
 import {
   createPageSchema,
   HOUR_MS,
@@ -20,7 +20,6 @@ import {
 } from '@tanstack/react-query';
 import { useAccount } from '../../session/account-context';
 import { useHasNetwork } from '../../session/connectivity';
-import { CURSOR_PAGING } from '../../session/paging';
 
 const SEARCH_QUERY_KEY = ['providerSearch'] as const;
 /** Every search adds a cache entry, so unused directory entries expire, unlike a patient's data. */
