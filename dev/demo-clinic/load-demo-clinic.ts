@@ -11,7 +11,7 @@ import { loadConversations } from './conversations';
 import { loadDiscountCards } from './discount-cards';
 import { loadDocuments } from './documents';
 import { loadFamily, loadPastVisits, loadPendingRequest } from './family';
-import { loadDirectory } from './practices';
+import { loadDirectory, loadOfficeHours } from './practices';
 import { createRecordTable, findRecord, saveRecord } from './records';
 import { refreshSchedule } from './schedule';
 import { refreshSpareInvites, type SpareInvite } from './spare-invites';
@@ -22,6 +22,7 @@ import { refreshSpareInvites, type SpareInvite } from './spare-invites';
  */
 const STAGES: Record<string, (context: DemoContext) => Promise<void>> = {
   directory: loadDirectory,
+  officeHours: loadOfficeHours,
   family: loadFamily,
   pastVisits: loadPastVisits,
   pendingRequest: loadPendingRequest,
@@ -55,6 +56,8 @@ async function loadThroughPrivateApi(
     appSecret,
     clock: { now: () => timeOverride ?? clock.now() },
     logger,
+    // The loader uses only the code of an invite, never its URL.
+    patientAppUrl: 'http://localhost/app/',
     allowedOrigins: [],
   });
   try {

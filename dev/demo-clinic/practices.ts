@@ -1,5 +1,10 @@
-import { type ApiClient, readResponse } from '@portal/api-client';
-import { createPageSchema, type Provider, ProviderSchema } from '@portal/domain';
+import { type ApiClient, assertSuccess, readResponse } from '@portal/api-client';
+import {
+  createPageSchema,
+  PracticeSettingsSchema,
+  type Provider,
+  ProviderSchema,
+} from '@portal/domain';
 import { authorizeOperator } from '../../apps/api/src/access/operator-access';
 import type { Database } from '../../apps/api/src/db/database';
 import { addKey } from '../../apps/api/src/features/practices/keys';
@@ -8,7 +13,7 @@ import { addStaffMember } from '../../apps/api/src/features/practices/staff-memb
 import { createBearerClient } from './clients';
 import type { DemoContext } from './context';
 import { DEMO_PASSWORD } from './data/accounts';
-import { type DemoPractice, PRACTICES } from './data/practices';
+import { type DemoPractice, PRACTICES, RIVERSIDE, RIVERSIDE_AVAILABILITY } from './data/practices';
 import { ensureRecord } from './records';
 
 /** Returns a manager key of the new practice. */
@@ -57,4 +62,11 @@ export async function loadDirectory(context: DemoContext): Promise<void> {
     const staff = await ensurePractice(context, practice);
     for (const { name } of practice.providers) await ensureProvider(staff, practice, name);
   }
+}
+
+export async function loadOfficeHours(context: DemoContext): Promise<void> {
+  const staff = await ensurePractice(context, RIVERSIDE);
+  const settings = await readResponse(PracticeSettingsSchema, staff.GET('/staff/practice'));
+  const body = { ...settings, ...RIVERSIDE_AVAILABILITY, expectedVersion: settings.version };
+  await assertSuccess(staff.PUT('/staff/practice', { body }));
 }

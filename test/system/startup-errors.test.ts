@@ -6,8 +6,8 @@ import { DEV_API_SCRIPT, DEV_SCRIPT, runScript, TEST_REQUIREMENTS_SCRIPT } from 
 
 /** Runs a script that must fail, on free ports, and returns its lines of standard error. */
 async function readErrorLines(script, env) {
-  const [PORT, BROWSER_APP_PORT] = await findFreePorts(2);
-  const child = runScript(script, { env: { PORT, BROWSER_APP_PORT, ...env } });
+  const [PORT, BROWSER_APP_PORT, CONSOLE_PORT] = await findFreePorts(3);
+  const child = runScript(script, { env: { PORT, BROWSER_APP_PORT, CONSOLE_PORT, ...env } });
   onTestFinished(() => void child.kill());
   const { exitCode, stderr } = await child;
   expect(exitCode).toBe(1);

@@ -25,6 +25,11 @@ export const RIVERSIDE: DemoPractice = {
   ],
 };
 
+export const RIVERSIDE_AVAILABILITY = {
+  officeHours: 'Mon–Fri, 8 AM–5 PM',
+  replyTime: '1 business day',
+};
+
 export const HUDSON_ALLERGY: DemoPractice = {
   name: 'Hudson Allergy and Asthma',
   address: '48 Ferry Street',

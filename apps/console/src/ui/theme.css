@@ -24,6 +24,19 @@ body {
   }
 }
 
+:root :is(.mantine-Radio-radio, .mantine-Checkbox-input):not(:checked, :disabled) {
+  border-color: var(--mantine-color-default-border);
+}
+
+:root :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked, :disabled, [data-error]) {
+  background-color: transparent;
+  border-color: var(--mantine-color-default-border);
+}
+
+:root :is(.mantine-InputWrapper-description, .mantine-InputWrapper-error) {
+  font-size: var(--mantine-font-size-xs);
+}
+
 .mantine-Input-input:focus-within {
   outline: 1px solid var(--input-bd);
 }

@@ -45,8 +45,8 @@ const MIN_CHILD_ACCESS_END_AGE = 10;
 
 export const PracticeUpdateSchema = v.object({
   ...v.omit(NewPracticeSchema, ['country', 'subscribed']).entries,
-  officeHours: createTextSchema(120),
-  replyTime: createTextSchema(60),
+  officeHours: v.optional(createTextSchema(120), ''),
+  replyTime: v.optional(createTextSchema(60), ''),
   checkinWindowMinutes: createIntegerSchema(1, MAX_CHECKIN_WINDOW_MINUTES),
   childAccessEndAge: createIntegerSchema(MIN_CHILD_ACCESS_END_AGE, ADULT_AGE),
   ...VersionCheckSchema.entries,

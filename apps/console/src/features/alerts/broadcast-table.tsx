@@ -66,7 +66,7 @@ export function BroadcastTable({ broadcasts }: { broadcasts: StaffBroadcast[] })
     { header: 'Sent', width: 200, renderCell: ({ publishedAt }) => formatDateTime(publishedAt) },
     {
       header: 'Read by',
-      width: 100,
+      width: 110,
       renderCell: ({ readCount }) => readCount.toLocaleString('en-US'),
     },
     {

@@ -20,7 +20,9 @@ export function OneTimeSecret({ label, secret, instructions }: OneTimeSecretProp
         autosize
         autoFocus
         onFocus={(event) => event.currentTarget.select()}
-        styles={{ input: { fontFamily: 'var(--mantine-font-family-monospace)' } }}
+        styles={{
+          input: { fontFamily: 'var(--mantine-font-family-monospace)', wordBreak: 'break-all' },
+        }}
       />
       <Group justify="flex-end" gap="xs">
         <CopyButton value={secret}>
