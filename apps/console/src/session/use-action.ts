@@ -1,4 +1,5 @@
 import { type QueryKey, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { showErrorToast, showSuccessToast } from '../ui/toasts';
 import { describeError } from '../wording/describe-error';
 
@@ -18,8 +19,17 @@ export function useWrite<Input = void, Result = unknown>(options: WriteOptions<I
   const invalidateQueries = () =>
     Promise.all(invalidates.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 
-  return useMutation({
-    mutationFn: (input: Input) => submit(input),
+  // `isPending` renders asynchronously, which can be too late for the second click of a double click.
+  const isInFlight = useRef(false);
+
+  const mutation = useMutation({
+    async mutationFn(input: Input) {
+      try {
+        return await submit(input);
+      } finally {
+        isInFlight.current = false;
+      }
+    },
     async onSuccess(result) {
       if (successMessage) showSuccessToast(successMessage);
       onSuccess?.(result);
@@ -30,6 +40,13 @@ export function useWrite<Input = void, Result = unknown>(options: WriteOptions<I
       void invalidateQueries();
     },
   });
+
+  const mutate: typeof mutation.mutate = (...parameters) => {
+    if (isInFlight.current) return;
+    isInFlight.current = true;
+    mutation.mutate(...parameters);
+  };
+  return { ...mutation, mutate };
 }
 
 /** A one-click mutation. A refusal shows as a toast. */
