@@ -92,6 +92,20 @@ test.describe('Today', () => {
     await expect(desk.page.getByText('Not done')).toHaveCount(0);
   });
 
+  test('refuses a no-show after a concurrent check-in', async ({ clinic, account, desk }) => {
+    const visit = await bookVisit(clinic, account.patientId, -5 * MINUTE_MS);
+    await desk.signIn();
+    await desk.page.route(/no-show$/, async (route) => {
+      await account.post(`/appointments/${visit.id}/checkin`);
+      await route.continue();
+    });
+
+    await desk.pressButton('No-show: Maya Reyes');
+
+    await expect(desk.getText('Not done for Maya Reyes. Already checked in.')).toBeVisible();
+    await expect(desk.getRow('Maya Reyes')).toContainText('Waiting');
+  });
+
   test("cancels a provider's day only as previewed", async ({ clinic, account, desk }) => {
     const otherProvider = await addSecondProvider(clinic);
     const visit = await bookVisit(clinic, account.patientId, DAY_MS);

@@ -3,6 +3,7 @@ import { ModalsProvider } from '@mantine/modals';
 import { Notifications, notifications } from '@mantine/notifications';
 import { useEffect } from 'react';
 import { Outlet } from 'react-router';
+import { EmergencyBanner } from '../features/messages/emergency-banner';
 import { useLiveUpdates } from '../session/use-live-updates';
 import { ConnectionBanner } from './connection-banner';
 import classes from './shell.module.css';
@@ -15,11 +16,12 @@ export function Shell() {
 
   return (
     <ModalsProvider>
-      <AppShell navbar={{ width: 240, breakpoint: 0 }} padding={24}>
+      <AppShell navbar={{ width: 264, breakpoint: 0 }} padding={24}>
         <Sidebar />
         <AppShell.Main>
           <Stack gap="xs" className={classes.banners}>
             {!isConnected && <ConnectionBanner />}
+            <EmergencyBanner />
           </Stack>
           <Outlet />
           <Notifications withinPortal={false} />

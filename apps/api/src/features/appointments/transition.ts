@@ -129,6 +129,9 @@ export async function applyTransition(
 }
 
 /** Tells the practice's consoles. Call it after the commit. */
-export function publishAppointmentChange(live: LiveHub, { id, practiceId }: Appointment): void {
+export function publishAppointmentChange(
+  live: LiveHub,
+  { id, practiceId }: Pick<Appointment, 'id' | 'practiceId'>,
+): void {
   live.publish(getPracticeTopic(practiceId), { event: 'appointment', id });
 }

@@ -12,6 +12,7 @@ import { ApiError } from '../../http/api-error';
 import type { LiveHub } from '../../live/live-hub';
 import { getPracticeTopic } from '../../live/topics';
 import type { Services } from '../../services';
+import { publishAppointmentChange } from '../appointments/transition';
 import { chartColumns } from '../patients/charts';
 
 const isUnreviewed = isNull(preregistrations.reviewedAt);
@@ -96,7 +97,7 @@ export async function markReviewed(
   scope: ChartScope,
   id: string,
 ): Promise<void> {
-  await db.transaction(async (transaction) => {
+  const appointmentId = await db.transaction(async (transaction) => {
     const [reviewed] = await transaction
       .update(preregistrations)
       .set({ reviewedAt: scope.now.toISOString() })
@@ -108,8 +109,12 @@ export async function markReviewed(
     if (reviewed.appointmentId)
       await updatePreregStatus(transaction, scope, reviewed.appointmentId);
     await recordChange(transaction, scope, 'preregistration.review', id);
+    return reviewed.appointmentId;
   });
   publishPreregistrationChange(live, scope, id);
+  if (appointmentId) {
+    publishAppointmentChange(live, { id: appointmentId, practiceId: scope.practiceId });
+  }
 }
 
 export function publishPreregistrationChange(live: LiveHub, scope: ChartScope, id: string): void {

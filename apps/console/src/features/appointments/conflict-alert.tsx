@@ -11,7 +11,7 @@ export function ConflictAlert({ message, onRefresh }: ConflictAlertProps) {
     <Alert color="yellow">
       <Group>
         <Text size="sm" flex={1}>
-          <b>{message}</b> Nothing here was saved.
+          <b>{message}</b> Your change is not saved.
         </Text>
         {onRefresh && (
           <Button color="yellow" variant="outline" onClick={onRefresh}>

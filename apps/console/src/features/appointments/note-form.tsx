@@ -1,4 +1,4 @@
-import { Textarea } from '@mantine/core';
+import { Text, Textarea } from '@mantine/core';
 import { StaffActionSchema, type StaffAppointment } from '@portal/domain';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
@@ -46,9 +46,10 @@ export function NoteForm({
       refusal={conflict && <ConflictAlert {...conflict} />}
     >
       <AppointmentSummary appointment={snapshot} />
+      {!conflict && <Text size="sm">{consequence}</Text>}
       <Textarea
         label="Note to the patient (optional)"
-        description={consequence}
+
         rows={3}
         data-autofocus
         {...form.getInputProps('note')}

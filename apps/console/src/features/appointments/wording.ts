@@ -1,4 +1,4 @@
-import { type PreferredWindow, type StaffAppointment, toWallTime } from '@portal/domain';
+import { type PreferredWindow, toWallTime } from '@portal/domain';
 import type { useDateFormatter } from '../../wording/use-date-formatter';
 
 export type DateFormatter = ReturnType<typeof useDateFormatter>;

@@ -112,7 +112,7 @@ export function SlotFields({
         />
         <NumberInput
           label="Length (minutes)"
-          w={140}
+          w={160}
           step={5}
           hideControls
           allowDecimal={false}
@@ -124,7 +124,7 @@ export function SlotFields({
         />
       </Group>
       {slot.providerId !== '' && (
-        <Stack gap="xs" mah="42vh" style={{ overflowY: 'auto' }}>
+        <Stack gap="xs" mah="35vh" style={{ overflowY: 'auto' }}>
           {(hasChangedDay || !firstWindow) && (
             <WindowPanel
               window={createDayPartWindow(wallTime.date, 'anyTime', timeZone)}

@@ -8,6 +8,7 @@ import { useDayVisits } from '../queries';
 import { describeWindow } from '../wording';
 import { BookedTimes } from './booked-times';
 import type { Slot } from './slot';
+import classes from './window-panel.module.css';
 
 interface WindowPanelProps {
   window: PreferredWindow;
@@ -35,7 +36,7 @@ export function WindowPanel({
 
   return (
     <Group align="flex-start" wrap="nowrap" p="sm" bg="var(--console-page)" bdrs="md">
-      <Box id={headingId} w={190}>
+      <Box id={headingId} w={220}>
         <Text size="sm" fw={700}>
           {day}
         </Text>
@@ -64,7 +65,7 @@ export function WindowPanel({
                       variant="outline"
                       size="xs"
                       radius="md"
-                      styles={{ label: { height: 30, width: 98, justifyContent: 'center' } }}
+                      classNames={{ label: classes.freeTime }}
                       checked={startsAt === slot.startsAt}
                       onChange={() => onSelect(startsAt)}
                     >

@@ -1,13 +1,13 @@
 import { Badge } from '@mantine/core';
 import { LATE_ARRIVAL_LIMIT_MS, type StaffAppointment } from '@portal/domain';
+import { ChangeCountBadge } from '../../preregistration/change-count-badge';
 import type { DateFormatter } from '../wording';
 
 export function PreregistrationBadge({ visit }: { visit: StaffAppointment }) {
   const { preregStatus, preregChangeCount: changeCount } = visit;
   if (preregStatus === 'not_started') return <Badge color="gray">Not started</Badge>;
   if (preregStatus === 'reviewed') return <Badge color="green">Reviewed</Badge>;
-  if (changeCount === 0) return <Badge color="green">No changes</Badge>;
-  return <Badge color="yellow">{changeCount === 1 ? '1 change' : `${changeCount} changes`}</Badge>;
+  return <ChangeCountBadge changeCount={changeCount} />;
 }
 
 interface StatusBadgeProps {

@@ -1,12 +1,14 @@
 import { Card, Table, Text, VisuallyHidden } from '@mantine/core';
 import type { StaffAppointment } from '@portal/domain';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useNow } from '../../../session/use-now';
 import { useDateFormatter } from '../../../wording/use-date-formatter';
 import { PatientCell } from '../patient-cell';
 import type { DateFormatter } from '../wording';
 import { VisitActions } from './visit-actions';
 import { PreregistrationBadge, StatusBadge } from './visit-badges';
+
+const INITIAL_ROW_COUNT = 20;
 
 interface VisitRowProps {
   visit: StaffAppointment;
@@ -19,7 +21,7 @@ const VisitRow = memo(function VisitRow({ visit, now, formatter }: VisitRowProps
   const { startsAt, patient, provider, visitType, reason } = visit;
   return (
     <Table.Tr>
-      <Table.Td>
+      <Table.Td pl="md">
         <b>{startsAt && formatter.formatTime(startsAt)}</b>
         {visitType === 'phone' && (
           <Text size="sm" c="dimmed">
@@ -50,27 +52,31 @@ const VisitRow = memo(function VisitRow({ visit, now, formatter }: VisitRowProps
 });
 
 export function VisitTable({ visits }: { visits: StaffAppointment[] }) {
-  const now = useNow();
-  const formatter = useDateFormatter();
+  // Deferred renders yield to input, so hundreds of rows block neither the first paint nor a click.
+  const renderedVisits = useDeferredValue(visits, visits.slice(0, INITIAL_ROW_COUNT));
+  const now = useDeferredValue(useNow());
+  const formatter = useDeferredValue(useDateFormatter());
   return (
     <Card padding={0}>
       <Table.ScrollContainer minWidth={920} type="native">
         {/* A fixed layout keeps the buttons in place when a status changes. */}
-        <Table aria-label="Visits" layout="fixed" horizontalSpacing="sm">
+        <Table aria-label="Visits" layout="fixed" horizontalSpacing={8}>
           <Table.Thead>
             <Table.Tr>
-              <Table.Th w={100}>Time</Table.Th>
+              <Table.Th w={108} pl="md">
+                Time
+              </Table.Th>
               <Table.Th>Patient</Table.Th>
               <Table.Th>Provider</Table.Th>
-              <Table.Th w={132}>Preregistration</Table.Th>
-              <Table.Th w={170}>Status</Table.Th>
-              <Table.Th w={252}>
+              <Table.Th w={148}>Preregistration</Table.Th>
+              <Table.Th w={176}>Status</Table.Th>
+              <Table.Th w={244}>
                 <VisuallyHidden>Actions</VisuallyHidden>
               </Table.Th>
             </Table.Tr>
           </Table.Thead>
           <Table.Tbody>
-            {visits.map((visit) => (
+            {renderedVisits.map((visit) => (
               <VisitRow key={visit.id} visit={visit} now={now} formatter={formatter} />
             ))}
           </Table.Tbody>
