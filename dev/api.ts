@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { systemClock } from '../apps/api/src/clock';
 import { createLogger } from '../apps/api/src/logger';
-import { PortSchema, readSetting } from '../apps/api/src/settings';
+import { PortSchema, readPatientAppUrl, readSetting } from '../apps/api/src/settings';
 import { startServer } from '../apps/api/src/start-server';
 import { runCommand } from '../apps/api/src/startup-error';
 import { getDevelopmentDatabaseUrl, prepareDevelopmentDatabase } from './database';
@@ -9,6 +9,7 @@ import { terminateOnParentExit } from './parent-exit';
 import { createLocalPushSender } from './push-sender';
 import {
   DEFAULT_API_PORT,
+  DEFAULT_BROWSER_APP_PORT,
   getDevelopmentAppSecret,
   listLanAddresses,
   LOOPBACK_ADDRESS,
@@ -31,6 +32,7 @@ await runCommand(async () => {
   await prepareDevelopmentDatabase(settings.databaseUrl);
   const server = await startServer({
     ...settings,
+    patientAppUrl: readPatientAppUrl(`http://localhost:${DEFAULT_BROWSER_APP_PORT}`),
     allowedOrigins: [createLocalOriginPattern()],
     createPushSender: () =>
       createLocalPushSender(({ title }) => process.stdout.write(`Push (not sent): ${title}\n`)),

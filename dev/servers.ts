@@ -1,6 +1,6 @@
 import { EXPO_ENVIRONMENT } from './expo-environment';
 import { type PortSetting, readPortSetting } from './ports';
-import { DEFAULT_API_PORT, LOOPBACK_ADDRESS } from './settings';
+import { DEFAULT_API_PORT, DEFAULT_BROWSER_APP_PORT, LOOPBACK_ADDRESS } from './settings';
 
 /** One child process of `npm run dev`. */
 export interface DevServer {
@@ -20,19 +20,28 @@ export interface Network {
   lanAddress?: string;
 }
 
-function defineApi({ bindAddress }: Network, port: PortSetting, apiUrl: string): DevServer {
+function defineApi(
+  { bindAddress }: Network,
+  port: PortSetting,
+  apiUrl: string,
+  appOrigin: string,
+): DevServer {
   return {
     name: 'API',
     port,
     command: [process.execPath, '--import', 'tsx', 'dev/api.ts'],
-    environment: { HOST: bindAddress, PORT: String(port.value) },
+    environment: { HOST: bindAddress, PORT: String(port.value), PUBLIC_URL: appOrigin },
     readinessPath: '/health',
     links: { 'API reference': `${apiUrl}/docs` },
   };
 }
 
-function defineBrowserApp({ lanAddress }: Network, apiUrl: string): DevServer {
-  const port = readPortSetting('BROWSER_APP_PORT', '8081');
+function defineBrowserApp(
+  { lanAddress }: Network,
+  port: PortSetting,
+  apiUrl: string,
+  appOrigin: string,
+): DevServer {
   const hostFlag = lanAddress ? '--lan' : '--localhost';
   return {
     name: 'browser app',
@@ -40,7 +49,7 @@ function defineBrowserApp({ lanAddress }: Network, apiUrl: string): DevServer {
     command: ['expo', 'start', 'dev/browser', '--web', hostFlag, '--port', String(port.value)],
     environment: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
     readinessPath: '/app/',
-    links: { 'Patient app': `http://${lanAddress ?? 'localhost'}:${port.value}/app/` },
+    links: { 'Patient app': `${appOrigin}/app/` },
   };
 }
 
@@ -79,10 +88,12 @@ export function listDevServers(network: Network): DevServer[] {
   const { lanAddress } = network;
   const apiPort = readPortSetting('PORT', DEFAULT_API_PORT);
   const apiUrl = `http://${lanAddress ?? LOOPBACK_ADDRESS}:${apiPort.value}`;
+  const appPort = readPortSetting('BROWSER_APP_PORT', DEFAULT_BROWSER_APP_PORT);
+  const appOrigin = `http://${lanAddress ?? 'localhost'}:${appPort.value}`;
   return [
-    defineBrowserApp(network, apiUrl),
+    defineBrowserApp(network, appPort, apiUrl, appOrigin),
     ...(lanAddress ? [definePhoneApp(lanAddress, apiUrl)] : []),
     defineConsole(network, apiUrl),
-    defineApi(network, apiPort, apiUrl),
+    defineApi(network, apiPort, apiUrl, appOrigin),
   ];
 }

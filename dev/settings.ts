@@ -5,6 +5,7 @@ import { StartupError } from '../apps/api/src/startup-error';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 export const DEFAULT_API_PORT = '3000';
+export const DEFAULT_BROWSER_APP_PORT = '8081';
 
 const DEFAULT_APP_SECRET = 'a public secret that only development uses';
 

@@ -2,7 +2,13 @@ import * as v from 'valibot';
 import { systemClock } from './clock';
 import { createLogger } from './logger';
 import { createExpoPushSender } from './outbound/expo-push-sender';
-import { AppSecretSchema, DatabaseUrlSchema, PortSchema, readSetting } from './settings';
+import {
+  AppSecretSchema,
+  DatabaseUrlSchema,
+  PortSchema,
+  readPatientAppUrl,
+  readSetting,
+} from './settings';
 import { startServer } from './start-server';
 import { runCommand } from './startup-error';
 
@@ -12,6 +18,7 @@ await runCommand(() =>
     appSecret: readSetting('APP_SECRET', AppSecretSchema),
     host: readSetting('HOST', v.string(), '127.0.0.1'),
     port: readSetting('PORT', PortSchema, '3000'),
+    patientAppUrl: readPatientAppUrl(),
     allowedOrigins: [],
     createPushSender: (db) =>
       createExpoPushSender(db, readSetting('EXPO_ACCESS_TOKEN', v.optional(v.string()))),

@@ -16,6 +16,11 @@ export const AppSecretSchema = v.message(
   'a random value of at least 32 characters',
 );
 
+const PublicUrlSchema = v.message(
+  v.pipe(v.string(), v.regex(/^https?:\/\/[^/?#]+\/?$/), v.url()),
+  'the origin at which people reach this server, such as https://portal.example.org',
+);
+
 /** Reads one environment variable. The schema's message completes "Set NAME to". */
 export function readSetting<Output>(
   name: string,
@@ -26,4 +31,8 @@ export function readSetting<Output>(
   const result = v.safeParse(schema, value === undefined || value === '' ? defaultValue : value);
   if (!result.success) throw new StartupError(`Set ${name} to ${result.issues[0].message}.`);
   return result.output;
+}
+
+export function readPatientAppUrl(defaultPublicUrl?: string): string {
+  return new URL('/app/', readSetting('PUBLIC_URL', PublicUrlSchema, defaultPublicUrl)).href;
 }

@@ -36,6 +36,7 @@ async function startInstance({ databaseUrl, clock, logger, configureServer }) {
   const server = await createServer({
     databaseUrl,
     appSecret: TEST_APP_SECRET,
+    patientAppUrl: 'https://portal.example/app/',
     clock,
     logger,
     allowedOrigins: [],

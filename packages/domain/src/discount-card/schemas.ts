@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { InstantSchema } from '../fields/dates';
+import { InstantInputSchema, InstantSchema } from '../fields/dates';
 import { failWith } from '../fields/field-errors';
 import {
   createRequiredTextSchema,
@@ -39,6 +39,16 @@ export const DiscountCardInputSchema = v.object({
   helpText: v.optional(createTextSchema(MAX_CARD_HELP_LENGTH), ''),
 });
 export type DiscountCardInput = v.InferOutput<typeof DiscountCardInputSchema>;
+
+export const DiscountCardChangeSchema = v.object({
+  ...DiscountCardInputSchema.entries,
+  expectedIssuedAt: v.nullish(InstantInputSchema),
+});
+export type DiscountCardChange = v.InferOutput<typeof DiscountCardChangeSchema>;
+
+export const DiscountCardRemovalSchema = v.object({
+  expectedIssuedAt: v.optional(InstantInputSchema),
+});
 
 export const DiscountCardSchema = v.object({
   patientId: v.string(),

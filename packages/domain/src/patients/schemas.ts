@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { InstantSchema, PlainDateSchema } from '../fields/dates';
+import { createIntegerSchema } from '../fields/numbers';
 import { createTextSchema, NameSchema, SearchTextSchema } from '../fields/text';
 import { PageQuerySchema } from '../http/pagination';
 import { PracticeSchema } from '../practices/schemas';
@@ -33,13 +34,44 @@ export const ChartSchema = v.object({
 });
 export type Chart = v.InferOutput<typeof ChartSchema>;
 
-export const NewChartSchema = v.object({
+export const ChartDetailsSchema = v.object({
+  ...ChartSchema.entries,
+  version: v.number(),
+  threadId: v.string(),
+  timeZone: v.string(),
+  childAccessEndAge: v.number(),
+});
+export type ChartDetails = v.InferOutput<typeof ChartDetailsSchema>;
+
+export const ChartIdentitySchema = v.object({
   firstName: NameSchema,
   lastName: NameSchema,
   dateOfBirth: PlainDateSchema,
   recordNumber: v.nullish(createTextSchema(64), ''),
 });
+export type ChartIdentity = v.InferOutput<typeof ChartIdentitySchema>;
+
+export const NewChartSchema = v.object({
+  ...ChartIdentitySchema.entries,
+  allowDuplicate: v.optional(
+    v.pipe(v.boolean(), v.description('`false` refuses a name and birth date that a patient has.')),
+    true,
+  ),
+});
 export type NewChart = v.InferOutput<typeof NewChartSchema>;
+
+const MAX_VERSION = 1_000_000_000;
+
+const ExpectedVersionSchema = v.pipe(
+  createIntegerSchema(1, MAX_VERSION),
+  v.description('The `version` that was edited. A later version is never overwritten.'),
+);
+
+export const ChartCorrectionSchema = v.object({
+  ...ChartIdentitySchema.entries,
+  expectedVersion: ExpectedVersionSchema,
+});
+export type ChartCorrection = v.InferOutput<typeof ChartCorrectionSchema>;
 
 export const ChartSearchSchema = v.object({ q: SearchTextSchema, ...PageQuerySchema.entries });
 export type ChartSearch = v.InferOutput<typeof ChartSearchSchema>;
@@ -48,6 +80,7 @@ export const NewInviteSchema = v.object({ relationship: v.optional(RelationshipS
 
 export const InviteSchema = v.object({
   code: v.string(),
+  url: v.pipe(v.string(), v.description('Opens the patient app with the code filled in.')),
   relationship: RelationshipSchema,
   expiresAt: InstantSchema,
 });

@@ -6,6 +6,7 @@ import {
   date,
   foreignKey,
   index,
+  integer,
   pgTable,
   text,
   unique,
@@ -24,6 +25,8 @@ export const charts = pgTable(
     lastName: text().notNull(),
     dateOfBirth: date().notNull(),
     recordNumber: text(),
+    idempotencyKey: id(),
+    version: integer().notNull().default(1),
     createdAt: instant().notNull(),
     /** Also the sort key: it starts with the last name. */
     searchText: text()
@@ -35,6 +38,9 @@ export const charts = pgTable(
   (table) => [
     unique('charts_in_practice').on(table.practiceId, table.id),
     unique('charts_record_number_unique').on(table.practiceId, table.recordNumber),
+    uniqueIndex('charts_idempotency_key')
+      .on(table.practiceId, table.idempotencyKey)
+      .where(sql`${table.idempotencyKey} is not null`),
     index('charts_by_name').on(table.practiceId, table.searchText, table.id),
     index('charts_by_date_of_birth').on(table.practiceId, table.dateOfBirth),
     index('charts_search').using('gin', table.searchText.op('gin_trgm_ops')),
@@ -100,6 +106,7 @@ export const grants = pgTable(
   (table) => [
     createChartForeignKey('grants_chart', table),
     index('grants_by_account').on(table.accountId),
+    index('grants_by_chart').on(table.chartId),
     uniqueIndex('grants_one_per_chart')
       .on(table.chartId, table.accountId)
       .where(sql`${table.revokedAt} is null`),

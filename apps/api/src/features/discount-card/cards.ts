@@ -1,4 +1,4 @@
-import type { DiscountCard, DiscountCardInput } from '@portal/domain';
+import type { DiscountCard, DiscountCardChange } from '@portal/domain';
 import { desc, eq } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import { assertSubscribed } from '../../access/license';
@@ -7,6 +7,7 @@ import type { Database } from '../../db/database';
 import { discountCards } from '../../db/schema/discount-card';
 import { bind, defineStatement, isAnyOf } from '../../db/statements';
 import { ApiError } from '../../http/api-error';
+import { lockChart } from '../patients/charts';
 
 const selectNewestCard = defineStatement((db) =>
   db
@@ -28,16 +29,31 @@ export async function getDiscountCard(
   return { ...card, patientId: scope.patientId };
 }
 
+/** `expectedIssuedAt` is null to expect no card, and undefined to accept any. */
+async function assertCardUnchanged(
+  transaction: Database,
+  scope: ChartScope,
+  expectedIssuedAt: string | null | undefined,
+): Promise<void> {
+  await lockChart(transaction, scope);
+  if (expectedIssuedAt === undefined) return;
+  const [card] = await selectNewestCard(transaction).execute({ chartIds: [scope.chartId] });
+  if ((card?.issuedAt ?? null) !== expectedIssuedAt) {
+    throw new ApiError('version_conflict', 'The card changed after expectedIssuedAt.');
+  }
+}
+
 /** Replaces the chart's card, if it has one. */
 export async function issueDiscountCard(
   db: Database,
   scope: ChartScope,
-  input: DiscountCardInput,
+  { expectedIssuedAt, ...input }: DiscountCardChange,
 ): Promise<DiscountCard> {
   assertSubscribed(scope);
   const { chartId, practiceId, patientId, now } = scope;
   const card = { ...input, practiceId, issuedAt: now.toISOString() };
   await db.transaction(async (transaction) => {
+    await assertCardUnchanged(transaction, scope, expectedIssuedAt);
     await transaction
       .insert(discountCards)
       .values({ ...card, chartId })
@@ -47,9 +63,14 @@ export async function issueDiscountCard(
   return { ...card, patientId };
 }
 
-/** Idempotent, and allowed after a license has lapsed. */
-export function removeDiscountCard(db: Database, scope: ChartScope): Promise<void> {
+/** Idempotent without `expectedIssuedAt`, and allowed after a license has lapsed. */
+export function removeDiscountCard(
+  db: Database,
+  scope: ChartScope,
+  expectedIssuedAt: string | undefined,
+): Promise<void> {
   return db.transaction(async (transaction) => {
+    await assertCardUnchanged(transaction, scope, expectedIssuedAt);
     const { rowCount } = await transaction
       .delete(discountCards)
       .where(eq(discountCards.chartId, scope.chartId));

@@ -1,4 +1,8 @@
-import { DiscountCardInputSchema, DiscountCardSchema } from '@portal/domain';
+import {
+  DiscountCardChangeSchema,
+  DiscountCardRemovalSchema,
+  DiscountCardSchema,
+} from '@portal/domain';
 import { staffChartInPath } from '../../access/staff-access';
 import { defineRoute, IdParamsSchema } from '../../http/route';
 import { getDiscountCard, issueDiscountCard, removeDiscountCard } from './cards';
@@ -22,8 +26,8 @@ export const staffDiscountCardRoutes = [
     method: 'PUT',
     summary: "Issue or replace a patient's discount card",
     description:
-      'Every field is a string, so that leading zeros are kept. A BIN has 6 or 8 digits.',
-    body: DiscountCardInputSchema,
+      'Every field is a string, so that leading zeros are kept. A BIN has 6 or 8 digits. `expectedIssuedAt` refuses to replace any other card, and `null` expects none.',
+    body: DiscountCardChangeSchema,
     response: DiscountCardSchema,
     handle: ({ db }, { scope, body }) => issueDiscountCard(db, scope, body),
   }),
@@ -31,6 +35,7 @@ export const staffDiscountCardRoutes = [
     ...chartCard,
     method: 'DELETE',
     summary: "Remove a patient's discount card",
-    handle: ({ db }, { scope }) => removeDiscountCard(db, scope),
+    query: DiscountCardRemovalSchema,
+    handle: ({ db }, { scope, query }) => removeDiscountCard(db, scope, query.expectedIssuedAt),
   }),
 ];

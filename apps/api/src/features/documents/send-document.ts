@@ -7,9 +7,9 @@ import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
 import { documentFiles, documents } from '../../db/schema/documents';
-import { charts } from '../../db/schema/patients';
 import { ApiError } from '../../http/api-error';
 import { enqueueChartNotice } from '../notifications/chart-notices';
+import { lockChart } from '../patients/charts';
 import { getStaffDocument } from './staff-queries';
 
 export const RETRY_WINDOW_MINUTES = 10;
@@ -62,11 +62,7 @@ export function sendDocument(
   const values = toDocumentValues(input);
   return db.transaction(async (transaction) => {
     // Serializes the chart's sends, so that a retry waits for an attempt that is still running.
-    await transaction
-      .select({ id: charts.id })
-      .from(charts)
-      .where(eq(charts.id, chartId))
-      .for('no key update');
+    await lockChart(transaction, scope);
     const storedId = await findStoredId(transaction, scope, values.contentHash, idempotencyKey);
     if (storedId) return getStaffDocument(transaction, scope, storedId);
 

@@ -1,4 +1,4 @@
-import type { Grant, Page, PageQuery, Relationship } from '@portal/domain';
+import type { Grant, Page, PageQuery } from '@portal/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 import { isGrantActive } from '../../access/active-grant';
 import { recordChange } from '../../access/audit';
@@ -6,9 +6,10 @@ import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { defineKeyset } from '../../db/keyset';
 import { accounts } from '../../db/schema/auth';
-import { grants, invites } from '../../db/schema/patients';
+import { grants } from '../../db/schema/patients';
 import { getAccessTopic } from '../../live/topics';
 import type { Services } from '../../services';
+import { deleteUnusedInvites } from './revoke-invites';
 
 const oldestFirst = defineKeyset('asc', [grants.createdAt, 'timestamptz'], [grants.id, 'text']);
 
@@ -37,23 +38,6 @@ export function listGrants(
   );
 }
 
-/** A spare code would let a revoked guardian back in, under this account or a new one. */
-async function deleteUnusedInvites(
-  transaction: Database,
-  { chartId }: ChartScope,
-  relationship: Relationship,
-): Promise<void> {
-  await transaction
-    .delete(invites)
-    .where(
-      and(
-        eq(invites.chartId, chartId),
-        eq(invites.relationship, relationship),
-        isNull(invites.usedAt),
-      ),
-    );
-}
-
 /** Idempotent. */
 export async function revokeGrant(
   { db, live }: Pick<Services, 'db' | 'live'>,
@@ -69,6 +53,7 @@ export async function revokeGrant(
       )
       .returning({ accountId: grants.accountId, relationship: grants.relationship });
     if (!grant) return undefined;
+    // A spare code would let a revoked guardian back in, under this account or a new one.
     await deleteUnusedInvites(transaction, scope, grant.relationship);
     await recordChange(transaction, scope, 'grant.revoke', grantId);
     return grant;

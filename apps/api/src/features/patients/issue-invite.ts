@@ -1,5 +1,6 @@
 import {
   addMilliseconds,
+  buildInviteUrl,
   DAY_MS,
   evaluateRelationship,
   getDefaultRelationship,
@@ -24,7 +25,7 @@ const createInviteCode = customAlphabet(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH
 
 /** Returns the only copy of the code. */
 export async function issueInvite(
-  { db, hashInviteCode }: Pick<Services, 'db' | 'hashInviteCode'>,
+  { db, hashInviteCode, patientAppUrl }: Pick<Services, 'db' | 'hashInviteCode' | 'patientAppUrl'>,
   scope: ChartScope,
   chosenRelationship: Relationship | undefined,
 ): Promise<Invite> {
@@ -49,5 +50,5 @@ export async function issueInvite(
       .values({ id, chartId, practiceId, codeHash: hashInviteCode(code), relationship, expiresAt });
     await recordChange(transaction, scope, 'invite.create', id);
   });
-  return { code, relationship, expiresAt };
+  return { code, url: buildInviteUrl(patientAppUrl, code), relationship, expiresAt };
 }

@@ -1,5 +1,5 @@
 import { type Chart, evaluateRelationship, getGrantEnd } from '@portal/domain';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { isGrantActive } from '../../access/active-grant';
 import { recordChange } from '../../access/audit';
 import {
@@ -13,9 +13,9 @@ import { createId } from '../../db/ids';
 import { accounts } from '../../db/schema/auth';
 import { charts, grants, invites } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
-import { foldText } from '../../db/text-search';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
+import { isSamePerson } from './chart-identity';
 import { getChart } from './charts';
 import { choosePatientId } from './patient-grouping';
 
@@ -68,11 +68,7 @@ function listHeldCharts(db: Database, scope: ChartScope, person: Chart) {
       practiceId: grants.practiceId,
       patientId: grants.patientId,
       relationship: grants.relationship,
-      isSamePerson: sql<boolean>`${and(
-        eq(charts.dateOfBirth, person.dateOfBirth),
-        eq(foldText(charts.firstName), foldText(person.firstName)),
-        eq(foldText(charts.lastName), foldText(person.lastName)),
-      )}`,
+      isSamePerson: isSamePerson(person),
     })
     .from(grants)
     .innerJoin(charts, eq(charts.id, grants.chartId))

@@ -14,8 +14,8 @@ import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { demographics } from '../../db/schema/preregistration';
 import { getOnlyRow } from '../../db/statements';
-import { ApiError } from '../../http/api-error';
 import { parseInput } from '../../http/validation';
+import { assertVersion } from '../../http/version-check';
 import { getPractice } from '../practices/practices';
 
 function selectDemographics(db: Database, scope: ChartScope) {
@@ -50,12 +50,7 @@ export async function saveDemographics(
   // Equal values overwrite nothing, so a repeated request passes despite its old expectedVersion.
   if (changes.length === 0) return changes;
 
-  if (expectedVersion !== undefined && expectedVersion !== stored.version) {
-    throw new ApiError(
-      'version_conflict',
-      `version is ${stored.version}; expected ${expectedVersion}.`,
-    );
-  }
+  if (expectedVersion !== undefined) assertVersion(stored, { expectedVersion });
   await transaction
     .update(demographics)
     .set({ ...values, updatedAt: scope.now.toISOString() })
