@@ -2,6 +2,7 @@ import { createPatientAuthClient } from '@portal/api-client';
 import type { AppServices } from '@portal/patient/src/ports/app-services';
 import { browserCryptography } from './cryptography';
 import { browserDocumentViewer } from './document-viewer';
+import { browserIncomingLinks } from './incoming-links';
 import { browserNetworkMonitor } from './network-monitor';
 import { tabStore } from './tab-store';
 import { browserUnloadWarning } from './unload-warning';
@@ -10,6 +11,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
   return {
     apiUrl,
     linking: { prefixes: [], basePath: 'app' },
+    incomingLinks: browserIncomingLinks,
     auth: createPatientAuthClient(apiUrl),
     secretStore: tabStore,
     keyValueStore: tabStore,

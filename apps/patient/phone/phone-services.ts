@@ -6,6 +6,7 @@ import { phoneAppSwitcher } from './app-switcher';
 import { phoneBiometrics } from './biometrics';
 import { phoneCryptography } from './cryptography';
 import { phoneDocumentViewer } from './document-viewer';
+import { phoneIncomingLinks } from './incoming-links';
 import { phoneNetworkMonitor } from './network-monitor';
 import { keychainSecretStore } from './secret-store';
 
@@ -15,6 +16,7 @@ export function createPhoneServices(): AppServices {
   return {
     apiUrl,
     linking: { prefixes: [createURL('/')] },
+    incomingLinks: phoneIncomingLinks,
     auth: createPatientAuthClient(apiUrl),
     secretStore: keychainSecretStore,
     keyValueStore: AsyncStorage,

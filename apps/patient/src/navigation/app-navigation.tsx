@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationHandler } from '../features/notifications/notification-handler';
+import { InviteLinkProvider } from '../features/patients/invite-link';
 import { useServices } from '../session/services-context';
 import { PALETTES, useThemeName } from '../ui/theme';
 import { createLinkingOptions } from './linking';
@@ -27,7 +28,9 @@ export function AppNavigation() {
       // A browser's history keeps page titles after sign-out, so they name only the app.
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <RootNavigator />
+      <InviteLinkProvider>
+        <RootNavigator />
+      </InviteLinkProvider>
       {notifier && <NotificationHandler notifier={notifier} />}
     </NavigationContainer>
   );

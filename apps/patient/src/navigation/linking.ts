@@ -1,3 +1,4 @@
+import { findInviteCode } from '@portal/domain';
 import type { LinkingOptions } from '@react-navigation/native';
 import type { AppServices } from '../ports/app-services';
 import type { ScreenName, ScreenParams } from './screen-params';
@@ -30,6 +31,11 @@ export function createLinkingOptions({
   prefixes,
   basePath,
 }: AppServices['linking']): LinkingOptions<ScreenParams> {
-  // Home lies under every linked screen, so that Back always has a destination.
-  return { prefixes, config: { path: basePath, initialRouteName: 'Home', screens: PATHS } };
+  return {
+    prefixes,
+    // `InviteLinkProvider` opens invite links.
+    filter: (url) => findInviteCode(url) === undefined,
+    // Home lies under every linked screen, so that Back always has a destination.
+    config: { path: basePath, initialRouteName: 'Home', screens: PATHS },
+  };
 }

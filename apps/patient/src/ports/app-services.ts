@@ -3,6 +3,7 @@ import type { Auth } from './auth';
 import type { Biometrics } from './biometrics';
 import type { Cryptography } from './cryptography';
 import type { DocumentViewer } from './document-viewer';
+import type { IncomingLinks } from './incoming-links';
 import type { KeyValueStore } from './key-value-store';
 import type { NetworkMonitor } from './network-monitor';
 import type { Notifier } from './notifier';
@@ -18,6 +19,7 @@ export interface AppServices {
     /** The path segment under which a browser serves the app. */
     basePath?: string;
   };
+  incomingLinks: IncomingLinks;
   auth: Auth;
   secretStore: SecretStore;
   keyValueStore: KeyValueStore;

@@ -6,9 +6,15 @@ import { writeStoredSession } from '../../src/session/stored-session';
 import { buildSession } from './auth-stand-in';
 import { createTestServices } from './test-services';
 
+const linkListeners = new Set();
+
 /** Starts the whole app cold, from a deep link to `path`. */
 export function renderApp(path = '', services = createTestServices()) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`patientportal://${path}`);
+  jest.spyOn(Linking, 'addEventListener').mockImplementation((_type, listener) => {
+    linkListeners.add(listener);
+    return { remove: () => linkListeners.delete(listener) };
+  });
   const App = createApp(services);
   render(<App />);
   return services;
@@ -21,8 +27,7 @@ export async function renderSignedIn(path = '', services = createTestServices())
 
 /** Delivers a deep link to the running app. */
 export function openLink(path) {
-  const [, listener] = Linking.addEventListener.mock.lastCall;
-  listener({ url: `patientportal://${path}` });
+  for (const listener of linkListeners) listener({ url: `patientportal://${path}` });
 }
 
 export async function pressControl(name, role = 'button') {

@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { phoneIncomingLinks } from '../../phone/incoming-links';
 import { createAuthStandIn } from './auth-stand-in';
 import { API_URL } from './mock-api';
 
@@ -57,6 +58,7 @@ export function createTestServices(overrides = {}) {
   return {
     apiUrl: API_URL,
     linking: { prefixes: ['patientportal://'] },
+    incomingLinks: phoneIncomingLinks,
     auth: createAuthStandIn(),
     secretStore: createMemoryStore(),
     keyValueStore: createMemoryStore(),

@@ -1,4 +1,5 @@
 import { MIN_PASSWORD_LENGTH, SignUpSchema } from '@portal/domain';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
@@ -8,18 +9,28 @@ import { useServices } from '../../session/services-context';
 import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { InviteCodeField } from '../patients/invite-code-field';
+import { useInviteLink } from '../patients/invite-link';
 import { AuthErrorNotice } from './auth-error-notice';
 import { EmailField, PasswordField } from './credential-fields';
 
 export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>) {
   const { t } = useTranslation();
   const { auth, sessionManager } = useServices();
+  const inviteLink = useInviteLink();
   const form = useSchemaForm(SignUpSchema, { email: '', password: '', inviteCode: '' });
   const { submit, error, isSubmitting } = useSubmit(
     form,
-    async (values) => sessionManager.startSession(await auth.signUp(values)),
+    async (values) => {
+      const session = await auth.signUp(values);
+      inviteLink?.markHandled();
+      await sessionManager.startSession(session);
+    },
     { email_taken: 'email', invalid_invite_code: 'inviteCode' },
   );
+  // The link stays unhandled until sign-up, so that signing in instead leads to Add patient.
+  useEffect(() => {
+    if (inviteLink) form.setValue('inviteCode', inviteLink.code);
+  }, [form, inviteLink]);
   // A deep link opens this screen with no Sign in screen under it.
   const openSignIn = () => navigation.popTo('SignIn');
 

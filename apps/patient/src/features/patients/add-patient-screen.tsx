@@ -1,4 +1,5 @@
 import { AddPatientSchema } from '@portal/domain';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
@@ -8,6 +9,7 @@ import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { InviteCodeField } from './invite-code-field';
+import { useInviteLink } from './invite-link';
 import { useSwitchPatient } from './patient-switching';
 import { useAddPatient } from './queries';
 
@@ -15,12 +17,18 @@ export function AddPatientScreen() {
   const { t } = useTranslation();
   const addPatient = useAddPatient();
   const switchPatient = useSwitchPatient();
+  const inviteLink = useInviteLink();
   const form = useSchemaForm(AddPatientSchema, { inviteCode: '' });
   const { submit, error, isSubmitting } = useSubmit(
     form,
     async (values) => switchPatient((await addPatient.mutateAsync(values)).id),
     { invalid_invite_code: 'inviteCode', patient_already_linked: 'inviteCode' },
   );
+  useEffect(() => {
+    if (!inviteLink) return;
+    form.setValue('inviteCode', inviteLink.code);
+    inviteLink.markHandled();
+  }, [form, inviteLink]);
 
   return (
     <Screen header={<ScreenHeader title={t('patients.add')} />}>
