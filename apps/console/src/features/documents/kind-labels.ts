@@ -1,0 +1,1 @@
+export const KIND_LABELS = { pdf: 'PDF', link: 'Link', note: 'Note' };

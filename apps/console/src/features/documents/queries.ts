@@ -1,0 +1,57 @@
+import { assertSuccess, createApiClient, CURSOR_PAGING, readResponse } from '@portal/api-client';
+import { createPageSchema, MINUTE_MS, type NewDocument, StaffDocumentSchema } from '@portal/domain';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { StaffSession } from '../../session/session-manager';
+import { useStaff } from '../../session/staff-context';
+
+export const DOCUMENT_QUERY_KEY = ['document'] as const;
+const FILE_TIMEOUT_MS = 5 * MINUTE_MS;
+const DocumentPageSchema = createPageSchema(StaffDocumentSchema);
+
+export type NewPdf = Pick<NewDocument, 'patientId' | 'title' | 'body'> & { file: File };
+
+export function useDocuments(patientId: string) {
+  const { api } = useStaff();
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: [...DOCUMENT_QUERY_KEY, patientId],
+    queryFn: ({ pageParam: cursor }) =>
+      readResponse(
+        DocumentPageSchema,
+        api.GET('/staff/documents', { params: { query: { patientId, cursor } } }),
+      ),
+  });
+}
+
+function createFileClient({ apiUrl, tokenSource }: StaffSession) {
+  return createApiClient({ baseUrl: apiUrl, tokenSource, timeoutMs: FILE_TIMEOUT_MS });
+}
+
+/** The API stores repeated content once, so a retry needs no idempotency key. */
+export function sendDocument(session: StaffSession, document: NewDocument | NewPdf) {
+  if (!('file' in document)) {
+    return assertSuccess(session.api.POST('/staff/documents', { body: document }));
+  }
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(document)) formData.set(name, value);
+  return assertSuccess(
+    createFileClient(session).POST('/staff/documents', {
+      // The generated types describe a file as a string, so `body` serves only the type check.
+      body: { ...document, file: document.file.name },
+      bodySerializer: () => formData,
+    }),
+  );
+}
+
+export async function downloadPdf(session: StaffSession, id: string): Promise<void> {
+  const file = await assertSuccess(
+    createFileClient(session).GET('/staff/documents/{id}/file', {
+      params: { path: { id } },
+      parseAs: 'blob',
+    }),
+  );
+  if (!file) return;
+  const url = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href: url, download: `${id}.pdf` }).click();
+  URL.revokeObjectURL(url);
+}
