@@ -95,7 +95,6 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
 export const THEME = createTheme({
   primaryColor: 'teal',
   black: LIGHT_PALETTE.text,
-  fontFamily: 'system-ui, sans-serif',
   fontSizes: { xs: '0.875rem', sm: '0.9375rem', md: '1rem' },
   headings: {
     sizes: {
