@@ -2,10 +2,25 @@ import { type AppointmentAction, MINUTE_MS } from '@portal/domain';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { auditEvents } from '../db/schema/audit';
+import { staffMembers } from '../db/schema/practices';
 import { bind } from '../db/statements';
 import type { ActorContext, ChartScope, NetworkScope, PracticeScope } from './scopes';
 
 const READ_PERIOD_MS = 15 * MINUTE_MS;
+
+export type AccountAuditAction =
+  | 'account.changeEmail'
+  | 'account.changePassword'
+  | 'account.delete'
+  | 'account.disableTwoStep'
+  | 'account.enableTwoStep'
+  | 'account.replaceRecoveryCodes'
+  | 'account.resetPassword'
+  | 'account.signIn'
+  | 'account.signInFailed'
+  | 'account.signOut'
+  | 'account.useRecoveryCode'
+  | 'account.verifyEmail';
 
 export type AuditAction =
   | `appointment.${AppointmentAction | 'request' | 'book'}`
@@ -60,6 +75,21 @@ export async function recordChange(
   subjectId: string,
 ): Promise<void> {
   await transaction.insert(auditEvents).values(getChangeAuditValues(scope, action, subjectId));
+}
+
+/** An event of the actor's own account. That of a staff account is filed under its practice. */
+export async function recordAccountEvent(
+  db: Database,
+  context: ActorContext,
+  action: AccountAuditAction,
+): Promise<void> {
+  const accountId = context.actor.id;
+  const practiceId = sql`(
+    select ${staffMembers.practiceId} from ${staffMembers}
+    where ${staffMembers.accountId} = ${accountId})`;
+  await db
+    .insert(auditEvents)
+    .values({ ...getActorValues(context), action, practiceId, subjectId: accountId });
 }
 
 /** For a single-statement write: a CTE that records the change if `changedRows` has a row. */
