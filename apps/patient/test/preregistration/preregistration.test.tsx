@@ -20,17 +20,20 @@ const STORED_VALUES = {
 };
 
 function mockDemographics(overrides = {}) {
-  const metadata = { patientId: MAYA.id, practiceId: PRACTICE.id, updatedAt: NOW };
+  const metadata = { patientId: MAYA.id, practiceId: PRACTICE.id, version: 1, updatedAt: NOW };
   const demographics = { ...metadata, ...STORED_VALUES, ...overrides };
   return mockRoute('get', `/demographics/${MAYA.id}`, demographics);
+}
+
+function mockSubmission(appointment) {
+  return mockRoute('post', `/${PATH}`, { ...appointment, preregStatus: 'submitted', version: 2 });
 }
 
 async function openPreregistration(appointment = buildAppointment(5 * DAY_MS)) {
   mockRoute('get', '/home', { ...EMPTY_HOME, nextAppointment: appointment });
   mockRoute('get', '/appointments/apt_1', appointment);
   const reads = mockDemographics();
-  const submitted = { ...appointment, preregStatus: 'submitted', version: 2 };
-  const submissions = mockRoute('post', `/${PATH}`, submitted);
+  const submissions = mockSubmission(appointment);
   return { reads, submissions, services: await renderSignedIn(PATH) };
 }
 
@@ -56,7 +59,7 @@ describe('form', () => {
     const { submissions } = await openPreregistration();
     await pressControl('Everything is correct');
     await findConfirmation();
-    expect(submissions.map(({ body }) => body)).toEqual([STORED_VALUES]);
+    expect(submissions.map(({ body }) => body)).toEqual([{ ...STORED_VALUES, expectedVersion: 1 }]);
   });
 
   test('undoing an edit restores "Everything is correct"', async () => {
@@ -136,35 +139,42 @@ describe('draft', () => {
   test('a submission replaces it with the saved values', async () => {
     await openPreregistration();
     await fillField('Phone', '2125550177');
+    mockDemographics({ phone: '(212) 555-0177', version: 2 });
     await pressControl('Save and submit');
     await findConfirmation();
-    mockDemographics({ phone: '(212) 555-0177' });
     await pressControl('Review details');
     expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('(212) 555-0177');
   });
 });
 
 describe('a value that changed on the server while the form was open', () => {
+  function mockConcurrentChange() {
+    mockDemographics({ memberId: 'HH-0099', version: 2 });
+    mockRoute('post', `/${PATH}`, createProblemResponse('version_conflict'));
+  }
+
   test('is shown for review instead of being overwritten', async () => {
-    const { submissions } = await openPreregistration();
+    await openPreregistration();
     await screen.findByDisplayValue('HH-0042');
-    mockDemographics({ memberId: 'HH-0099' });
+    mockConcurrentChange();
     await pressControl('Everything is correct');
     await screen.findByText(/^Some details were just updated/);
     await screen.findByDisplayValue('HH-0099');
     expect(screen.getByText('Everything is correct')).toBeOnTheScreen();
-    expect(submissions).toEqual([]);
   });
 
   test('is submitted together with the edits after the review', async () => {
-    const { submissions } = await openPreregistration();
+    await openPreregistration();
     await fillField('Group number', '8800');
-    mockDemographics({ memberId: 'HH-0099' });
+    mockConcurrentChange();
     await pressControl('Save and submit');
     await screen.findByDisplayValue('HH-0099');
+    const submissions = mockSubmission(buildAppointment(5 * DAY_MS));
     await pressControl('Save and submit');
     await findConfirmation();
-    expect(submissions).toMatchObject([{ body: { groupNumber: '8800', memberId: 'HH-0099' } }]);
+    expect(submissions).toMatchObject([
+      { body: { groupNumber: '8800', memberId: 'HH-0099', expectedVersion: 2 } },
+    ]);
   });
 });
 

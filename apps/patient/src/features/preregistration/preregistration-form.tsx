@@ -1,3 +1,4 @@
+import { hasProblemCode } from '@portal/api-client';
 import type { Demographics } from '@portal/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +14,7 @@ import { IdentityCard } from './identity-card';
 import { PreregistrationLayout } from './preregistration-layout';
 import { useDemographics } from './queries';
 import { type DemographicsForm, useDemographicsForm } from './use-demographics-form';
-import {
-  type PreregistrationProps,
-  StaleDemographicsError,
-  useSubmitPreregistration,
-} from './use-submit-preregistration';
+import { type PreregistrationProps, useSubmitPreregistration } from './use-submit-preregistration';
 
 interface SubmitButtonProps extends Omit<ButtonProps, 'label'> {
   control: DemographicsForm['control'];
@@ -41,7 +38,7 @@ function PrefilledForm(props: PreregistrationProps) {
 
   const footer = (
     <>
-      {error instanceof StaleDemographicsError ? (
+      {hasProblemCode(error, 'version_conflict') ? (
         <Notice tone="warning" message={t('preregistration.outdated')} isAnnounced />
       ) : (
         <ErrorNotice error={error} />

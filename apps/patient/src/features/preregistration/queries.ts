@@ -9,7 +9,7 @@ function getQueryKey({ patientId, practiceId }: ChartKey) {
   return ['demographics', patientId, practiceId];
 }
 
-export function readDemographics(api: ApiClient, { patientId, practiceId }: ChartKey) {
+function readDemographics(api: ApiClient, { patientId, practiceId }: ChartKey) {
   const params = { path: { patientId }, query: { practiceId } };
   return readResponse(DemographicsSchema, api.GET('/demographics/{patientId}', { params }));
 }
@@ -19,6 +19,10 @@ export async function storeDemographics(queryClient: QueryClient, demographics: 
   // A refetch that began earlier would overwrite `demographics` with an older copy.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, demographics);
+}
+
+export function refetchDemographics(queryClient: QueryClient, chartKey: ChartKey) {
+  return queryClient.invalidateQueries({ queryKey: getQueryKey(chartKey) });
 }
 
 export function useDemographics(chartKey: ChartKey) {

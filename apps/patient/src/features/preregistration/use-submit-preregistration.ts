@@ -1,14 +1,11 @@
-import type { Appointment, Demographics, DemographicsInput } from '@portal/domain';
+import { hasProblemCode } from '@portal/api-client';
+import type { Appointment, Demographics, DemographicsUpdate } from '@portal/domain';
 import { useSubmit } from '../../forms/use-submit';
 import { useAccount } from '../../session/account-context';
 import { useAppointmentMutation } from '../appointments/mutations';
 import { getDraftKey } from './draft-key';
-import { applyEdits, getEdits, hasEdits } from './edits';
-import { readDemographics, storeDemographics } from './queries';
+import { refetchDemographics, storeDemographics } from './queries';
 import type { DemographicsForm } from './use-demographics-form';
-
-/** The server has a newer value for a field that the user did not edit. */
-export class StaleDemographicsError extends Error {}
 
 export interface PreregistrationProps {
   appointment: Appointment;
@@ -21,27 +18,24 @@ export function useSubmitPreregistration(
   form: DemographicsForm,
   { appointment, baseline, onSubmitted }: PreregistrationProps,
 ) {
-  const { api, queryClient, drafts } = useAccount();
+  const { queryClient, drafts } = useAccount();
   const params = { path: { id: appointment.id } };
-  const preregister = useAppointmentMutation((client, body: DemographicsInput) =>
-    client.POST('/appointments/{id}/preregistration', { params, body }),
+  const preregister = useAppointmentMutation((api, body: DemographicsUpdate) =>
+    api.POST('/appointments/{id}/preregistration', { params, body }),
   );
 
-  /** The API replaces every field, so a stale form is refreshed for review instead of sent. */
-  async function assertFormIsCurrent(): Promise<void> {
-    const edits = getEdits(baseline, form.getValues());
-    const latest = await readDemographics(api, appointment);
-    if (hasEdits(applyEdits(baseline, edits), applyEdits(latest, edits))) {
-      await storeDemographics(queryClient, latest);
-      throw new StaleDemographicsError();
-    }
-  }
-
   return useSubmit(form, async (values) => {
-    await assertFormIsCurrent();
-    await preregister.mutateAsync(values);
+    try {
+      await preregister.mutateAsync({ ...values, expectedVersion: baseline.version });
+    } catch (error) {
+      if (hasProblemCode(error, 'version_conflict'))
+        await refetchDemographics(queryClient, baseline);
+      throw error;
+    }
     await storeDemographics(queryClient, { ...baseline, ...values });
     drafts.discard(getDraftKey(appointment));
     onSubmitted();
+    // The response holds no demographics, and a further correction needs their new version.
+    void refetchDemographics(queryClient, baseline);
   });
 }
