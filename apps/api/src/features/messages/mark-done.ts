@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import type { ChartScope } from '../../access/scopes';
 import { threads } from '../../db/schema/messages';
