@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@portal/domain';
+import { DAY_MS, SECOND_MS } from '@portal/domain';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
 import { Agent } from 'undici';
 import * as v from 'valibot';
@@ -15,6 +15,8 @@ import type {
 } from './push-sender';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+/** The maximum of FCM, through which Expo delivers to Android. */
+const MAX_TTL_SECONDS = (28 * DAY_MS) / SECOND_MS;
 const INVALID_TOKEN_FAILURE: PushFailure = { status: 'unregistered', errorCode: 'InvalidToken' };
 
 const HttpErrorSchema = v.object({ statusCode: v.number() });
@@ -31,8 +33,9 @@ function hasValidToken({ pushToken }: Push): boolean {
 }
 
 function toExpoMessage({ pushToken, ttlSeconds, ...content }: Push): ExpoPushMessage {
+  const ttl = Math.min(ttlSeconds, MAX_TTL_SECONDS);
   // Android defers a push of normal priority while the device sleeps.
-  return { ...content, to: pushToken, ttl: ttlSeconds, priority: 'high', sound: 'default' };
+  return { ...content, to: pushToken, ttl, priority: 'high', sound: 'default' };
 }
 
 function toFailure({ details }: ExpoPushErrorReceipt): PushFailure {

@@ -1,6 +1,6 @@
-import { MINUTE_MS, SECOND_MS } from '@portal/domain';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@portal/domain';
 import { afterAll, beforeEach, expect, vi } from 'vitest';
-import { sendStaffMessage, signInAgain } from '../support/factories';
+import { bookVisit, sendStaffMessage, signInAgain } from '../support/factories';
 import { startFakePushService } from '../support/fake-push-service';
 import { runConcurrently } from '../support/responses';
 import {
@@ -64,6 +64,17 @@ test('acceptance check 10: Urgent alert, through the real sender', async ({
   ]);
   const alerts = await account.get(`/broadcasts?patientId=${account.patientId}`);
   expect(alerts.items[0].id).toBe(id);
+});
+
+test("the ttl for a distant visit is capped at FCM's 28 days", async ({
+  api,
+  clinic,
+  account,
+  device,
+}) => {
+  await bookVisit(clinic, account.patientId, 90 * DAY_MS);
+  await runJobs(api);
+  expect(service.listAcceptedMessages(device.pushToken)).toMatchObject([{ ttl: 2_419_200 }]);
 });
 
 test('a broadcast is sent in requests of at most 100', async ({ api, clinic, account }) => {
