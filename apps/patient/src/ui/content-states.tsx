@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconSource } from './icon';
+import { Spinner } from './spinner';
 import { Column } from './stack';
 import { Heading, Text } from './text';
-import { createThemedStyles, radius, spacing, useColors } from './theme';
+import { createThemedStyles, radius, spacing } from './theme';
 
 export function LoadingState({ spokenLabel }: { spokenLabel: string }) {
-  const { primary } = useColors();
   return (
     <View style={useStyles().container}>
-      <ActivityIndicator accessible aria-label={spokenLabel} size="large" color={primary} />
+      <Spinner spokenLabel={spokenLabel} size="large" />
     </View>
   );
 }

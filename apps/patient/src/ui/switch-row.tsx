@@ -1,7 +1,9 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 import { Row } from './stack';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE, PRESSED_STYLE, useColors } from './theme';
+import { type Colors, MIN_TOUCH_SIZE, PRESSED_STYLE, useColors } from './theme';
+
+const HALF_OPACITY_HEX = '80';
 
 interface SwitchRowProps {
   label: string;
@@ -10,6 +12,22 @@ interface SwitchRowProps {
   value: boolean;
   onValueChange: (value: boolean) => void;
   isDisabled?: boolean;
+}
+
+/** iOS draws a white thumb inside the track. Elsewhere the thumb is larger, and shows the state. */
+function getColorProps(colors: Colors, isOn: boolean) {
+  if (Platform.OS === 'ios') {
+    return {
+      trackColor: { false: colors.fieldBorder, true: colors.primary },
+      ios_backgroundColor: colors.fieldBorder,
+    };
+  }
+  return {
+    trackColor: { false: colors.divider, true: `${colors.primary}${HALF_OPACITY_HEX}` },
+    thumbColor: isOn ? colors.primary : colors.fieldBorder,
+    // react-native-web ignores `thumbColor` while the switch is on.
+    activeThumbColor: colors.primary,
+  };
 }
 
 /** A press on the text toggles too. Screen readers and keyboards operate only the switch. */
@@ -39,12 +57,12 @@ export function SwitchRow({
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onValueChange}
         disabled={isDisabled}
-        trackColor={{ false: colors.fieldBorder, true: colors.primary }}
-        ios_backgroundColor={colors.fieldBorder}
+        {...getColorProps(colors, value)}
       />
     </Row>
   );

@@ -188,3 +188,9 @@ test('without enrolled biometrics the toggle explains how to set them up', async
   await fireEventAsync.press(await screen.findByText(/set up face or fingerprint unlock/));
   expect(authenticateAsync).not.toHaveBeenCalled();
 });
+
+// Queries by label also match `aria-label`, which the native Switch ignores.
+test('the toggle has a native accessibility label', async () => {
+  await openSettings();
+  expect(await screen.findByLabelText(TOGGLE_LABEL)).toHaveProp('accessibilityLabel', TOGGLE_LABEL);
+});

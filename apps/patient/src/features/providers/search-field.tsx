@@ -2,11 +2,11 @@ import { MAX_NAME_LENGTH } from '@portal/domain';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
+import { Spinner } from '../../ui/spinner';
 import { TextField } from '../../ui/text-field';
-import { useColors } from '../../ui/theme';
 
 const ICON_SIZE = 22;
 
@@ -20,9 +20,8 @@ interface SearchFieldProps {
 
 export function SearchField({ isBusy, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
-  const { primary } = useColors();
   const statusIcon = isBusy ? (
-    <ActivityIndicator aria-label={t('common.loading')} color={primary} style={styles.spinner} />
+    <Spinner spokenLabel={t('common.loading')} style={styles.spinner} />
   ) : (
     <Icon source={Search} color="muted" size={ICON_SIZE} />
   );
