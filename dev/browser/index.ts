@@ -1,6 +1,7 @@
 import { createLocalNotifier } from '@portal/dev-notifier/local-notifier';
 import { createApp } from '@portal/patient/src/create-app';
 import { createBrowserServices } from '@portal/patient-web/src/browser-services';
+import { enableSpaceKeyActivation } from '@portal/patient-web/src/space-key';
 import { registerRootComponent } from 'expo';
 import { createStore } from 'jotai';
 import { createBrowserNotificationCenter } from './notification-center';
@@ -14,4 +15,5 @@ const center = createBrowserNotificationCenter();
 const notifier = createLocalNotifier(appStore, center);
 const App = createApp({ ...createBrowserServices(apiUrl), notifier }, appStore);
 
+enableSpaceKeyActivation();
 registerRootComponent(addNotificationTray(App, center));

@@ -92,3 +92,12 @@ test('rows stay in reading order after scrolling', async ({ app, page, clinic, a
   const rowTexts = await page.getByRole('button', { name: /Tanaka/ }).allTextContents();
   expect(rowTexts).toEqual(rowTexts.toSorted());
 });
+
+test('Space toggles a filter chip', async ({ app, page, account }) => {
+  await app.signIn(account, 'providers');
+  const chip = page.getByRole('checkbox', { name: 'Subscribed only' });
+
+  await chip.press('Space');
+
+  await expect(chip).toBeChecked();
+});
