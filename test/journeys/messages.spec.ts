@@ -10,7 +10,7 @@ import {
   sendStaffMessage,
   setClinicLicense,
 } from '../../apps/api/test/support/factories';
-import { expectAccessibleScreen } from '../support/accessibility';
+import { expectAccessibleScreen, listAccessibleNames } from '../support/accessibility';
 import { test } from '../support/fixtures';
 
 const LIVE_DEADLINE = { timeout: 5 * SECOND_MS };
@@ -18,6 +18,13 @@ const LIVE_DEADLINE = { timeout: 5 * SECOND_MS };
 async function listStoredBodies(staff, threadId) {
   const { items } = await staff.get(`/staff/threads/${threadId}/messages`);
   return items.map(({ body }) => body);
+}
+
+function scrollUpToText(app, text) {
+  return expect(async () => {
+    await app.page.mouse.wheel(0, -1000);
+    await expect(app.getText(text)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
 }
 
 /** Waits for the initial load and the sync on connect, so that only a hint can cause another. */
@@ -107,16 +114,27 @@ test('a thread catches up with no gap after a cut socket', async ({
   await expect(app.getText('Update 40')).toBeInViewport({ timeout: 30 * SECOND_MS });
 
   await app.getText('Update 40').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -1000);
-    await expect(app.getText('Update 1')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await scrollUpToText(app, 'Update 1');
   await expect(app.getText('Update 2')).toBeInViewport();
   await expectAccessibleScreen(page, 'thread-long');
 
   await app.getField('Message').fill('Thank you');
   await app.pressButton('Send');
   await expect(app.getText('Sent · 9:00 AM EST')).toBeInViewport();
+});
+
+test('messages stay in reading order after scrolling', async ({ app, page, clinic, account }) => {
+  for (let sequence = 10; sequence < 40; sequence += 1) {
+    await sendStaffMessage(clinic.staff, account.threadId, `Update ${sequence}`);
+  }
+  await app.signIn(account, `messages/${account.threadId}`);
+
+  await app.getText('Update 39').hover();
+  await scrollUpToText(app, 'Update 10');
+
+  const names = await listAccessibleNames(page, 'group');
+  expect(names[0]).toContain('Update 10');
+  expect(names).toEqual(names.toSorted());
 });
 
 test('a practice is chosen and messaged by roles and spoken labels alone', async ({

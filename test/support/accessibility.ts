@@ -29,3 +29,16 @@ export async function expectAccessibleScreen(page, screenName) {
     expect.soft(summaries, `${screenName} in ${colorScheme}`).toEqual([]);
   }
 }
+
+/** Lists the names of the nodes with `role`, in the order of Chromium's accessibility tree. */
+export async function listAccessibleNames(page, role) {
+  const session = await page.context().newCDPSession(page);
+  const { nodes } = await session.send('Accessibility.getFullAXTree');
+  await session.detach();
+  const nodesById = new Map(nodes.map((node) => [node.nodeId, node]));
+  const listSubtree = (node) =>
+    node ? [node, ...node.childIds.flatMap((id) => listSubtree(nodesById.get(id)))] : [];
+  return listSubtree(nodes[0])
+    .filter((node) => node.role.value === role)
+    .map((node) => node.name.value);
+}

@@ -23,6 +23,10 @@ const SCROLL_ANCHORING = {
   animateAutoScrollToBottom: false,
 };
 
+function getRowId({ id }: TimelineItem): string {
+  return `message-${id}`;
+}
+
 interface MessageRowProps {
   item: TimelineItem;
   practice: Thread['practice'];
@@ -35,7 +39,7 @@ const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const instant = getItemInstant(item);
   const time = formatter.formatInstant('zonedTime', instant, practice.timeZone);
   return (
-    <Column style={styles.row}>
+    <Column id={getRowId(item)} style={styles.row}>
       {isFirstOfDay && (
         <Heading variant="small" color="muted" style={styles.day}>
           {formatter.formatDay(instant, practice.timeZone)}
@@ -120,6 +124,8 @@ export function MessageList({ thread, timeline, olderCursor }: MessageListProps)
       }}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
+      // Recycled rows are out of order in the DOM, which a browser's screen reader would follow.
+      aria-owns={timeline.map(getRowId).join(' ')}
     />
   );
 }
