@@ -50,16 +50,19 @@ beforeEach(() => {
   jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(true);
 });
 
-function openPath(path) {
-  return renderSignedIn(path, createTestServices({ documentViewer: phoneDocumentViewer }));
+function openPath(path, notifier) {
+  return renderSignedIn(
+    path,
+    createTestServices({ documentViewer: phoneDocumentViewer, notifier }),
+  );
 }
 
-async function openFromList(document) {
+async function openFromList(document, notifier) {
   mockRoute('get', '/documents', buildPage([document]));
   mockRoute('get', '/documents/:id', document);
   const downloads = mockRoute('get', '/documents/:id/file', () => new Response(PDF_BYTES));
   const readMarks = mockRoute('post', '/documents/:id/read', new Response(null, { status: 204 }));
-  await openPath('documents');
+  await openPath('documents', notifier);
   await pressControl(new RegExp(document.title));
   return { downloads, readMarks };
 }
@@ -116,6 +119,22 @@ describe('PDF', () => {
     const base64 = commands.map((command) => command.base64).join('');
     expect(commands.map(({ type }) => type)).toEqual(['appendChunk', 'appendChunk', 'open']);
     expect(Buffer.from(base64, 'base64').equals(PDF_BYTES)).toBe(true);
+  });
+
+  test('a push does not download an open file again', async () => {
+    const notifier = { register: async () => null, onReceive: jest.fn() };
+    const { downloads } = await openFromList(PDF, notifier);
+    await findWebView(PDF);
+    mockRoute('get', '/documents/:id', { ...PDF, title: 'Refetched title' });
+
+    const [emitNotification] = notifier.onReceive.mock.lastCall;
+    emitNotification({
+      action: 'delivered',
+      data: { type: 'message', id: 'thr_1', patientId: MAYA.id },
+    });
+
+    await screen.findByText('Refetched title');
+    expect(downloads).toHaveLength(1);
   });
 
   test('a displayed file is marked as read', async () => {
