@@ -24,6 +24,8 @@ import { loadServerClock } from './server-clock';
 /** All state of the signed-in account. Another account gets a new one, so nothing carries over. */
 export interface Account {
   user: Session['user'];
+  /** Held in memory, so that sign-out does not depend on reading the secret store. */
+  revocationToken: string;
   api: ApiClient;
   tokenSource: TokenSource;
   clock: ServerClock;
@@ -38,7 +40,7 @@ export interface Account {
 
 export async function openAccount(
   services: AppServices,
-  user: Session['user'],
+  { user, revocation_token: revocationToken }: Session,
   tokenSource: TokenSource,
 ): Promise<Account> {
   const atomStore = createStore();
@@ -79,6 +81,7 @@ export async function openAccount(
   }
   return {
     user,
+    revocationToken,
     api,
     tokenSource,
     clock,

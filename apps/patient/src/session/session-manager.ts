@@ -56,7 +56,7 @@ export function createSessionManager(
         if (isCurrent()) void expireSession(account);
       },
     });
-    const account: Account = await openAccount(services, session.user, tokenSource);
+    const account: Account = await openAccount(services, session, tokenSource);
     return account;
   }
 
@@ -81,8 +81,7 @@ export function createSessionManager(
       const account = findOpenAccount();
       appStore.set(sessionStateAtom, { status: 'signedOut' });
       return transitionQueue.enqueue(async () => {
-        const session = await readStoredSession(services);
-        if (session) await revoker.enqueueToken(session.revocation_token);
+        if (account) await revoker.enqueueToken(account.revocationToken);
         await removeStoredSession(services);
         await account?.close();
         services.unloadWarning?.setEnabled(false);

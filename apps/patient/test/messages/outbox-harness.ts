@@ -67,7 +67,7 @@ export async function startOutboxHarness() {
       saveSession: async () => undefined,
       onSessionExpired: () => undefined,
     });
-    return openAccount(services, session.user, tokenSource);
+    return openAccount(services, session, tokenSource);
   }
 
   let account = await signIn();

@@ -1,4 +1,4 @@
-import { describe, expect, jest, test } from '@jest/globals';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { ProblemError, UnreachableError } from '@portal/api-client';
 import { DAY_MS } from '@portal/domain';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -126,14 +126,39 @@ describe('a cold start without a network', () => {
   });
 });
 
-test('a restart within the hour does not prefetch again', async () => {
-  const threadRequests = mockRoute('get', '/threads', buildPage([]));
-  const services = await renderSignedIn();
-  await waitForCacheEntry(services, 'prefetch');
-  mockRoute('get', '/patients', buildPage([MAYA, LEO]));
-  await restartApp(services, { isOnline: true });
-  await waitFor(() => expect(threadRequests.at(-1).query.patientId).toBe(LEO.id));
-  expect(threadRequests.map(({ query }) => query.patientId)).toEqual([MAYA.id, LEO.id]);
+describe('a restart does not prefetch again', () => {
+  afterEach(() => {
+    jest.spyOn(Date, 'now').mockRestore();
+  });
+
+  const readPrefetchEntry = ({ keyValueStore }) =>
+    [...keyValueStore.entries].find(([key]) => key.includes('prefetch'));
+
+  /** Restarts with a new patient, whose prefetch marks the end of start-up. */
+  async function listPatientIdsPrefetchedOnRestart(services) {
+    const threadRequests = mockRoute('get', '/threads', buildPage([]));
+    mockRoute('get', '/patients', buildPage([MAYA, LEO]));
+    await restartApp(services, { isOnline: true });
+    await waitFor(() => expect(threadRequests.at(-1).query.patientId).toBe(LEO.id));
+    return threadRequests.map(({ query }) => query.patientId);
+  }
+
+  test('within an hour of the first prefetch', async () => {
+    const services = await renderSignedIn();
+    await waitForCacheEntry(services, 'prefetch');
+    expect(await listPatientIdsPrefetchedOnRestart(services)).toEqual([LEO.id]);
+  });
+
+  test('within an hour of a later prefetch', async () => {
+    const services = await renderSignedIn();
+    await waitForCacheEntry(services, 'prefetch');
+    const firstEntry = readPrefetchEntry(services);
+    const nextDayMs = Date.now() + DAY_MS;
+    jest.spyOn(Date, 'now').mockReturnValue(nextDayMs);
+    await restartApp(services, { isOnline: true });
+    await waitFor(() => expect(readPrefetchEntry(services)).not.toEqual(firstEntry));
+    expect(await listPatientIdsPrefetchedOnRestart(services)).toEqual([LEO.id]);
+  });
 });
 
 describe('a 403 on an open thread', () => {
@@ -246,6 +271,16 @@ describe('sign-out', () => {
     services.networkMonitor.setOnline(true);
     await screen.findByRole('button', { name: /^Leo Reyes/ });
     expect(server.sendRequests).toEqual([]);
+  });
+
+  test('completes when the stored session cannot be read', async () => {
+    const services = await renderSignedIn();
+    await pressControl('Settings');
+    const revokeSession = jest.spyOn(services.auth, 'revokeSession');
+    services.secretStore.getItem = () => Promise.reject(new Error('Keystore decryption failed'));
+    await pressControl('Sign out');
+    await waitFor(() => expect(services.secretStore.entries.size).toBe(0));
+    expect(revokeSession).toHaveBeenCalledWith(REVOCATION_TOKEN);
   });
 
   test('wipes a write that was in flight', async () => {

@@ -34,7 +34,7 @@ const listCacheKeys = ({ keyValueStore }) =>
 
 async function openOfflineAccount(services = createTestServices()) {
   services.networkMonitor.setOnline(false);
-  const account = await openAccount(services, user, {});
+  const account = await openAccount(services, { user }, {});
   const fetchData = (queryKey, data) =>
     account.queryClient.query({ queryKey, queryFn: () => JSON.parse(JSON.stringify(data)) });
   return { ...account, services, fetchData };

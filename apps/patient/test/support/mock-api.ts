@@ -1,6 +1,7 @@
 import { PROBLEM_STATUSES } from '@portal/domain';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/native';
+import { DEFAULT_PREFS } from '../notifications/sample-prefs';
 import { buildPage, EMPTY_HOME, MAYA, NOW } from './sample-data';
 
 export const API_URL = 'https://api.test';
@@ -31,10 +32,11 @@ function createHandler(method, path, result, receivedRequests = []) {
   });
 }
 
-/** Home lies under every screen, so its requests always have an answer. */
+/** Most tests pass through Home or Settings, so their requests always have an answer. */
 export const mockApi = setupServer(
   createHandler('get', '/patients', buildPage([MAYA])),
   createHandler('get', '/home', EMPTY_HOME),
+  createHandler('get', '/notification-prefs', DEFAULT_PREFS),
   createHandler('get', '/discount-card/:patientId', createProblemResponse('not_found')),
   ...['/appointments', '/broadcasts', '/documents', '/providers', '/threads'].map((path) =>
     createHandler('get', path, buildPage([])),

@@ -37,7 +37,7 @@ const POLICIES = new Map<unknown, CachePolicy>([
   ['appointments', { priority: startup, schema: createFirstPageSchema(AppointmentSchema) }],
   ['threads', { priority: startup, schema: v.array(ThreadSchema) }],
   ['discount-card', { priority: startup, schema: v.nullable(DiscountCardSchema) }],
-  ['prefetch', { priority: startup, schema: v.null() }],
+  ['prefetch', { priority: startup, schema: v.number() }],
 
   ['thread', { priority: list, schema: ThreadSchema }],
   ['messages', { priority: list, schema: createPageSchema(MessageSchema) }],

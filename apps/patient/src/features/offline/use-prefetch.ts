@@ -14,7 +14,7 @@ import { createProviderSearchQuery, UNFILTERED_SEARCH } from '../providers/queri
 
 const PREFETCH_OPTIONS = { staleTime: HOUR_MS, retry: false } as const;
 
-/** The query has no data of its own. Its saved update time limits prefetching across restarts. */
+/** The query's saved update time limits prefetching across restarts. */
 function createPrefetchQuery(api: ApiClient, { id, practiceIds }: Patient) {
   return queryOptions({
     ...PREFETCH_OPTIONS,
@@ -37,7 +37,8 @@ function createPrefetchQuery(api: ApiClient, { id, practiceIds }: Patient) {
           ...PREFETCH_OPTIONS,
         }),
       ]);
-      return null;
+      // The persister skips unchanged data, so a constant would never save a new update time.
+      return Date.now();
     },
   });
 }
