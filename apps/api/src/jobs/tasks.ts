@@ -3,6 +3,7 @@ import type { Task } from 'graphile-worker';
 import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 import type { Clock } from '../clock';
+import { AccountMailSchema, sendAccountMail } from '../features/account/account-mail';
 import {
   BroadcastBatchSchema,
   sendBroadcastBatch,
@@ -41,6 +42,7 @@ export function createTasks(services: TaskServices): Record<TaskName, Task> {
   return {
     send_chart_notice: createTask(services, ChartNoticeSchema, sendChartNotice),
     send_broadcast_batch: createTask(services, BroadcastBatchSchema, sendBroadcastBatch),
+    send_account_mail: createTask(services, AccountMailSchema, sendAccountMail),
     check_receipts: createTask(services, ReceiptBatchSchema, checkReceipts),
   };
 }

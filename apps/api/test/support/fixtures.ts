@@ -20,6 +20,7 @@ export const test = baseTest.extend({
   api: async ({ sharedApi }, provide) => {
     sharedApi.clock.setTime(START_TIME);
     sharedApi.sentPushes.length = 0;
+    sharedApi.sentMails.length = 0;
     await provide(sharedApi);
   },
   clinic: async ({ api }, provide) => provide(await createClinic(api)),

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, check, index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { bigint, check, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { id, instant, isOneOf } from '../columns';
 
 const ACCOUNT_KINDS = ['patient', 'staff'] as const;
@@ -12,11 +12,17 @@ export const accounts = pgTable(
     id: id().primaryKey(),
     kind: text({ enum: ACCOUNT_KINDS }).notNull(),
     email: text().notNull(),
+    emailVerifiedAt: instant(),
     passwordHash: text().notNull(),
     createdAt: instant().notNull(),
+    /** The row of a deleted account remains, so that the audit trail can still name it. */
+    deletedAt: instant(),
   },
   (table) => [
-    unique('accounts_email_unique').on(table.email, table.kind),
+    // An account that never verified an address cannot keep the mailbox's owner from using it.
+    uniqueIndex('accounts_by_email')
+      .on(table.email, table.kind, sql`(${table.emailVerifiedAt} is null)`)
+      .where(sql`${table.deletedAt} is null`),
     check('accounts_kind', isOneOf(table.kind, ACCOUNT_KINDS)),
     check('accounts_email_lowercase', sql`${table.email} = lower(${table.email})`),
   ],
@@ -31,6 +37,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     lastUsedTokenHash: text(),
+    deviceName: text(),
+    refreshedAt: instant(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },

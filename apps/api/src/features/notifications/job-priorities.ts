@@ -2,6 +2,7 @@
 export const JOB_PRIORITIES = {
   yourTurn: 0,
   chartNotice: 1,
+  accountMail: 1,
   urgentBroadcast: 2,
   broadcast: 3,
   receipts: 4,
