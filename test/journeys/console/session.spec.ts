@@ -35,6 +35,18 @@ test('a session survives a reload with an expired token, until sign-out', async 
   await expect(desk.getButton('Sign in')).toBeVisible();
 });
 
+test('sign-out leaves no token or draft in the browser', async ({ desk, account }) => {
+  const readStorage = () => desk.page.evaluate(() => JSON.stringify(sessionStorage));
+  await desk.signIn({ path: `inbox/${account.threadId}` });
+  await desk.page.getByRole('textbox', { name: 'Reply' }).fill('Your results are in');
+  expect(await readStorage()).toContain('Your results are in');
+
+  await desk.pressButton('Sign out');
+
+  await expect(desk.getButton('Sign in')).toBeVisible();
+  expect(await readStorage()).toBe('{}');
+});
+
 test('deactivation returns an open console to sign-in', async ({ desk, clinic }) => {
   const { session } = await desk.signIn();
 

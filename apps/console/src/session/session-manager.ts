@@ -12,7 +12,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { createQueryClient } from './query-client';
 
-const SESSION_KEY = 'console.session';
+const STORAGE_PREFIX = 'console.';
+const SESSION_KEY = `${STORAGE_PREFIX}session`;
 const StoredSessionSchema = v.pipe(v.string(), v.parseJson(), SessionSchema);
 
 export interface StaffSession {
@@ -36,6 +37,13 @@ export interface SessionManager {
 /** A desk computer is shared, so tokens are in sessionStorage and last only as long as the tab. */
 function storeTokens(tokens: Session): void {
   sessionStorage.setItem(SESSION_KEY, JSON.stringify(tokens));
+}
+
+/** Includes reply drafts, which hold patient data. They survive an expiry, but not a sign-out. */
+function clearConsoleStorage(): void {
+  for (const key of Object.keys(sessionStorage)) {
+    if (key.startsWith(STORAGE_PREFIX)) sessionStorage.removeItem(key);
+  }
 }
 
 export function createSessionManager(apiUrl: string): SessionManager {
@@ -62,6 +70,7 @@ export function createSessionManager(apiUrl: string): SessionManager {
 
     function signOut(): void {
       endSession('signedOut');
+      clearConsoleStorage();
       // If the request fails, no copy of the tokens remains and the session expires unused.
       auth.signOut(tokens.refresh_token).catch(() => undefined);
     }
