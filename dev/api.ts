@@ -5,6 +5,7 @@ import { PortSchema, readPatientAppUrl, readSetting } from '../apps/api/src/sett
 import { startServer } from '../apps/api/src/start-server';
 import { runCommand } from '../apps/api/src/startup-error';
 import { getDevelopmentDatabaseUrl, prepareDevelopmentDatabase } from './database';
+import { createLocalMailer, printMail } from './mailer';
 import { terminateOnParentExit } from './parent-exit';
 import { createLocalPushSender } from './push-sender';
 import {
@@ -30,14 +31,15 @@ await runCommand(async () => {
     port: readSetting('PORT', PortSchema, DEFAULT_API_PORT),
   };
   await prepareDevelopmentDatabase(settings.databaseUrl);
-  const server = await startServer({
+  const origin = await startServer({
     ...settings,
     patientAppUrl: readPatientAppUrl(`http://localhost:${DEFAULT_BROWSER_APP_PORT}`),
     allowedOrigins: [createLocalOriginPattern()],
+    mailer: createLocalMailer(printMail),
     createPushSender: () =>
       createLocalPushSender(({ title }) => process.stdout.write(`Push (not sent): ${title}\n`)),
     clock: systemClock,
     logger: createLogger('warn'),
   });
-  process.stdout.write(`The API is listening at ${server.listeningOrigin}\n`);
+  process.stdout.write(`The API is listening at ${String(origin)}\n`);
 });

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
 import { StartupError } from '../apps/api/src/startup-error';
-import { EXPO_SETUP_NOTICE } from './expo-environment';
+import { EXPO_SETUP_NOTICE } from '../scripts/expo-environment';
 import type { DevServer } from './servers';
 import { LOOPBACK_ADDRESS } from './settings';
 

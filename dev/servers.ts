@@ -1,4 +1,4 @@
-import { EXPO_ENVIRONMENT } from './expo-environment';
+import { EXPO_ENVIRONMENT } from '../scripts/expo-environment';
 import { type PortSetting, readPortSetting } from './ports';
 import { DEFAULT_API_PORT, DEFAULT_BROWSER_APP_PORT, LOOPBACK_ADDRESS } from './settings';
 

@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { execa } from 'execa';
 import { glob } from 'tinyglobby';
 import * as v from 'valibot';
-import { EXPO_ENVIRONMENT } from '../dev/expo-environment';
+import { EXPO_ENVIRONMENT } from './expo-environment';
 import { listSourceViolations } from './bundle-sources';
 
 interface Target {

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 import { MINUTE_MS } from '@portal/domain';
 import { execa } from 'execa';
-import { EXPO_ENVIRONMENT } from '../../dev/expo-environment';
+import { EXPO_ENVIRONMENT } from '../../scripts/expo-environment';
 
 test('export the browser dev entry', async () => {
   test.setTimeout(10 * MINUTE_MS);

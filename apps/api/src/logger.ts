@@ -14,5 +14,20 @@ function serializeError(error: unknown) {
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+  return pino(
+    {
+      level,
+      serializers: { err: serializeError },
+      // @fastify/websocket logs the URL of a refused upgrade as `path`.
+      redact: { paths: ['path'], remove: true },
+      hooks: {
+        // Given only an error, as libraries pass it, pino would use its message as the entry's.
+        logMethod(args, log) {
+          if (args[0] instanceof Error) log.call(this, { err: args[0] }, 'library error');
+          else log.apply(this, args);
+        },
+      },
+    },
+    destination,
+  );
 }

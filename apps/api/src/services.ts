@@ -5,10 +5,12 @@ import { createRevocationTokens, type RevocationTokens } from './access/revocati
 import { createKeyedHasher, deriveKey } from './access/secrets';
 import type { Clock } from './clock';
 import { createDatabase, createPool, type Database } from './db/database';
+import { type Cipher, createCipher } from './features/two-step/cipher';
 import { type LiveHub, startLiveHub } from './live/live-hub';
 
 export interface ServiceOptions {
   databaseUrl: string;
+  databasePoolSize?: number;
   appSecret: string;
   patientAppUrl: string;
   clock: Clock;
@@ -23,6 +25,7 @@ export interface Services {
   accessTokens: AccessTokens;
   revocationTokens: RevocationTokens;
   guessLimiter: GuessLimiter;
+  twoStepCipher: Cipher;
   hashInviteCode: (code: string) => string;
   /** The address of the browser app, with a trailing slash. */
   patientAppUrl: string;
@@ -30,14 +33,17 @@ export interface Services {
 
 export async function startServices({
   databaseUrl,
+  databasePoolSize,
   appSecret,
   patientAppUrl,
   clock,
   logger,
 }: ServiceOptions) {
-  const pool = createPool(databaseUrl, (error) => {
-    logger.warn({ err: error }, 'database connection lost');
-  });
+  const pool = createPool(
+    databaseUrl,
+    (error) => logger.warn({ err: error }, 'database connection lost'),
+    databasePoolSize,
+  );
   const live = await startLiveHub({ databaseUrl, pool, logger });
   const services: Services = {
     db: createDatabase(pool),
@@ -46,6 +52,7 @@ export async function startServices({
     accessTokens: createAccessTokens(deriveKey(appSecret, 'access-token')),
     revocationTokens: createRevocationTokens(appSecret),
     guessLimiter: createGuessLimiter(pool, createKeyedHasher(appSecret, 'rate-limit')),
+    twoStepCipher: createCipher(deriveKey(appSecret, 'two-step')),
     hashInviteCode: createKeyedHasher(appSecret, 'invite-code'),
     patientAppUrl,
   };

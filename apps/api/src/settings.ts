@@ -16,7 +16,7 @@ export const AppSecretSchema = v.message(
   'a random value of at least 32 characters',
 );
 
-const PublicUrlSchema = v.message(
+export const PublicUrlSchema = v.message(
   v.pipe(v.string(), v.regex(/^https?:\/\/[^/?#]+\/?$/), v.url()),
   'the origin at which people reach this server, such as https://portal.example.org',
 );
@@ -31,6 +31,22 @@ export function readSetting<Output>(
   const result = v.safeParse(schema, value === undefined || value === '' ? defaultValue : value);
   if (!result.success) throw new StartupError(`Set ${name} to ${result.issues[0].message}.`);
   return result.output;
+}
+
+/** Reads every entry of `schema` like `readSetting`, and reports each bad one on its own line. */
+export function parseSettings<Entries extends v.ObjectEntries>(
+  schema: v.ObjectSchema<Entries, undefined>,
+  environment: NodeJS.ProcessEnv,
+) {
+  const values = Object.keys(schema.entries).map(
+    (name) => [name, environment[name] === '' ? undefined : environment[name]] as const,
+  );
+  const result = v.safeParse(schema, Object.fromEntries(values), { abortPipeEarly: true });
+  if (result.success) return result.output;
+  const lines = result.issues.map(
+    (issue) => `Set ${v.getDotPath(issue) ?? ''} to ${issue.message}.`,
+  );
+  throw new StartupError(lines.join('\n'));
 }
 
 export function readPatientAppUrl(defaultPublicUrl?: string): string {

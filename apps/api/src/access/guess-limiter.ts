@@ -33,6 +33,8 @@ export function createGuessLimiter(pool: pg.Pool, hashKey: (key: string) => stri
     storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,
+    // The workers' cleanup deletes expired rows.
+    clearExpiredByTimeout: false,
     keyPrefix: 'guess',
     duration: WINDOW_SECONDS,
     // Each limit brings its own maximum.

@@ -3,6 +3,8 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
+const DEFAULT_POOL_SIZE = 10;
+
 /** The connection pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
@@ -19,14 +21,35 @@ export function createClientConfig(databaseUrl: string): pg.ClientConfig {
   };
 }
 
-export function createPool(databaseUrl: string, onError: (error: Error) => void): pg.Pool {
-  const pool = new pg.Pool(createClientConfig(databaseUrl));
+export function createPool(
+  databaseUrl: string,
+  onError: (error: Error) => void,
+  poolSize = DEFAULT_POOL_SIZE,
+): pg.Pool {
+  const pool = new pg.Pool({ ...createClientConfig(databaseUrl), max: poolSize });
   // An unhandled `error` event ends the process. The pool forwards only those of idle clients.
   pool.on('connect', (client) => client.on('error', onError));
   pool.on('error', () => undefined);
   return pool;
 }
 
-export function createDatabase(client: pg.Pool | pg.Client): Database {
-  return drizzle({ client, casing: 'snake_case' });
+/** Drizzle's own version never releases a connection on which BEGIN fails, as in an outage. */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+  return async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      const db = databasesByClient.get(client) ?? createDatabase(client);
+      databasesByClient.set(client, db);
+      return await db.transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
+}
+
+export function createDatabase(client: pg.Pool | pg.Client | pg.PoolClient): Database {
+  const db = drizzle({ client, casing: 'snake_case' });
+  if (client instanceof pg.Pool) db.transaction = createTransactionRunner(client);
+  return db;
 }

@@ -1,6 +1,7 @@
 import swagger, { type StaticDocumentSpec } from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import type { FastifyInstance } from 'fastify';
+import { PAGE_HEADERS } from './security-headers';
 
 /** Serves the OpenAPI document, and an interactive page on it that loads nothing from outside. */
 export async function registerApiReference(server: FastifyInstance, document: object) {
@@ -12,6 +13,12 @@ export async function registerApiReference(server: FastifyInstance, document: ob
   await server.register(swaggerUi, {
     routePrefix: '/docs',
     theme: { title: 'API reference' },
+    uiHooks: {
+      onRequest(_request, reply, done) {
+        reply.headers(PAGE_HEADERS);
+        done();
+      },
+    },
     uiConfig: { layout: 'BaseLayout', defaultModelsExpandDepth: -1, tryItOutEnabled: true },
   });
 }

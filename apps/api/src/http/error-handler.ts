@@ -2,6 +2,7 @@ import { maxHeaderSize, STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { Problem } from '@portal/domain';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnavailable } from '../db/errors';
 import { ApiError, RateLimitError } from './api-error';
 
 const PROBLEM_MEDIA_TYPE = 'application/problem+json';
@@ -28,6 +29,10 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError('malformed_request', `The request is malformed (${error.code}).`);
+  }
+  if (isDatabaseUnavailable(error)) {
+    request.log.warn({ err: error }, 'database unavailable');
+    return new ApiError('unavailable', 'The database is unreachable.');
   }
   request.log.error({ err: error }, 'request failed');
   return new ApiError('internal_error', `Request ${request.id} failed on the server.`);

@@ -2,6 +2,7 @@ import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import { authenticateToken, type Credential } from '../access/credentials';
 import type { Services } from '../services';
+import { normalizeClientAddress } from './client-address';
 import { toSerializerSchema } from './json-schema';
 import { readMultipartBody } from './multipart-body';
 import { createQueryCoercer } from './query-string';
@@ -52,7 +53,7 @@ function addRoute(server: FastifyInstance, services: Services, route: Route): vo
         body,
         isUpload,
         credential,
-        clientAddress: ip,
+        clientAddress: normalizeClientAddress(ip),
       });
       if (responseMediaType) reply.type(responseMediaType).headers(DOWNLOAD_HEADERS);
       return reply.status(route.status).send(result);

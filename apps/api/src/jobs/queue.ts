@@ -7,8 +7,10 @@ const LOCK_TIMEOUT_SECONDS = JOB_TIMEOUT_SECONDS + 10;
 const MAX_RETRY_DELAY_SECONDS = 30;
 /** About 3 days at the maximum retry delay. */
 const MAX_ATTEMPTS = 8000;
+const FAILED_JOB_RETENTION_DAYS = 7;
 
-export type TaskName = 'send_chart_notice' | 'send_broadcast_batch' | 'check_receipts';
+export type TaskName =
+  'send_chart_notice' | 'send_broadcast_batch' | 'check_receipts' | 'send_account_mail';
 
 interface JobOptions {
   task: TaskName;
@@ -75,4 +77,15 @@ export async function capRetryDelays(db: Database): Promise<void> {
       ),
       run_at => ${latestRunAt}
     )`);
+}
+
+/** graphile-worker never deletes a job that has used all of its attempts. */
+export async function deleteFailedJobs(db: Database): Promise<void> {
+  await db.execute(sql`
+    select count(*)
+    from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where attempts >= max_attempts
+        and created_at < now() - make_interval(days => ${FAILED_JOB_RETENTION_DAYS})
+    ))`);
 }

@@ -1,5 +1,5 @@
 import type { Database } from '../db/database';
-import { deleteOldTickets, enqueueDueReceiptChecks } from '../features/notifications/receipts';
+import { enqueueDueReceiptChecks } from '../features/notifications/receipts';
 import { enqueueDueReminders } from '../features/notifications/reminders';
 import { capRetryDelays, unlockAbandonedJobs } from './queue';
 
@@ -9,5 +9,4 @@ export async function scheduleDueJobs(db: Database, now: Date): Promise<void> {
   await capRetryDelays(db);
   await enqueueDueReminders(db, now);
   await enqueueDueReceiptChecks(db, now);
-  await deleteOldTickets(db, now);
 }

@@ -1,15 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND_MS } from '@portal/domain';
-import { runTaskList, type TaskList } from 'graphile-worker';
+import { HOUR_MS, SECOND_MS } from '@portal/domain';
+import { runTaskList, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
 import { createDatabase, createPool, type Database } from '../db/database';
+import type { Mailer } from '../outbound/mailer';
 import type { PushSender } from '../outbound/push-sender';
+import { deleteExpiredRows } from './cleanup';
 import { scheduleDueJobs } from './scheduler';
 import { createTasks } from './tasks';
 import { createWorkerOptions } from './worker-options';
 
 const REPEAT_DELAY_MS = 5 * SECOND_MS;
+const CLEANUP_DELAY_MS = HOUR_MS;
 const NOTICE_CONCURRENCY = 12;
 const BULK_CONCURRENCY = 4;
 
@@ -17,31 +20,44 @@ export interface WorkerOptions {
   databaseUrl: string;
   clock: Clock;
   logger: Logger;
+  mailer: Mailer;
   createPushSender: (db: Database) => PushSender;
+  jobEvents?: WorkerEvents;
 }
 
 /** Runs jobs on a migrated database, over connections of its own. Any number of processes may. */
-export function startWorkers({ databaseUrl, clock, logger, createPushSender }: WorkerOptions) {
+export function startWorkers({
+  databaseUrl,
+  clock,
+  logger,
+  mailer,
+  createPushSender,
+  jobEvents,
+}: WorkerOptions) {
   const pool = createPool(databaseUrl, (error) => {
     logger.warn({ err: error }, 'worker database connection lost');
   });
   const db = createDatabase(pool);
-  const tasks = createTasks({ db, clock, logger, pushSender: createPushSender(db) });
+  const tasks = createTasks({ db, clock, logger, mailer, pushSender: createPushSender(db) });
   const abortController = new AbortController();
   const { signal } = abortController;
 
-  async function repeatUntilStopped(runStep: () => Promise<void>): Promise<void> {
+  async function repeatUntilStopped(
+    runStep: () => Promise<void>,
+    delayMs = REPEAT_DELAY_MS,
+  ): Promise<void> {
     while (!signal.aborted) {
       await runStep().catch((error: unknown) => {
         logger.warn({ err: error }, 'worker step failed');
       });
-      await sleep(REPEAT_DELAY_MS, undefined, { signal }).catch(() => undefined);
+      await sleep(delayMs, undefined, { signal }).catch(() => undefined);
     }
   }
 
   /** Also returns when the pool shuts itself down, as it does in a long database outage. */
   async function runWorkerPool(taskList: TaskList, concurrency: number): Promise<void> {
-    const workerPool = runTaskList(createWorkerOptions(logger, concurrency), taskList, pool);
+    const options = { ...createWorkerOptions(logger, concurrency), events: jobEvents };
+    const workerPool = runTaskList(options, taskList, pool);
     const stopPool = () => void workerPool.gracefulShutdown();
     signal.addEventListener('abort', stopPool);
     try {
@@ -57,6 +73,7 @@ export function startWorkers({ databaseUrl, clock, logger, createPushSender }: W
     repeatUntilStopped(() => runWorkerPool({ send_chart_notice }, NOTICE_CONCURRENCY)),
     repeatUntilStopped(() => runWorkerPool(bulkTasks, BULK_CONCURRENCY)),
     repeatUntilStopped(() => scheduleDueJobs(db, clock.now())),
+    repeatUntilStopped(() => deleteExpiredRows(db, clock.now(), signal), CLEANUP_DELAY_MS),
   ]);
 
   /** Waits for the running jobs. */

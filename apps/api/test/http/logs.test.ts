@@ -10,7 +10,7 @@ import {
 import { failInserts } from '../support/faults';
 import { test } from '../support/fixtures';
 import { expectProblem } from '../support/responses';
-import { openThreadSocket } from '../support/test-socket';
+import { openSocket, openThreadSocket } from '../support/test-socket';
 
 test('the request log holds no patient data or secret', async ({ api, clinic }) => {
   const account = await createAccount(clinic, { lastName: 'Okonkwo', dateOfBirth: '2016-07-23' });
@@ -20,6 +20,7 @@ test('the request log holds no patient data or secret', async ({ api, clinic }) 
   await sendPatientMessage(account, 'Asthma is worse');
   await account.put(`/demographics/${account.patientId}`, VALID_DEMOGRAPHICS);
   await clinic.staff.get('/staff/patients?q=Okonkwo');
+  await openSocket(api, '/health?q=Okonkwo');
   await account.send('GET', '/unknown/Okonkwo');
   await account.send('GET', '/appointments/Okonkwo%E0%A4%A');
   await account.send('POST', '/patients', '{"Okonkwo', { 'content-type': 'application/json' });

@@ -49,8 +49,9 @@ async function startInstance({ databaseUrl, clock, logger, configureServer }) {
 }
 
 /** Starts the real API on a free port, with a throwaway database and a test clock. */
-export async function startTestApi({ configureServer } = {}) {
+export async function startTestApi({ prepareDatabase, configureServer } = {}) {
   const database = await createTestDatabase();
+  await prepareDatabase?.(database.url);
   await migrateDatabase(database.url);
   const pool = createPool(database.url, () => undefined);
   const logLines = [];

@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@portal/domain';
-import { and, eq, exists, gt, inArray, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, lte, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import type { Database } from '../../db/database';
 import { devices, pushTickets } from '../../db/schema/notifications';
@@ -11,8 +11,6 @@ import { JOB_PRIORITIES } from './job-priorities';
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 /** The push service discards a receipt after this time. */
 const RECEIPT_LIFETIME_MS = DAY_MS;
-/** Longer than a job is retried, because tickets keep a retry from repeating a push. */
-const TICKET_RETENTION_MS = 4 * DAY_MS;
 const TICKETS_PER_JOB = 300;
 
 export const ReceiptBatchSchema = v.object({ ids: v.array(v.string()) });
@@ -94,9 +92,4 @@ export async function checkReceipts(
       logger.error({ ticketId, errorCode: receipt.errorCode }, 'push was not delivered');
     }
   }
-}
-
-export async function deleteOldTickets(db: Database, now: Date): Promise<void> {
-  const cutoff = addMilliseconds(now, -TICKET_RETENTION_MS);
-  await db.delete(pushTickets).where(lt(pushTickets.sentAt, cutoff));
 }

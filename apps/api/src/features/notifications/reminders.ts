@@ -37,13 +37,28 @@ const isNotDeferred = or(
   not(isOneOf(appointments.status, PENDING_CHANGE_STATUSES)),
 );
 
+function isDue(now: Date) {
+  return and(not(reminders.sent), lte(reminders.sendAt, now.toISOString()), isNotDeferred);
+}
+
+export async function findOldestDueReminderTime(db: Database, now: Date) {
+  const [oldest] = await db
+    .select({ sendAt: reminders.sendAt })
+    .from(reminders)
+    .innerJoin(appointments, eq(appointments.id, reminders.appointmentId))
+    .where(isDue(now))
+    .orderBy(reminders.sendAt)
+    .limit(1);
+  return oldest?.sendAt;
+}
+
 export function enqueueDueReminders(db: Database, now: Date): Promise<void> {
   return db.transaction(async (transaction) => {
     const dueIds = transaction
       .select({ id: reminders.id })
       .from(reminders)
       .innerJoin(appointments, eq(appointments.id, reminders.appointmentId))
-      .where(and(not(reminders.sent), lte(reminders.sendAt, now.toISOString()), isNotDeferred))
+      .where(isDue(now))
       .for('update', { of: reminders, skipLocked: true });
     const dueReminders = await transaction
       .update(reminders)
