@@ -1,12 +1,16 @@
+import { patientAccountRoutes, staffAccountRoutes } from './features/account/routes';
 import { patientAlertRoutes } from './features/alerts/patient-routes';
 import { staffAlertRoutes } from './features/alerts/staff-routes';
 import { patientAppointmentRoutes } from './features/appointments/patient-routes';
 import { staffAppointmentRoutes } from './features/appointments/staff-routes';
+import { patientAuditRoutes } from './features/audit/patient-routes';
+import { staffAuditRoutes } from './features/audit/staff-routes';
 import { patientAuthRoutes, staffAuthRoutes } from './features/auth/routes';
 import { patientDiscountCardRoutes } from './features/discount-card/patient-routes';
 import { staffDiscountCardRoutes } from './features/discount-card/staff-routes';
 import { patientDocumentRoutes } from './features/documents/patient-routes';
 import { staffDocumentRoutes } from './features/documents/staff-routes';
+import { patientGuardianshipRoutes } from './features/guardianship/patient-routes';
 import { patientHomeRoutes } from './features/home/patient-routes';
 import { patientMessageRoutes, threadSocketRoute } from './features/messages/patient-routes';
 import { staffMessageRoutes } from './features/messages/staff-routes';
@@ -20,9 +24,12 @@ import { staffPreregistrationRoutes } from './features/preregistration/staff-rou
 import { patientProviderRoutes } from './features/providers/patient-routes';
 import { staffProviderRoutes } from './features/providers/staff-routes';
 import { systemRoutes } from './features/system/routes';
+import { patientTwoStepRoutes, staffTwoStepRoutes } from './features/two-step/routes';
 
 export const routes = [
   ...patientAuthRoutes,
+  ...patientAccountRoutes,
+  ...patientTwoStepRoutes,
   ...patientFamilyRoutes,
   ...patientHomeRoutes,
   ...patientProviderRoutes,
@@ -33,8 +40,12 @@ export const routes = [
   ...patientAlertRoutes,
   ...patientDiscountCardRoutes,
   ...patientNotificationRoutes,
+  ...patientGuardianshipRoutes,
+  ...patientAuditRoutes,
 
   ...staffAuthRoutes,
+  ...staffAccountRoutes,
+  ...staffTwoStepRoutes,
   ...staffPatientRoutes,
   ...staffProviderRoutes,
   ...staffAppointmentRoutes,
@@ -45,6 +56,7 @@ export const routes = [
   ...staffDiscountCardRoutes,
   ...staffPracticeRoutes,
   ...managerPracticeRoutes,
+  ...staffAuditRoutes,
 
   ...systemRoutes,
 ];

@@ -1,4 +1,11 @@
-import { SessionSchema, type SignIn, type SignUp } from '@portal/domain';
+import {
+  type PasswordReset,
+  type PasswordResetRequest,
+  SessionSchema,
+  type SignIn,
+  type SignUp,
+  type SignUpCodeRequest,
+} from '@portal/domain';
 import { type ApiClient, createApiClient } from './client';
 import { assertSuccess, readResponse } from './read-response';
 
@@ -6,6 +13,12 @@ function createSessionMethods(api: ApiClient, pathPrefix: '/auth' | '/staff/auth
   return {
     signIn: (body: SignIn) =>
       readResponse(SessionSchema, api.POST(`${pathPrefix}/login`, { body })),
+    async requestPasswordReset(body: PasswordResetRequest) {
+      await assertSuccess(api.POST(`${pathPrefix}/password-reset/send-code`, { body }));
+    },
+    async resetPassword(body: PasswordReset) {
+      await assertSuccess(api.POST(`${pathPrefix}/password-reset`, { body }));
+    },
     refreshSession: (refreshToken: string) => {
       const body = { refresh_token: refreshToken };
       return readResponse(SessionSchema, api.POST(`${pathPrefix}/refresh`, { body }));
@@ -19,6 +32,9 @@ export function createPatientAuthClient(baseUrl: string) {
   return {
     ...createSessionMethods(api, '/auth'),
     signUp: (body: SignUp) => readResponse(SessionSchema, api.POST('/auth/signup', { body })),
+    async requestSignUpCode(body: SignUpCodeRequest) {
+      await assertSuccess(api.POST('/auth/signup/send-code', { body }));
+    },
     async revokeSession(revocationToken: string) {
       await assertSuccess(
         api.POST('/auth/revoke', { body: { revocation_token: revocationToken } }),

@@ -1,5 +1,4 @@
-import type { Role } from '@portal/domain';
-import type { ActorKind } from '../db/schema/audit';
+import type { ActorKind, Role } from '@portal/domain';
 import type { Sealed } from './seal';
 
 // A scope is proof of a passed access check. Every query on patient data takes one.
@@ -17,7 +16,7 @@ export interface ActorContext {
   now: Date;
 }
 
-/** A signed-in patient account, without access to any chart. */
+/** A signed-in account, without access to any chart. */
 export type AccountScope = Sealed<ActorContext & { sessionId: string }>;
 
 /** One chart, for an account that holds it or for staff of its practice. */

@@ -29,6 +29,7 @@ const FIELD_ERROR_DETAILS: Record<FieldErrorCode, string> = {
   too_large: 'must be at most {limit}',
   invalid_value: 'has the wrong type or an unsupported value',
   invalid_characters: 'must not contain a NUL character or an unpaired surrogate',
+  common_password: 'must not be a common or easily guessed password',
   invalid_email: 'must be an e-mail address',
   invalid_phone: "must be a phone number of the practice's country, or start with a country code",
   invalid_postal_code: "must be a postal code of the practice's country",
@@ -59,7 +60,10 @@ export class InvalidInputError extends ApiError {
 }
 
 export class RateLimitError extends ApiError {
-  constructor(readonly retryAfterSeconds: number) {
-    super('rate_limited', `Too many attempts. Retry in ${retryAfterSeconds} seconds.`);
+  constructor(
+    readonly retryAfterSeconds: number,
+    reason = 'Too many attempts.',
+  ) {
+    super('rate_limited', `${reason} Retry in ${retryAfterSeconds} seconds.`);
   }
 }

@@ -1,10 +1,12 @@
 import multipart from '@fastify/multipart';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticateToken, type Credential } from '../access/credentials';
 import type { Services } from '../services';
+import { releaseOnClose } from './capacity-limiter';
 import { normalizeClientAddress } from './client-address';
+import { Download, sendDownload } from './download';
 import { toSerializerSchema } from './json-schema';
-import { readMultipartBody } from './multipart-body';
+import { estimateUploadBytes, readMultipartBody } from './multipart-body';
 import { createQueryCoercer } from './query-string';
 import type { Route } from './route';
 
@@ -12,6 +14,10 @@ declare module 'fastify' {
   interface FastifyRequest {
     credential: Credential;
   }
+}
+
+interface RouteTypes {
+  Querystring: Record<string, unknown>;
 }
 
 /** A browser must never render an uploaded file in the API's origin. */
@@ -29,12 +35,40 @@ export function findBearerToken(authorization = ''): string | undefined {
 }
 
 function addRoute(server: FastifyInstance, services: Services, route: Route): void {
+  const { capacityLimiter } = services;
   const { upload, responseMediaType } = route;
   const jsonResponse = responseMediaType ? undefined : route.response;
   const coerceQuery = createQueryCoercer(route.query);
-  server.route<{ Querystring: Record<string, unknown> }>({
+
+  function executeRoute(request: FastifyRequest<RouteTypes>, body: unknown, isUpload: boolean) {
+      const { params, query, headers, credential, ip } = request;
+    return route.execute(services, {
+        params,
+        query: coerceQuery(query),
+        headers,
+        body,
+        isUpload,
+        credential,
+        clientAddress: normalizeClientAddress(ip),
+        userAgent: headers['user-agent'] ?? '',
+      });
+  }
+
+  /** The file stays in memory until the handler returns, even if the client has disconnected. */
+  async function executeUpload(request: FastifyRequest<RouteTypes>, maxFileBytes: number) {
+    const byteCount = estimateUploadBytes(request, maxFileBytes);
+    const release = capacityLimiter.reserveCapacity('uploadBytes', request.credential, byteCount);
+    try {
+      return await executeRoute(request, await readMultipartBody(request, maxFileBytes), true);
+    } finally {
+      release();
+    }
+  }
+
+  server.route<RouteTypes>({
     method: route.method,
     url: toFastifyUrl(route.path),
+    bodyLimit: route.maxBodyBytes,
     // The serializer drops every field that the response schema does not list.
     schema: jsonResponse && { response: { [route.status]: toSerializerSchema(jsonResponse) } },
     // Runs before the body is read, so that a stranger's upload is never buffered.
@@ -43,20 +77,16 @@ function addRoute(server: FastifyInstance, services: Services, route: Route): vo
       request.credential = await authenticateToken(services, route.audience, token);
     },
     async handler(request, reply) {
-      const { params, query, headers, credential, ip } = request;
-      const isUpload = upload !== undefined && request.isMultipart();
-      const body = isUpload ? await readMultipartBody(request, upload.maxFileBytes) : request.body;
-      const result = await route.execute(services, {
-        params,
-        query: coerceQuery(query),
-        headers,
-        body,
-        isUpload,
-        credential,
-        clientAddress: normalizeClientAddress(ip),
-      });
+      if (responseMediaType) {
+        releaseOnClose(reply, capacityLimiter.reserveCapacity('downloads', request.credential));
+      }
+      const result =
+        upload && request.isMultipart()
+          ? await executeUpload(request, upload.maxFileBytes)
+          : await executeRoute(request, request.body, false);
       if (responseMediaType) reply.type(responseMediaType).headers(DOWNLOAD_HEADERS);
-      return reply.status(route.status).send(result);
+      reply.status(route.status);
+      return result instanceof Download ? sendDownload(reply, result) : reply.send(result);
     },
   });
 }

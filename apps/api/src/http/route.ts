@@ -32,11 +32,13 @@ interface RouteDescription<Params, Query, Headers, Body, Upload, Result> {
   query?: v.GenericSchema<unknown, Query>;
   headers?: v.GenericSchema<unknown, Headers>;
   body?: v.GenericSchema<unknown, Body>;
+  /** Replaces the server's limit on the size of a JSON body. */
+  maxBodyBytes?: number;
   /** Accepts `multipart/form-data` with one file. The handler receives its fields as `body`. */
   upload?: { schema: v.GenericSchema<unknown, Upload>; maxFileBytes: number };
   /** A route without a response schema answers 204. */
   response?: v.GenericSchema<unknown, Result>;
-  /** For a `response` of FileSchema: its bytes are sent as a download of this type. */
+  /** For a `response` of DownloadSchema: its bytes are sent as a download of this type. */
   responseMediaType?: string;
   status?: number;
 }
@@ -60,6 +62,7 @@ interface RouteDefinition<
       RequestParts<Params, Query, Headers, RequestBody<Body, Upload>> & {
         scope: Scope;
         clientAddress: string;
+        userAgent: string;
       }
     >,
   ) => Promise<NoInfer<Result>>;
@@ -69,6 +72,7 @@ export interface RawRequest extends RequestParts<unknown, unknown, unknown, unkn
   isUpload: boolean;
   credential: Credential;
   clientAddress: string;
+  userAgent: string;
 }
 
 export interface Route extends RouteDescription<
@@ -102,7 +106,7 @@ export function defineRoute<Params, Query, Headers, Body, Upload, Scope, Result 
     ...description,
     audience: access.audience,
     status: description.status ?? (description.response ? 200 : 204),
-    async execute(services, { credential, clientAddress, isUpload, ...raw }) {
+    async execute(services, { credential, clientAddress, userAgent, isUpload, ...raw }) {
       const bodySchema = isUpload ? description.upload?.schema : description.body;
       const parts = {
         params: parsePart(description.params, raw.params),
@@ -111,9 +115,10 @@ export function defineRoute<Params, Query, Headers, Body, Upload, Scope, Result 
         // TypeScript cannot resolve a conditional type of type parameters.
         body: parsePart<unknown>(bodySchema, raw.body) as RequestBody<Body, Upload>,
       };
-      const caller = { ...credential, now: services.clock.now() };
+      const operation = `${description.method} ${description.path}`;
+      const caller = { ...credential, now: services.clock.now(), operation };
       const scope = await access.authorize(services.db, caller, parts);
-      return handle(services, { ...parts, scope, clientAddress });
+      return handle(services, { ...parts, scope, clientAddress, userAgent });
     },
   };
 }

@@ -2,8 +2,9 @@ import { addMilliseconds, DAY_MS } from '@portal/domain';
 import { lt, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
+import { emailCodes } from '../db/schema/account';
 import { rateLimits, sessions } from '../db/schema/auth';
-import { pushTickets, reminders } from '../db/schema/notifications';
+import { noticeMails, pushTickets, reminders } from '../db/schema/notifications';
 import { invites } from '../db/schema/patients';
 import { deleteFailedJobs } from './queue';
 
@@ -15,10 +16,12 @@ function listExpiryRules(now: Date): { column: PgColumn; cutoff: string | number
   const subtractDays = (dayCount: number) => addMilliseconds(now, -dayCount * DAY_MS);
   return [
     { column: sessions.expiresAt, cutoff: now.toISOString() },
+    { column: emailCodes.expiresAt, cutoff: now.toISOString() },
     { column: invites.expiresAt, cutoff: subtractDays(1) },
     { column: rateLimits.expire, cutoff: now.getTime() },
-    // Longer than a job is retried, because tickets keep a retry from repeating a push.
+    // Longer than a job is retried, because these rows keep a retry from repeating a notice.
     { column: pushTickets.sentAt, cutoff: subtractDays(4) },
+    { column: noticeMails.createdAt, cutoff: subtractDays(4) },
     // The earliest reminder precedes its visit by 3 days, so the visit is over.
     { column: reminders.sendAt, cutoff: subtractDays(7) },
   ];

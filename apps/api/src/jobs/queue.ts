@@ -2,17 +2,21 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 
 export const JOB_TIMEOUT_SECONDS = 50;
-/** Exceeds the job timeout, so an older lock belongs to no running job. */
-const LOCK_TIMEOUT_SECONDS = JOB_TIMEOUT_SECONDS + 10;
-const MAX_RETRY_DELAY_SECONDS = 30;
 /** About 3 days at the maximum retry delay. */
 const MAX_ATTEMPTS = 8000;
 const FAILED_JOB_RETENTION_DAYS = 7;
 
 export type TaskName =
-  'send_chart_notice' | 'send_broadcast_batch' | 'check_receipts' | 'send_account_mail';
+  | 'send_chart_notice'
+  | 'send_chart_notice_mail'
+  | 'send_broadcast_batch'
+  | 'enqueue_broadcast_mails'
+  | 'send_broadcast_mail'
+  | 'check_receipts'
+  | 'send_account_mail'
+  | 'send_email_code';
 
-interface JobOptions {
+export interface JobOptions {
   task: TaskName;
   /** Lower values run first. */
   priority: number;
@@ -58,16 +62,16 @@ export function enqueueBatchJobs(
 }
 
 /** graphile-worker itself keeps the locks of a killed process for 4 hours. */
-export async function unlockAbandonedJobs(db: Database): Promise<void> {
+export async function unlockAbandonedJobs(db: Database, lockTimeoutSeconds: number): Promise<void> {
   await db.execute(sql`
     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
     from graphile_worker.jobs
-    where locked_at < now() - make_interval(secs => ${LOCK_TIMEOUT_SECONDS})`);
+    where locked_at < now() - make_interval(secs => ${lockTimeoutSeconds})`);
 }
 
 /** graphile-worker's backoff grows to 6 hours, which would delay jobs long after an outage. */
-export async function capRetryDelays(db: Database): Promise<void> {
-  const latestRunAt = sql`now() + make_interval(secs => ${MAX_RETRY_DELAY_SECONDS})`;
+export async function capRetryDelays(db: Database, maxDelaySeconds: number): Promise<void> {
+  const latestRunAt = sql`now() + make_interval(secs => ${maxDelaySeconds})`;
   await db.execute(sql`
     select count(*)
     from graphile_worker.reschedule_jobs(

@@ -4,12 +4,19 @@ import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 import type { Clock } from '../clock';
 import { AccountMailSchema, sendAccountMail } from '../features/account/account-mail';
+import { EmailCodeJobSchema, sendEmailCode } from '../features/account/email-codes';
 import {
   BroadcastBatchSchema,
+  BroadcastMailSchema,
+  enqueueBroadcastMails,
   sendBroadcastBatch,
+  sendBroadcastMail,
 } from '../features/notifications/broadcast-notices';
-import { ChartNoticeSchema } from '../features/notifications/chart-notice-schema';
-import { sendChartNotice } from '../features/notifications/chart-notices';
+import {
+  ChartNoticeMailSchema,
+  ChartNoticeSchema,
+} from '../features/notifications/chart-notice-schema';
+import { sendChartNotice, sendChartNoticeMail } from '../features/notifications/chart-notices';
 import { checkReceipts, ReceiptBatchSchema } from '../features/notifications/receipts';
 import type { JobContext } from './job-context';
 import { JOB_TIMEOUT_SECONDS, type TaskName } from './queue';
@@ -41,8 +48,12 @@ function createTask<Payload>(
 export function createTasks(services: TaskServices): Record<TaskName, Task> {
   return {
     send_chart_notice: createTask(services, ChartNoticeSchema, sendChartNotice),
+    send_chart_notice_mail: createTask(services, ChartNoticeMailSchema, sendChartNoticeMail),
     send_broadcast_batch: createTask(services, BroadcastBatchSchema, sendBroadcastBatch),
     send_account_mail: createTask(services, AccountMailSchema, sendAccountMail),
+    send_email_code: createTask(services, EmailCodeJobSchema, sendEmailCode),
+    enqueue_broadcast_mails: createTask(services, BroadcastBatchSchema, enqueueBroadcastMails),
+    send_broadcast_mail: createTask(services, BroadcastMailSchema, sendBroadcastMail),
     check_receipts: createTask(services, ReceiptBatchSchema, checkReceipts),
   };
 }

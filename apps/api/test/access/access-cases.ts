@@ -12,10 +12,12 @@ import {
   signInAgain,
 } from '../support/factories';
 import { buildStaffMember, buildUpdate } from '../support/practices';
+import { ACCOUNT_CASES } from './account-cases';
 import {
   buildChartRequest,
   buildDayCancellationRequest,
   buildDocumentRequest,
+  buildOwnRecordRequest,
   buildPatientQuery,
   buildThreadRequest,
   createSiblingCode,
@@ -24,6 +26,7 @@ import {
   defineAlertCase,
   defineAccountCommandCase,
   defineInviteCase,
+  defineOwnRecordItemCase,
   definePatientCase,
   definePatientItemCase,
   definePublicCase,
@@ -34,6 +37,7 @@ import {
   defineStaffSocketCase,
   defineVisitRequest,
 } from './case-builders';
+import { TWO_STEP_CASES } from './two-step-cases';
 import { MARKED_DEMOGRAPHICS, MARKER } from './victim';
 
 const NO_PATIENT_DATA = { hasPatientData: false };
@@ -96,6 +100,7 @@ function defineSessionCases(pathPrefix, getUser) {
  * unauthorized callers, and the bad-input tests corrupt it one field at a time.
  */
 export const ACCESS_CASES = {
+  ...ACCOUNT_CASES,
   'GET /health': definePublicCase(200, buildEmptyRequest, NO_PATIENT_DATA),
 
   // Auth
@@ -118,6 +123,7 @@ export const ACCESS_CASES = {
     },
   ),
   ...defineSessionCases('/staff/auth', ({ manager }) => manager.session.user),
+  ...TWO_STEP_CASES,
 
   // Patients
   'GET /patients': defineAccountCase(),
@@ -149,6 +155,8 @@ export const ACCESS_CASES = {
     await victim.manager.post(`/staff/patients/${victim.patientId}/invites`, {});
     return buildChartRequest(victim);
   }),
+  'GET /staff/audit-events': defineStaffListCase(() => ({ query: { limit: 100 } })),
+  'GET /staff/audit-events/export': defineStaffListCase(),
   'GET /staff/patients/{id}/grants': defineStaffItemCase(buildChartRequest),
   'DELETE /staff/grants/{id}': defineStaffItemCase(async ({ clinic, patientId }) => {
     const grant = await findGrant(clinic, await createAccount(clinic, { chartId: patientId }));
@@ -164,6 +172,9 @@ export const ACCESS_CASES = {
   'PATCH /notification-prefs': defineAccountCase(() => ({ body: { alerts: false } })),
 
   // Home
+  'GET /record-views': definePatientCase(buildPatientQuery),
+  'GET /grants': definePatientCase(buildOwnRecordRequest),
+  'DELETE /grants/{id}': defineOwnRecordItemCase(buildOwnRecordRequest),
   'GET /home': definePatientCase(buildPatientQuery),
 
   // Providers
@@ -223,6 +234,20 @@ export const ACCESS_CASES = {
   ),
   'POST /staff/appointments/{id}/complete': defineStaffItemCase(
     defineVisitRequest({ startsInMs: 0 }),
+  ),
+  'POST /staff/appointments/{id}/undo-complete': defineStaffItemCase(
+    defineVisitRequest({
+      startsInMs: 0,
+      priorStaffAction: 'complete',
+      body: { allowOverlap: true },
+    }),
+  ),
+  'POST /staff/appointments/{id}/undo-no-show': defineStaffItemCase(
+    defineVisitRequest({
+      startsInMs: 0,
+      priorStaffAction: 'no-show',
+      body: { allowOverlap: true },
+    }),
   ),
   'POST /staff/appointments/{id}/no-show': defineStaffItemCase(
     defineVisitRequest({ startsInMs: 0 }),

@@ -8,7 +8,7 @@ import { ACCESS_CASES } from './access-cases';
 import { findMarkedValues, getRightfulCaller, readVictimState, test } from './victim';
 
 /** Sessions, devices, toggles and read marks are no part of a chart or a practice. */
-const UNAUDITED_PATH = /\/(login|refresh|logout|revoke|devices|notification-prefs|read)$/;
+const UNAUDITED_PATH = /\/(setup|refresh|logout|revoke|send-code|devices|notification-prefs|read)$/;
 
 function isRead({ method, path }) {
   return method === 'GET' || path.endsWith('/search');

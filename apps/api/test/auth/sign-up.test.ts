@@ -44,7 +44,9 @@ test('a password needs 10 characters', async ({ visitor, inviteCode }) => {
     'password',
     'too_short',
   );
-  expect((await sendSignUp(visitor, inviteCode, { password: '🔑'.repeat(10) })).status).toBe(201);
+  expect((await sendSignUp(visitor, inviteCode, { password: '🔑🌲🚲🎻🐙🍋🧭🪁🦉🧵' })).status).toBe(
+    201,
+  );
 });
 
 test('a failed sign-up leaves the code unused', async ({ visitor, inviteCode, account }) => {

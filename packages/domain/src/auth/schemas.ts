@@ -3,30 +3,45 @@ import { EmailSchema } from '../fields/contact';
 import { failWith } from '../fields/field-errors';
 import { createRequiredTextSchema, StorableStringSchema } from '../fields/text';
 import { InviteCodeSchema } from '../patients/invite-code';
+import { TwoStepCodeSchema } from '../two-step/code';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 256;
 
-const PasswordSchema = v.pipe(
+export const PasswordSchema = v.pipe(
   StorableStringSchema,
   v.nonEmpty(failWith('required')),
   v.maxCodePoints(MAX_PASSWORD_LENGTH, failWith('too_long')),
 );
 
-const NewPasswordSchema = v.pipe(
+export const NewPasswordSchema = v.pipe(
   PasswordSchema,
   v.minCodePoints(MIN_PASSWORD_LENGTH, failWith('too_short')),
 );
 
-export const SignInSchema = v.object({ email: EmailSchema, password: PasswordSchema });
+export const SignInSchema = v.object({
+  email: EmailSchema,
+  password: PasswordSchema,
+  code: v.optional(TwoStepCodeSchema),
+});
 export type SignIn = v.InferOutput<typeof SignInSchema>;
+
+export const EmailCodeSchema = v.pipe(
+  InviteCodeSchema,
+  v.description('A mailed code, in any letter case, with or without its dash.'),
+);
 
 export const SignUpSchema = v.object({
   email: EmailSchema,
   password: NewPasswordSchema,
   inviteCode: InviteCodeSchema,
+  /** Only for an address that another account holds unverified. */
+  emailCode: v.optional(EmailCodeSchema),
 });
 export type SignUp = v.InferOutput<typeof SignUpSchema>;
+
+export const SignUpCodeRequestSchema = v.pick(SignUpSchema, ['email', 'inviteCode']);
+export type SignUpCodeRequest = v.InferOutput<typeof SignUpCodeRequestSchema>;
 
 export const PasswordChangeSchema = v.object({
   currentPassword: PasswordSchema,

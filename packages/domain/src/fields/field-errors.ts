@@ -10,6 +10,7 @@ export const FieldErrorCodeSchema = v.picklist([
   'too_large',
   'invalid_value',
   'invalid_characters',
+  'common_password',
   'invalid_email',
   'invalid_phone',
   'invalid_postal_code',

@@ -7,9 +7,12 @@ export const PROBLEM_STATUSES = {
 
   unauthenticated: 401,
   invalid_credentials: 401,
+  code_required: 401,
+  invalid_two_step_code: 401,
 
   patient_access_denied: 403,
   role_not_permitted: 403,
+  two_step_required: 403,
 
   not_found: 404,
 
@@ -23,6 +26,8 @@ export const PROBLEM_STATUSES = {
   possible_duplicate: 409,
   provider_overlap: 409,
   record_number_taken: 409,
+  two_step_already_enabled: 409,
+  two_step_not_enabled: 409,
   unseen_patient_message: 409,
   unseen_staff_reply: 409,
   version_conflict: 409,
@@ -31,9 +36,11 @@ export const PROBLEM_STATUSES = {
   unsupported_media_type: 415,
 
   cancel_too_late: 422,
+  invalid_email_code: 422,
   invalid_invite_code: 422,
   last_manager: 422,
   not_in_person: 422,
+  not_own_record: 422,
   not_subscribed: 422,
   password_unchanged: 422,
   practice_not_linked: 422,
@@ -41,7 +48,9 @@ export const PROBLEM_STATUSES = {
   relationship_not_allowed: 422,
   too_early: 422,
   too_late: 422,
+  two_step_setup_expired: 422,
   wrong_password: 422,
+  wrong_setup_code: 422,
   wrong_status: 422,
 
   upgrade_required: 426,

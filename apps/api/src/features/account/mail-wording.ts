@@ -1,3 +1,4 @@
+import { EMAIL_CODE_LIFETIME_MINUTES } from '@portal/domain';
 import type { CodePurpose } from '../../db/schema/account';
 import type { Mail } from '../../outbound/mailer';
 
@@ -16,9 +17,25 @@ export const ACCOUNT_MAIL_WORDING = {
     subject: 'Your portal password was changed',
     text: 'The password of your patient portal account was changed.',
   },
+  recovery_code_used: {
+    subject: 'A portal recovery code was used',
+    text: 'Someone signed in to your patient portal account with one of your recovery codes.',
+  },
+  recovery_codes_replaced: {
+    subject: 'Your portal recovery codes were replaced',
+    text: 'Your patient portal account has new recovery codes. The old ones no longer work.',
+  },
   sign_up_repeated: {
     subject: 'You already have a portal account',
     text: 'Someone tried to create a patient portal account with this address, which already has one. Sign in, or choose "Forgot password". Then enter your invite code under "Add patient".',
+  },
+  two_step_disabled: {
+    subject: 'Two-step sign-in was turned off',
+    text: 'Signing in to your patient portal account no longer needs a code.',
+  },
+  two_step_enabled: {
+    subject: 'Two-step sign-in was turned on',
+    text: 'Signing in to your patient portal account now needs a code from an authenticator app.',
   },
 } satisfies Record<string, Wording>;
 export type AccountMailKind = keyof typeof ACCOUNT_MAIL_WORDING;
@@ -43,13 +60,8 @@ export function buildAccountMail(to: string, kind: AccountMailKind): Mail {
   return { to, subject, text: `${text}\n\nIf you did not expect this, call your practice.` };
 }
 
-export function buildCodeMail(
-  to: string,
-  purpose: CodePurpose,
-  code: string,
-  lifetimeMinutes: number,
-): Mail {
+export function buildCodeMail(to: string, purpose: CodePurpose, code: string): Mail {
   const { subject, text } = CODE_MAIL_WORDING[purpose];
-  const advice = `It works once, for ${lifetimeMinutes} minutes. Never share it, even with your practice. If you did not ask for it, ignore this message.`;
+  const advice = `It works once, for ${EMAIL_CODE_LIFETIME_MINUTES} minutes. Never share it, even with your practice. If you did not ask for it, ignore this message.`;
   return { to, subject, text: [text, code, advice].join('\n\n') };
 }

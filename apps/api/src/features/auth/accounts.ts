@@ -37,6 +37,17 @@ export async function lockAccount(transaction: Database, accountId: string) {
   );
 }
 
+export async function findEmailHolders(db: Database, kind: AccountKind, email: string) {
+  const holders = await db
+    .select({ id: accounts.id, emailVerifiedAt: accounts.emailVerifiedAt })
+    .from(accounts)
+    .where(holdsEmail(kind, email));
+  return {
+    verifiedId: holders.find((holder) => holder.emailVerifiedAt !== null)?.id,
+    unverifiedId: holders.find((holder) => holder.emailVerifiedAt === null)?.id,
+  };
+}
+
 export async function isEmailHeld(db: Database, kind: AccountKind, email: string) {
   return (await db.$count(accounts, holdsEmail(kind, email))) > 0;
 }

@@ -28,9 +28,8 @@ export async function assertCurrentPassword(
 }
 
 /**
- * `signIn` must find its account with this function, because `email` is not unique: it can have a
- * verified account, an unverified one and deleted ones. Every failure computes two hashes, so that
- * timing does not reveal how many exist. `filter` is a further condition on `accounts`.
+ * An address can have a verified and an unverified account. Every failure computes two hashes, so
+ * that timing does not reveal how many exist. `filter` is a further condition on `accounts`.
  */
 export async function findAccountByPassword(
   db: Database,

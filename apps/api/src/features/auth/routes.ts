@@ -3,11 +3,14 @@ import {
   RevocationTokenBodySchema,
   SessionSchema,
   SignInSchema,
+  SignUpCodeRequestSchema,
   SignUpSchema,
 } from '@portal/domain';
 import { publicAccess } from '../../access/policy';
 import type { AccountKind } from '../../db/schema/auth';
 import { defineRoute, type Route } from '../../http/route';
+import { requestSignUpCode } from './claim-email';
+import { nameSessionDevice } from './device-name';
 import { endSession, refreshSession, revokeSession } from './sessions';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
@@ -21,7 +24,8 @@ function defineSessionRoutes(kind: AccountKind, pathPrefix: string): Route[] {
       access: publicAccess,
       body: SignInSchema,
       response: SessionSchema,
-      handle: (services, { body, clientAddress }) => signIn(services, kind, body, clientAddress),
+      handle: async (services, { body, clientAddress, userAgent }) =>
+        nameSessionDevice(services, await signIn(services, kind, body, clientAddress), userAgent),
     }),
     defineRoute({
       method: 'POST',
@@ -54,7 +58,17 @@ export const patientAuthRoutes = [
     body: SignUpSchema,
     response: SessionSchema,
     status: 201,
-    handle: (services, { body, clientAddress }) => signUp(services, body, clientAddress),
+    handle: async (services, { body, clientAddress, userAgent }) =>
+      nameSessionDevice(services, await signUp(services, body, clientAddress), userAgent),
+  }),
+  defineRoute({
+    method: 'POST',
+    path: '/auth/signup/send-code',
+    summary: 'Mail the `emailCode` for a sign-up that was refused with `email_taken`',
+    description: 'An address that is already verified is told to sign in instead.',
+    access: publicAccess,
+    body: SignUpCodeRequestSchema,
+    handle: (services, { body, clientAddress }) => requestSignUpCode(services, body, clientAddress),
   }),
   ...defineSessionRoutes('patient', '/auth'),
   defineRoute({

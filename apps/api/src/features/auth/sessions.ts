@@ -88,7 +88,10 @@ export async function endSession(
 }
 
 /** Returns undefined when the token is unknown, expired or superseded. */
-function rotateRefreshToken(services: SessionServices, tokenHash: string) {
+function rotateRefreshToken(
+  services: SessionServices & Pick<Services, 'floodLimiter'>,
+  tokenHash: string,
+) {
   const now = services.clock.now();
   return services.db.transaction(async (transaction) => {
     const [found] = await transaction
@@ -104,11 +107,12 @@ function rotateRefreshToken(services: SessionServices, tokenHash: string) {
     const isRetry = token.hash === session.lastUsedTokenHash;
     const isSuccessor = token.predecessorHash === session.lastUsedTokenHash;
     if (!isRetry && !isSuccessor) return undefined;
+    await services.floodLimiter.countRequest('refresh', session.id);
 
     const expiresAt = getSessionExpiry(account.kind, session.createdAt, now);
     await transaction
       .update(sessions)
-      .set({ lastUsedTokenHash: tokenHash, expiresAt })
+      .set({ lastUsedTokenHash: tokenHash, refreshedAt: now.toISOString(), expiresAt })
       .where(eq(sessions.id, session.id));
     return issueTokens({ ...services, db: transaction }, account, session.id, tokenHash);
   });
@@ -119,7 +123,7 @@ function rotateRefreshToken(services: SessionServices, tokenHash: string) {
  * nobody out. Use after that means that two parties hold the session, and ends it.
  */
 export async function refreshSession(
-  services: SessionServices & Pick<Services, 'live'>,
+  services: SessionServices & Pick<Services, 'live' | 'floodLimiter'>,
   kind: AccountKind,
   refreshToken: string,
 ): Promise<Session> {

@@ -1,16 +1,20 @@
 import type { Session, SignUp } from '@portal/domain';
 import { isInvalidInviteError } from '../../access/invite-access';
 import type { Services } from '../../services';
+import { consumeEmailCode } from '../account/email-codes';
 import { assertInviteValid, findInviteHolder, redeemInvite } from '../patients/redeem-invite';
 import { createEmailTakenError, insertAccount } from './accounts';
+import { verifySignUpEmail } from './claim-email';
+import { assertUncommonPassword } from './password-strength';
 import { hashPassword } from './passwords';
 import { startSession } from './sessions';
 
 export async function signUp(
   services: Pick<Services, 'db' | 'clock' | 'accessTokens' | 'guessLimiter' | 'hashInviteCode'>,
-  { email, password, inviteCode }: SignUp,
+  form: SignUp,
   clientAddress: string,
 ): Promise<Session> {
+  const { email, password, inviteCode } = form;
   const now = services.clock.now();
   const codeHash = services.hashInviteCode(inviteCode);
   try {
@@ -22,9 +26,17 @@ export async function signUp(
     throw holder?.email === email ? createEmailTakenError() : error;
   }
 
+  await assertUncommonPassword('password', password);
+  const storedCode = await verifySignUpEmail(services, form, clientAddress);
+  const emailVerifiedAt = storedCode && now.toISOString();
   const passwordHash = await hashPassword(password);
   return services.db.transaction(async (transaction) => {
-    const account = await insertAccount(transaction, { kind: 'patient', email, passwordHash }, now);
+    if (storedCode) await consumeEmailCode(transaction, storedCode);
+    const account = await insertAccount(
+      transaction,
+      { kind: 'patient', email, emailVerifiedAt, passwordHash },
+      now,
+    );
     await redeemInvite(transaction, { accountId: account.id, codeHash, now });
     return startSession({ ...services, db: transaction }, account);
   });

@@ -1,24 +1,27 @@
-import { KEY_ROLES, PasswordChangeSchema, StaffProfileSchema } from '@portal/domain';
+import { PasswordChangeSchema, StaffProfileSchema } from '@portal/domain';
 import * as v from 'valibot';
-import { requireStaff, staffSessionAccess } from '../../access/staff-access';
+import { requireStaff, staffProfileAccess, staffSessionAccess } from '../../access/staff-access';
 import { defineRoute } from '../../http/route';
 import { defineSocketRoute } from '../../live/socket-route';
 import { getPracticeTopic } from '../../live/topics';
+import { changePassword } from '../account/change-password';
+import { getTwoStepStatus } from '../two-step/queries';
 import { getPractice } from './practices';
-import { changePassword, hasTemporaryPassword } from './staff-passwords';
+import { hasTemporaryPassword } from './staff-passwords';
 
 export const staffPracticeRoutes = [
   defineRoute({
     method: 'GET',
     path: '/staff/me',
     summary: 'Get the signed-in staff member or key, and its practice',
-    access: requireStaff(KEY_ROLES),
+    access: staffProfileAccess,
     response: StaffProfileSchema,
     handle: async ({ db }, { scope }) => ({
       id: scope.actor.id,
       name: scope.actor.name ?? '',
       role: scope.role,
       mustChangePassword: await hasTemporaryPassword(db, scope),
+      twoStep: await getTwoStepStatus(db, scope),
       practice: await getPractice(db, scope.practiceId),
     }),
   }),
