@@ -6,6 +6,7 @@ import { glob } from 'tinyglobby';
 import * as v from 'valibot';
 import { EXPO_ENVIRONMENT } from './expo-environment';
 import { listSourceViolations } from './bundle-sources';
+import { EXAMPLE_RELEASE_SETTINGS } from './example-release-settings';
 
 interface Target {
   platform: string;
@@ -32,7 +33,7 @@ async function exportBundle({ platform, project, extension }: Target): Promise<s
   await execa(
     'expo',
     ['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory],
-    { cwd: project, env: EXPO_ENVIRONMENT, preferLocal: true },
+    { cwd: project, env: { ...EXPO_ENVIRONMENT, ...EXAMPLE_RELEASE_SETTINGS }, preferLocal: true },
   );
   return glob(`_expo/static/js/**/*.${extension}`, {
     cwd: join(project, outputDirectory),

@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { createPhoneNotifier } from './phone/notifier';
-import { createPhoneServices } from './phone/phone-services';
+import { createReleaseServices } from './phone/release-services';
 import { createApp } from './src/create-app';
 
-registerRootComponent(createApp({ ...createPhoneServices(), notifier: createPhoneNotifier() }));
+registerRootComponent(createApp(createReleaseServices()));
