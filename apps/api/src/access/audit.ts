@@ -1,59 +1,20 @@
-import { type AppointmentAction, MINUTE_MS } from '@portal/domain';
+import { type AuditAction, MINUTE_MS } from '@portal/domain';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { auditEvents } from '../db/schema/audit';
 import { staffMembers } from '../db/schema/practices';
 import { bind } from '../db/statements';
-import type { ActorContext, ChartScope, NetworkScope, PracticeScope } from './scopes';
+import type { Actor, ActorContext, ChartScope, NetworkScope, PracticeScope } from './scopes';
 
-const READ_PERIOD_MS = 15 * MINUTE_MS;
+const PERIOD_MS = 15 * MINUTE_MS;
+const SYSTEM: Actor = { kind: 'system', id: 'system' };
 
-export type AccountAuditAction =
-  | 'account.changeEmail'
-  | 'account.changePassword'
-  | 'account.delete'
-  | 'account.disableTwoStep'
-  | 'account.enableTwoStep'
-  | 'account.replaceRecoveryCodes'
-  | 'account.resetPassword'
-  | 'account.signIn'
-  | 'account.signInFailed'
-  | 'account.signOut'
-  | 'account.useRecoveryCode'
-  | 'account.verifyEmail';
+/** The start of the quarter hour within which a repeated read or refusal adds no row. */
+export function getPeriodStart(now: Date): string {
+  return new Date(Math.floor(now.getTime() / PERIOD_MS) * PERIOD_MS).toISOString();
+}
 
-export type AuditAction =
-  | `appointment.${AppointmentAction | 'request' | 'book'}`
-  | 'broadcast.publish'
-  | 'broadcast.retract'
-  | 'chart.create'
-  | 'chart.update'
-  | 'demographics.update'
-  | 'discountCard.issue'
-  | 'discountCard.remove'
-  | 'document.retract'
-  | 'document.send'
-  | 'grant.create'
-  | 'grant.revoke'
-  | 'invite.create'
-  | 'invite.revoke'
-  | 'key.create'
-  | 'key.revoke'
-  | 'message.retract'
-  | 'message.send'
-  | 'practice.create'
-  | 'practice.setLicense'
-  | 'practice.update'
-  | 'preregistration.review'
-  | 'provider.create'
-  | 'provider.update'
-  | 'staff.changePassword'
-  | 'staff.create'
-  | 'staff.resetPassword'
-  | 'staff.update'
-  | 'thread.markDone';
-
-function getActorValues({ actor, now }: ActorContext) {
+export function getActorValues({ actor, now }: ActorContext) {
   return { occurredAt: now.toISOString(), actorKind: actor.kind, actorId: actor.id };
 }
 
@@ -77,11 +38,23 @@ export async function recordChange(
   await transaction.insert(auditEvents).values(getChangeAuditValues(scope, action, subjectId));
 }
 
+/** For changes that the scheduler makes. Call it in the transaction of those changes. */
+export async function recordSystemChanges(
+  transaction: Database,
+  now: Date,
+  action: AuditAction,
+  changes: { practiceId: string; chartId: string; subjectId: string }[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const values = { ...getActorValues({ actor: SYSTEM, now }), action };
+  await transaction.insert(auditEvents).values(changes.map((change) => ({ ...values, ...change })));
+}
+
 /** An event of the actor's own account. That of a staff account is filed under its practice. */
 export async function recordAccountEvent(
   db: Database,
   context: ActorContext,
-  action: AccountAuditAction,
+  action: Extract<AuditAction, `account.${string}`>,
 ): Promise<void> {
   const accountId = context.actor.id;
   const practiceId = sql`(
@@ -104,8 +77,7 @@ export function buildChangeAudit(db: Database, changedRows: SQLWrapper) {
 
 /** The parameters of `buildReadAudit`. */
 export function getReadAuditValues(context: ActorContext) {
-  const periodStartMs = Math.floor(context.now.getTime() / READ_PERIOD_MS) * READ_PERIOD_MS;
-  return { ...getActorValues(context), readPeriod: new Date(periodStartMs).toISOString() };
+  return { ...getActorValues(context), readPeriod: getPeriodStart(context.now) };
 }
 
 /**

@@ -1,5 +1,4 @@
-import { and, eq, getTableName, inArray, type SQL } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { and, eq, getTableName, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { sessions } from '../db/schema/auth';
 import { grants } from '../db/schema/patients';
@@ -14,6 +13,7 @@ import {
   createNotFoundError,
   type ItemRequest,
 } from './policy';
+import { recordPatientRefusal } from './refusals';
 import type { AccountScope, ActorContext, ChartScope, FamilyScope, PatientScope } from './scopes';
 import { sealScope } from './seal';
 
@@ -60,29 +60,24 @@ export function requirePatient<Part extends 'params' | 'query' | 'body'>(
     async authorize(db, caller, request) {
       const { patientId } = request[part];
       const held = await loadPatientCharts(db, caller, patientId);
-      if (held.charts.length === 0) throw createPatientDeniedError();
-      return { ...held, patientId };
+      if (held.charts.length > 0) return { ...held, patientId };
+      await recordPatientRefusal(db, held, caller.operation, patientId);
+      throw createPatientDeniedError();
     },
   };
 }
 
-function isGrantOfItem(table: ChartItemTable, itemId: SQL | string): SQL {
-  return eq(
-    grants.chartId,
-    new QueryBuilder({ casing: 'snake_case' })
-      .select({ chartId: table.chartId })
-      .from(table)
-      .where(eq(table.id, itemId)),
-  );
+function selectItemChartId(table: ChartItemTable, itemId: SQL | string): SQL {
+  return sql`(select ${table.chartId} from ${table} where ${table.id} = ${itemId})`;
 }
 
 /** True when the account once held the item's chart and now holds no chart of that patient. */
-async function hasLostPatient(db: Database, { actor, now }: ActorContext, grantFilter: SQL) {
+async function hasLostPatient(db: Database, { actor, now }: ActorContext, chartId: SQL) {
   const isOwnGrant = eq(grants.accountId, actor.id);
   const formerPatientIds = db
     .select({ patientId: grants.patientId })
     .from(grants)
-    .where(and(isOwnGrant, grantFilter));
+    .where(and(isOwnGrant, eq(grants.chartId, chartId)));
   const patientGrants = await db
     .select({ isActive: isGrantActive(now) })
     .from(grants)
@@ -94,7 +89,7 @@ async function hasLostPatient(db: Database, { actor, now }: ActorContext, grantF
 export function requirePatientItem(table: ChartItemTable): AccessPolicy<ChartScope, ItemRequest> {
   const loadItemChart = defineChartLoader(
     `authorize_patient_${getTableName(table)}`,
-    isGrantOfItem(table, bind('targetId')),
+    eq(grants.chartId, selectItemChartId(table, bind('targetId'))),
   );
   return {
     audience: 'patient',
@@ -102,7 +97,9 @@ export function requirePatientItem(table: ChartItemTable): AccessPolicy<ChartSco
       const held = await loadItemChart(db, caller, params.id);
       const [chart] = held.charts;
       if (chart) return chart;
-      const isPatientLost = await hasLostPatient(db, held, isGrantOfItem(table, params.id));
+      const chartId = selectItemChartId(table, params.id);
+      await recordPatientRefusal(db, held, caller.operation, chartId);
+      const isPatientLost = await hasLostPatient(db, held, chartId);
       throw isPatientLost ? createPatientDeniedError() : createNotFoundError('id');
     },
   };

@@ -3,7 +3,11 @@ import type { Database } from '../db/database';
 import { ApiError } from '../http/api-error';
 import type { Audience, Credential } from './credentials';
 
-export type Caller = Credential & { now: Date };
+export type Caller = Credential & {
+  now: Date;
+  /** The route's method and path template, such as `GET /documents/{id}`. */
+  operation: string;
+};
 
 /** Decides whether a caller may make a request, and with which scope. It throws to refuse. */
 export interface AccessPolicy<Scope, Request = unknown> {

@@ -1,10 +1,11 @@
-import { type Page, type Role, STAFF_ROLES } from '@portal/domain';
+import { KEY_ROLES, type Page, type Role, STAFF_ROLES } from '@portal/domain';
 import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import { sessions } from '../db/schema/auth';
 import { charts } from '../db/schema/patients';
 import { practiceKeys, practices, staffMembers } from '../db/schema/practices';
+import { twoStepCredentials } from '../db/schema/two-step';
 import { bind, defineStatement } from '../db/statements';
 import { ApiError } from '../http/api-error';
 import { buildReadAudit, getReadAuditValues } from './audit';
@@ -17,6 +18,7 @@ import {
   createNotFoundError,
   type ItemRequest,
 } from './policy';
+import { recordStaffRefusal } from './refusals';
 import type { ChartScope, PracticeScope, StaffSessionScope } from './scopes';
 import { sealScope } from './seal';
 
@@ -32,11 +34,13 @@ const selectStaffMember = defineStatement((db) =>
       id: staffMembers.accountId,
       name: staffMembers.name,
       role: staffMembers.role,
+      mustEnroll: sql<boolean>`${practices.requireTwoStep} and ${twoStepCredentials.accountId} is null`,
       ...practiceScopeColumns,
     })
     .from(sessions)
     .innerJoin(staffMembers, eq(staffMembers.accountId, sessions.accountId))
     .innerJoin(practices, eq(practices.id, staffMembers.practiceId))
+    .leftJoin(twoStepCredentials, eq(twoStepCredentials.accountId, sessions.accountId))
     .where(and(isSessionCurrent, eq(staffMembers.active, true)))
     .prepare('authorize_staff_member'),
 );
@@ -47,6 +51,7 @@ const selectActiveKey = defineStatement((db) =>
       id: practiceKeys.id,
       name: practiceKeys.name,
       role: practiceKeys.role,
+      mustEnroll: sql<boolean>`false`,
       ...practiceScopeColumns,
     })
     .from(practiceKeys)
@@ -59,18 +64,24 @@ async function authorizeStaff(
   db: Database,
   caller: Caller,
   roles: readonly Role[],
+  { allowsUnenrolled = false } = {},
 ): Promise<PracticeScope> {
   if (caller.type === 'anonymous') throw createUnauthenticatedError();
   const isKey = caller.type === 'key';
   const [row] = await (isKey ? selectActiveKey(db) : selectStaffMember(db)).execute({ ...caller });
   if (!row) throw createUnauthenticatedError();
 
-  const { id, name, role, ...practice } = row;
-  if (!roles.includes(role)) {
-    throw new ApiError('role_not_permitted', `role is ${role}; expected ${roles.join(' or ')}.`);
+  const { id, name, role, mustEnroll, ...practice } = row;
+  if (mustEnroll && !allowsUnenrolled) {
+    throw new ApiError('two_step_required', 'Enroll first, with POST /staff/two-step/setup.');
   }
   const actor = { kind: isKey ? 'key' : 'staff', id, name } as const;
-  return sealScope({ actor, now: caller.now, role, ...practice });
+  const context = { actor, now: caller.now, role, ...practice };
+  if (!roles.includes(role)) {
+    await recordStaffRefusal(db, context, { action: 'refusal.role', operation: caller.operation });
+    throw new ApiError('role_not_permitted', `role is ${role}; expected ${roles.join(' or ')}.`);
+  }
+  return sealScope(context);
 }
 
 /** The caller's own practice. */
@@ -78,12 +89,19 @@ export function requireStaff(roles: readonly Role[] = STAFF_ROLES): AccessPolicy
   return { audience: 'staff', authorize: (db, caller) => authorizeStaff(db, caller, roles) };
 }
 
-/** The caller's own staff account, which a practice key does not have. */
+/** The caller's own profile, also before a required two-step enrollment. */
+export const staffProfileAccess: AccessPolicy<PracticeScope> = {
+  audience: 'staff',
+  authorize: (db, caller) => authorizeStaff(db, caller, KEY_ROLES, { allowsUnenrolled: true }),
+};
+
+/** The caller's own credentials, also before a required two-step enrollment. A key has none. */
 export const staffSessionAccess: AccessPolicy<StaffSessionScope> = {
   audience: 'staff',
   async authorize(db, caller) {
-    const scope = await authorizeStaff(db, caller, STAFF_ROLES);
+    const scope = await authorizeStaff(db, caller, STAFF_ROLES, { allowsUnenrolled: true });
     if (caller.type !== 'session') {
+      await recordStaffRefusal(db, scope, { action: 'refusal.role', operation: caller.operation });
       throw new ApiError('role_not_permitted', 'The token is a practice key; expected a session.');
     }
     return sealScope({ ...scope, sessionId: caller.sessionId });
@@ -118,8 +136,9 @@ function defineChartAuthorizer(
       practiceId: scope.practiceId,
       targetId,
     });
-    if (!item) throw createNotFoundError(parameterName);
-    return narrowToChart(scope, item.chartId);
+    if (item) return narrowToChart(scope, item.chartId);
+    await recordStaffRefusal(db, scope, { action: 'refusal.chart', operation: caller.operation });
+    throw createNotFoundError(parameterName);
   };
 }
 

@@ -5,7 +5,7 @@ export const CONVERSION_CONFIG: ConversionConfig = {
   target: 'draft-2020-12',
   typeMode: 'input',
   ignoreActions: ['check', 'partial_check', 'trim', 'to_lower_case', 'to_upper_case'],
-  // FileSchema is the only instance schema.
+  // The only instance schemas are those of a file and of a stream.
   overrideSchema: ({ valibotSchema }) =>
     valibotSchema.type === 'instance' ? { type: 'string', format: 'binary' } : undefined,
   // JSON Schema counts length in code points too.

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR_MS, SECOND_MS } from '@portal/domain';
+import { HOUR_MS } from '@portal/domain';
 import { runTaskList, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
@@ -7,13 +7,14 @@ import { createDatabase, createPool, type Database } from '../db/database';
 import type { Mailer } from '../outbound/mailer';
 import type { PushSender } from '../outbound/push-sender';
 import { deleteExpiredRows } from './cleanup';
+import { DEFAULT_JOB_TIMINGS, type JobTimings } from './job-timings';
 import { scheduleDueJobs } from './scheduler';
 import { createTasks } from './tasks';
 import { createWorkerOptions } from './worker-options';
 
-const REPEAT_DELAY_MS = 5 * SECOND_MS;
 const CLEANUP_DELAY_MS = HOUR_MS;
 const NOTICE_CONCURRENCY = 12;
+const MAIL_CONCURRENCY = 4;
 const BULK_CONCURRENCY = 4;
 
 export interface WorkerOptions {
@@ -23,6 +24,8 @@ export interface WorkerOptions {
   mailer: Mailer;
   createPushSender: (db: Database) => PushSender;
   jobEvents?: WorkerEvents;
+  jobTimings?: JobTimings;
+  workerConnectionCount?: number;
 }
 
 /** Runs jobs on a migrated database, over connections of its own. Any number of processes may. */
@@ -33,10 +36,16 @@ export function startWorkers({
   mailer,
   createPushSender,
   jobEvents,
+  jobTimings = DEFAULT_JOB_TIMINGS,
+  workerConnectionCount,
 }: WorkerOptions) {
-  const pool = createPool(databaseUrl, (error) => {
-    logger.warn({ err: error }, 'worker database connection lost');
-  });
+  const pool = createPool(
+    databaseUrl,
+    (error) => {
+      logger.warn({ err: error }, 'worker database connection lost');
+    },
+    workerConnectionCount,
+  );
   const db = createDatabase(pool);
   const tasks = createTasks({ db, clock, logger, mailer, pushSender: createPushSender(db) });
   const abortController = new AbortController();
@@ -44,7 +53,7 @@ export function startWorkers({
 
   async function repeatUntilStopped(
     runStep: () => Promise<void>,
-    delayMs = REPEAT_DELAY_MS,
+    delayMs = jobTimings.repeatDelayMs,
   ): Promise<void> {
     while (!signal.aborted) {
       await runStep().catch((error: unknown) => {
@@ -68,11 +77,13 @@ export function startWorkers({
   }
 
   // Separate pools, so that a broadcast never occupies the workers that "your turn" needs.
-  const { send_chart_notice, ...bulkTasks } = tasks;
+  const { send_chart_notice, send_chart_notice_mail, send_account_mail, ...bulkTasks } = tasks;
+  const mailTasks = { send_chart_notice_mail, send_account_mail };
   const loops = Promise.all([
     repeatUntilStopped(() => runWorkerPool({ send_chart_notice }, NOTICE_CONCURRENCY)),
+    repeatUntilStopped(() => runWorkerPool(mailTasks, MAIL_CONCURRENCY)),
     repeatUntilStopped(() => runWorkerPool(bulkTasks, BULK_CONCURRENCY)),
-    repeatUntilStopped(() => scheduleDueJobs(db, clock.now())),
+    repeatUntilStopped(() => scheduleDueJobs(db, clock.now(), jobTimings)),
     repeatUntilStopped(() => deleteExpiredRows(db, clock.now(), signal), CLEANUP_DELAY_MS),
   ]);
 

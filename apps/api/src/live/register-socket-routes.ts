@@ -3,6 +3,7 @@ import { BEARER_PROTOCOL_PREFIX, LIVE_PROTOCOL } from '@portal/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticateToken } from '../access/credentials';
 import { ApiError } from '../http/api-error';
+import { releaseOnClose } from '../http/capacity-limiter';
 import { findBearerToken, toFastifyUrl } from '../http/register-route';
 import type { Services } from '../services';
 import { forwardHints } from './forward-hints';
@@ -31,7 +32,7 @@ export async function registerSocketRoutes(
   services: Services,
   socketRoutes: SocketRoute[],
 ): Promise<void> {
-  const { db, clock, live } = services;
+  const { db, clock, live, capacityLimiter } = services;
   server.decorateRequest('topics');
   await server.register(websocket, {
     options: {
@@ -42,17 +43,19 @@ export async function registerSocketRoutes(
   });
 
   for (const route of socketRoutes) {
+    const operation = `GET ${route.path}`;
     const authorizeRequest = ({ credential, params }: FastifyRequest) =>
-      route.authorize(db, { ...credential, now: clock.now() }, params);
+      route.authorize(db, { ...credential, now: clock.now(), operation }, params);
 
     server.route({
       method: 'GET',
       url: toFastifyUrl(route.path),
-      async preHandler(request) {
+      async preHandler(request, reply) {
         const token = findSocketToken(request);
         request.credential = await authenticateToken(services, route.audience, token);
         request.topics = await authorizeRequest(request);
         if (!live.isConnected()) throw new ApiError('unavailable', 'Live hints are interrupted.');
+        releaseOnClose(reply, capacityLimiter.reserveCapacity('sockets', request.credential));
       },
       handler() {
         throw new ApiError('upgrade_required', 'This route accepts only WebSocket connections.');

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@portal/domain';
 import { uploadPdf } from '../support/documents';
-import { bookVisit, createChart, createInviteCode } from '../support/factories';
+import {
+  bookVisit,
+  createChart,
+  createEmail,
+  createInviteCode,
+  findGrant,
+  linkNewChart,
+  PASSWORD,
+} from '../support/factories';
 import { MARKER } from './victim';
 
 // A case has:
@@ -19,11 +27,11 @@ function defineCaseType(statuses) {
   });
 }
 
-function definePatientCaseType(otherFamily, revokedGuardian) {
+export function definePatientCaseType(otherFamily, revokedGuardian) {
   return defineCaseType({ stranger: 401, otherFamily, revokedGuardian, otherStaff: 401 });
 }
 
-function defineStaffCaseType(otherStaff) {
+export function defineStaffCaseType(otherStaff) {
   return defineCaseType({ stranger: 401, otherFamily: 401, revokedGuardian: 401, otherStaff });
 }
 
@@ -31,6 +39,8 @@ function defineStaffCaseType(otherStaff) {
 export const definePatientCase = definePatientCaseType(403, 403);
 /** The request names an item of a chart. */
 export const definePatientItemCase = definePatientCaseType(404, 403);
+/** The request names an item of a chart that no intruder has ever held. */
+export const defineOwnRecordItemCase = definePatientCaseType(404, 404);
 /** Any account may ask, and receives only its own or public data. */
 export const defineAccountCase = definePatientCaseType(200, 200);
 /** Any account may ask, changes only its own data, and receives no body. */
@@ -67,13 +77,19 @@ export const buildChartRequest = ({ patientId }) => ({ params: { id: patientId }
 export const buildThreadRequest = ({ threadId }) => ({ params: { id: threadId } });
 
 /** Returns a builder for a request on a new visit, after the patient's `priorAction` on it. */
-export function defineVisitRequest({ startsInMs = DAY_MS, priorAction, body } = {}) {
+export function defineVisitRequest({
+  startsInMs = DAY_MS,
+  priorAction,
+  priorStaffAction,
+  body,
+} = {}) {
   return async ({ clinic, account, patientId }) => {
     const { id } = await bookVisit(clinic, patientId, startsInMs, {
       reason: MARKER,
       allowOverlap: true,
     });
     if (priorAction) await account.post(`/appointments/${id}/${priorAction}`);
+    if (priorStaffAction) await clinic.staff.post(`/staff/appointments/${id}/${priorStaffAction}`);
     return { params: { id }, body };
   };
 }
@@ -94,6 +110,20 @@ export async function buildDayCancellationRequest({ clinic, patientId }) {
 export async function buildDocumentRequest({ clinic, patientId }) {
   const { id } = await uploadPdf(clinic, patientId, `%PDF-1.4 ${MARKER} ${randomUUID()}`);
   return { params: { id } };
+}
+
+/** Gives the victim's account an adult chart of its own, which a caregiver also holds. */
+export async function buildOwnRecordRequest({ clinic, account }) {
+  const { chartId, patient } = await linkNewChart(clinic, account, {
+    firstName: randomUUID(),
+    lastName: MARKER,
+    dateOfBirth: '1985-04-12',
+  });
+  const inviteCode = await createInviteCode(clinic, chartId, 'dependent');
+  const email = `${MARKER}-${createEmail()}`;
+  await clinic.api.createClient().post('/auth/signup', { email, password: PASSWORD, inviteCode });
+  const grant = await findGrant(clinic, { email }, chartId);
+  return { params: { id: grant.id }, query: { patientId: patient.id } };
 }
 
 export async function createSiblingCode({ clinic }) {

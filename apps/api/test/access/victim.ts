@@ -24,7 +24,7 @@ export const MARKED_DEMOGRAPHICS = {
 };
 
 /** A patient with data in every list. A feature that adds a list adds an item to it here. */
-async function createVictim(api) {
+export async function createVictim(api) {
   const clinic = await createClinic(api);
   const manager = await createStaffMember(clinic, { role: 'manager' });
   const account = await createAccount(clinic, {
@@ -81,8 +81,9 @@ export async function readVictimState(victim) {
       `select content from (${allRows}) all_rows where content like any($1) order by content`,
       [patterns],
     ),
-    auditCount: await api.queryRows('select count(*) from audit_events where chart_id = $1', [
-      patientId,
-    ]),
+    auditCount: await api.queryRows(
+      `select count(*) from audit_events where chart_id = $1 and category <> 'refusal'`,
+      [patientId],
+    ),
   };
 }

@@ -4,6 +4,7 @@ import { failWith } from '../fields/field-errors';
 import { createIntegerSchema } from '../fields/numbers';
 import { IdSchema } from '../fields/text';
 import { PageQuerySchema } from '../http/pagination';
+import { ReachabilitySchema } from '../notifications/reachability';
 import { ChartSchema } from '../patients/schemas';
 import {
   APPOINTMENT_STATUSES,
@@ -19,6 +20,7 @@ const MAX_VISITS_PER_DAY_CANCELLATION = 500;
 export const StaffAppointmentSchema = v.object({
   ...AppointmentSchema.entries,
   patient: ChartSchema,
+  reachability: ReachabilitySchema,
   overdue: v.pipe(v.boolean(), v.description('The request is unanswered and its time has passed.')),
   preregChangeCount: v.pipe(
     v.number(),
@@ -66,6 +68,12 @@ export const SchedulingSchema = v.object({
   ...StaffActionSchema.entries,
 });
 export type Scheduling = v.InferOutput<typeof SchedulingSchema>;
+
+export const ReopeningSchema = v.object({
+  allowOverlap: SlotSchema.entries.allowOverlap,
+  ...StaffActionSchema.entries,
+});
+export type Reopening = v.InferOutput<typeof ReopeningSchema>;
 
 export const AppointmentCountsSchema = v.object({
   openRequests: v.number(),

@@ -21,6 +21,7 @@ export const NOTICE_ROUTING = {
   document: { type: 'document', category: 'documents' },
   broadcast: { type: 'broadcast', category: 'alerts' },
   urgent_broadcast: { type: 'broadcast', category: null },
+  grant_ending: { type: 'grant', category: null },
 } as const satisfies Record<string, NoticeRouting>;
 export type NoticeKind = keyof typeof NOTICE_ROUTING;
 
@@ -65,5 +66,9 @@ export const NOTICE_WORDING: Record<NoticeKind, { title: string; body: string }>
   urgent_broadcast: {
     title: 'Urgent alert',
     body: 'There is an urgent health alert. Open the app to read it now.',
+  },
+  grant_ending: {
+    title: 'Your access ends soon',
+    body: 'Your access to a record ends soon. Open the app for the date and what to do.',
   },
 };

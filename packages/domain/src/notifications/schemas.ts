@@ -12,6 +12,7 @@ export const PushDataSchema = v.object({
     'message',
     'document',
     'broadcast',
+    'grant',
   ]),
   id: v.string(),
   patientId: v.string(),

@@ -4,19 +4,26 @@ import { ALLOWED, type Verdict } from '../verdict';
 import { ADULT_AGE } from './adult-age';
 import type { Relationship } from './schemas';
 
-export interface GuardianshipTerms {
+export interface AgeTerms {
   dateOfBirth: string;
   timeZone: string;
+}
+
+export interface GuardianshipTerms extends AgeTerms {
   /** The age at which the practice ends `child` grants. */
   childAccessEndAge: number;
 }
 
-function getBirthdayInstant(terms: GuardianshipTerms, age: number): string {
+function getBirthdayInstant(terms: AgeTerms, age: number): string {
   return getStartOfDay(getBirthday(terms.dateOfBirth, age), terms.timeZone);
 }
 
+export function isAdult(terms: AgeTerms, now: Date): boolean {
+  return now >= new Date(getBirthdayInstant(terms, ADULT_AGE));
+}
+
 export function getDefaultRelationship(terms: GuardianshipTerms, now: Date): Relationship {
-  return now < new Date(getBirthdayInstant(terms, ADULT_AGE)) ? 'child' : 'self';
+  return isAdult(terms, now) ? 'self' : 'child';
 }
 
 /** Returns null for a grant that lasts until it is revoked. */

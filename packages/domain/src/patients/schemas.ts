@@ -3,6 +3,7 @@ import { InstantSchema, PlainDateSchema } from '../fields/dates';
 import { createIntegerSchema } from '../fields/numbers';
 import { createTextSchema, NameSchema, SearchTextSchema } from '../fields/text';
 import { PageQuerySchema } from '../http/pagination';
+import { ReachabilitySchema } from '../notifications/reachability';
 import { PracticeSchema } from '../practices/schemas';
 import { InviteCodeSchema } from './invite-code';
 
@@ -19,6 +20,15 @@ export const PatientSchema = v.object({
   relationship: RelationshipSchema,
   practiceIds: v.array(v.string()),
   practices: v.array(PracticeSchema),
+  ownRecord: v.optional(
+    v.pipe(v.boolean(), v.description('True for an adult with a `self` grant, otherwise absent.')),
+  ),
+  endingGrants: v.optional(
+    v.pipe(
+      v.array(v.object({ practiceId: v.string(), endsAt: InstantSchema })),
+      v.description('The `child` grants that end within 30 days. Absent when there are none.'),
+    ),
+  ),
 });
 export type Patient = v.InferOutput<typeof PatientSchema>;
 
@@ -40,6 +50,7 @@ export const ChartDetailsSchema = v.object({
   threadId: v.string(),
   timeZone: v.string(),
   childAccessEndAge: v.number(),
+  reachability: ReachabilitySchema,
 });
 export type ChartDetails = v.InferOutput<typeof ChartDetailsSchema>;
 

@@ -1,6 +1,16 @@
-import { REMINDER_KINDS } from '@portal/domain';
+import { type NoticeKind, REMINDER_KINDS } from '@portal/domain';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+} from 'drizzle-orm/pg-core';
 import { id, instant, isOneOf } from '../columns';
 import { appointments } from './appointments';
 import { accounts, sessions } from './auth';
@@ -68,6 +78,27 @@ export const pushTickets = pgTable(
     index('push_tickets_awaiting_receipt')
       .on(table.receiptDueAt)
       .where(sql`${table.receiptDueAt} is not null`),
+  ],
+);
+
+/** A notice whose mail job exists. The primary key keeps a retry from enqueuing a second one. */
+export const noticeMails = pgTable(
+  'notice_mails',
+  {
+    accountId: id()
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    /** The id of the broadcast, or of the chart notice's job. */
+    noticeId: id().notNull(),
+    kind: text().$type<NoticeKind>().notNull(),
+    chartId: id(),
+    createdAt: instant().notNull(),
+    /** For a throttled kind: the time of the latest attempt to send it. */
+    attemptedAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.noticeId] }),
+    index('notice_mails_by_age').on(table.createdAt),
   ],
 );
 

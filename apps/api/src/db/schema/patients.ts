@@ -101,12 +101,17 @@ export const grants = pgTable(
     relationship: text({ enum: RELATIONSHIPS }).notNull(),
     createdAt: instant().notNull(),
     endsAt: instant(),
+    /** The `endsAt` of which the account was notified. A changed end is notified again. */
+    notifiedEndsAt: instant(),
     revokedAt: instant(),
   },
   (table) => [
     createChartForeignKey('grants_chart', table),
     index('grants_by_account').on(table.accountId),
     index('grants_by_chart').on(table.chartId),
+    index('grants_by_end')
+      .on(table.endsAt)
+      .where(sql`${table.endsAt} is not null and ${table.revokedAt} is null`),
     uniqueIndex('grants_one_per_chart')
       .on(table.chartId, table.accountId)
       .where(sql`${table.revokedAt} is null`),

@@ -19,6 +19,7 @@ import { practices } from '../../db/schema/practices';
 import { preregistrations } from '../../db/schema/preregistration';
 import { providers } from '../../db/schema/providers';
 import { getOnlyRow } from '../../db/statements';
+import { selectReachability } from '../notifications/reachability';
 import { chartColumns } from '../patients/charts';
 import { appointmentColumns, newestFirst } from './queries';
 
@@ -57,6 +58,7 @@ export async function readStaffAppointmentPage(
       .select({
         ...appointmentColumns,
         ...staffOnlyColumns,
+        reachability: selectReachability(scope.now),
         patientId: appointments.chartId,
         position: keyset.position,
       })
@@ -98,7 +100,7 @@ export async function toStaffAppointment(
   appointment: Appointment,
 ): Promise<StaffAppointment> {
   const rows = await db
-    .select(staffOnlyColumns)
+    .select({ ...staffOnlyColumns, reachability: selectReachability(scope.now) })
     .from(appointments)
     .innerJoin(charts, eq(charts.id, appointments.chartId))
     .where(and(eq(appointments.id, appointment.id), eq(appointments.chartId, scope.chartId)));

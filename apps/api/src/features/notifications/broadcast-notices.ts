@@ -1,7 +1,8 @@
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, not, type SQL, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import type { Database } from '../../db/database';
 import { broadcasts } from '../../db/schema/alerts';
+import { sessions } from '../../db/schema/auth';
 import { devices } from '../../db/schema/notifications';
 import { grants } from '../../db/schema/patients';
 import { getOnlyRow } from '../../db/statements';
@@ -10,13 +11,25 @@ import { enqueueBatchJobs } from '../../jobs/queue';
 import { deliverNotice } from './deliver-notice';
 import { JOB_PRIORITIES } from './job-priorities';
 import { getDefaultExpiry } from './notice-expiry';
-import { selectRecipients } from './recipients';
+import { buildNoticeMail, enqueueNoticeMails } from './notice-mails';
+import { hasPushDevice } from './reachability';
+import { selectMailRecipients, selectRecipients } from './recipients';
 
 /** One request to the push service. */
-const DEVICES_PER_JOB = 100;
+const RECIPIENTS_PER_JOB = 100;
+const PRIORITIES = {
+  urgent_broadcast: {
+    batch: JOB_PRIORITIES.urgentBroadcast,
+    mail: JOB_PRIORITIES.urgentBroadcastMail,
+  },
+  broadcast: { batch: JOB_PRIORITIES.broadcast, mail: JOB_PRIORITIES.broadcastMail },
+};
 
-/** `ids` are the session ids of the devices. */
+/** `ids` are the session ids of devices for pushes, and account ids for mail. */
 export const BroadcastBatchSchema = v.object({ broadcastId: v.string(), ids: v.array(v.string()) });
+type BroadcastBatch = v.InferOutput<typeof BroadcastBatchSchema>;
+
+export const BroadcastMailSchema = v.object({ broadcastId: v.string(), accountId: v.string() });
 
 async function loadBroadcastNotice(db: Database, broadcastId: string) {
   const { practiceId, severity, publishedAt, expiresAt, retractedAt } = getOnlyRow(
@@ -30,38 +43,83 @@ async function loadBroadcastNotice(db: Database, broadcastId: string) {
   return { kind, grantFilter, publishedAt, expiresAt, retractedAt } as const;
 }
 
-/** Fans out in one statement. Call it in the transaction that inserts the broadcast. */
+/** Fans out in one statement per channel. Call it in the transaction that inserts the broadcast. */
 export async function enqueueBroadcastNotices(
   transaction: Database,
   broadcastId: string,
 ): Promise<void> {
   const { kind, grantFilter, publishedAt } = await loadBroadcastNotice(transaction, broadcastId);
-  const recipients = selectRecipients(transaction, kind, new Date(publishedAt), grantFilter);
+  const now = new Date(publishedAt);
+  const batchOptions = {
+    priority: PRIORITIES[kind].batch,
+    batchSize: RECIPIENTS_PER_JOB,
+    payload: { broadcastId },
+  };
+  const pushRecipients = selectRecipients(transaction, kind, now, grantFilter);
   await enqueueBatchJobs(
     transaction,
-    {
-      task: 'send_broadcast_batch',
-      priority: JOB_PRIORITIES[kind === 'urgent_broadcast' ? 'urgentBroadcast' : 'broadcast'],
-      batchSize: DEVICES_PER_JOB,
-      payload: { broadcastId },
-    },
-    sql`select session_id from ${recipients} as recipients`,
+    { ...batchOptions, task: 'send_broadcast_batch' },
+    sql`select session_id from ${pushRecipients} as recipients`,
   );
+  const mailFilter = and(grantFilter, not(hasPushDevice(now)));
+  const mailRecipients = selectMailRecipients(transaction, kind, now, mailFilter);
+  await enqueueBatchJobs(
+    transaction,
+    { ...batchOptions, task: 'enqueue_broadcast_mails' },
+    sql`select account_id from ${mailRecipients} as recipients`,
+  );
+}
+
+async function enqueueMails(context: JobContext, broadcastId: string, accountFilter: SQL) {
+  const { kind, grantFilter } = await loadBroadcastNotice(context.db, broadcastId);
+  await enqueueNoticeMails(context, {
+    notice: { noticeId: broadcastId, kind },
+    recipientFilter: and(grantFilter, accountFilter),
+    jobOptions: { task: 'send_broadcast_mail', priority: PRIORITIES[kind].mail },
+    payload: { broadcastId },
+  });
 }
 
 export async function sendBroadcastBatch(
   context: JobContext,
-  { broadcastId, ids }: v.InferOutput<typeof BroadcastBatchSchema>,
+  { broadcastId, ids }: BroadcastBatch,
 ): Promise<void> {
   const { db, now } = context;
   const { kind, grantFilter, expiresAt, retractedAt } = await loadBroadcastNotice(db, broadcastId);
   if (retractedAt !== null) return;
   const defaultExpiry = getDefaultExpiry(now);
-  await deliverNotice(context, {
-    kind,
-    id: broadcastId,
-    expiresAt: expiresAt !== null && expiresAt < defaultExpiry ? expiresAt : defaultExpiry,
-    priority: 'bulk',
-    recipientFilter: and(grantFilter, inArray(devices.sessionId, ids)),
-  });
+  try {
+    await deliverNotice(context, {
+      kind,
+      id: broadcastId,
+      expiresAt: expiresAt !== null && expiresAt < defaultExpiry ? expiresAt : defaultExpiry,
+      priority: 'bulk',
+      recipientFilter: and(grantFilter, inArray(devices.sessionId, ids)),
+    });
+  } finally {
+    // For the accounts whose last token was just rejected.
+    const accountIds = db
+      .select({ accountId: sessions.accountId })
+      .from(sessions)
+      .where(inArray(sessions.id, ids));
+    await enqueueMails(context, broadcastId, inArray(grants.accountId, accountIds));
+  }
+}
+
+export function enqueueBroadcastMails(
+  context: JobContext,
+  { broadcastId, ids }: BroadcastBatch,
+): Promise<void> {
+  return enqueueMails(context, broadcastId, inArray(grants.accountId, ids));
+}
+
+export async function sendBroadcastMail(
+  { db, mailer, now }: JobContext,
+  { broadcastId, accountId }: v.InferOutput<typeof BroadcastMailSchema>,
+): Promise<void> {
+  const { kind, grantFilter, expiresAt, retractedAt } = await loadBroadcastNotice(db, broadcastId);
+  if (retractedAt !== null || (expiresAt !== null && new Date(expiresAt) <= now)) return;
+  const filter = and(grantFilter, eq(grants.accountId, accountId));
+  const [recipient] = await selectMailRecipients(db, kind, now, filter);
+  if (recipient) await mailer.sendMail(buildNoticeMail(kind, recipient.email));
 }

@@ -22,5 +22,13 @@ export const ChartNoticeSchema = v.variant('kind', [
   }),
   v.object({ kind: v.literal('message'), ...itemEntries, messageId: v.string() }),
   v.object({ kind: v.literal('document'), ...itemEntries }),
+  v.object({ kind: v.literal('grant_ending'), ...itemEntries }),
 ]);
 export type ChartNotice = v.InferOutput<typeof ChartNoticeSchema>;
+
+export const ChartNoticeMailSchema = v.object({
+  notice: ChartNoticeSchema,
+  noticeId: v.string(),
+  accountId: v.string(),
+});
+export type ChartNoticeMail = v.InferOutput<typeof ChartNoticeMailSchema>;

@@ -1,16 +1,18 @@
 import {
   addMilliseconds,
   DAY_MS,
+  getGrantNoticeCutoff,
   HOUR_MS,
   LATE_ARRIVAL_LIMIT_MS,
   listReminders,
   NOTICE_ROUTING,
 } from '@portal/domain';
-import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, lte } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
 import { documents } from '../../db/schema/documents';
 import { messages } from '../../db/schema/messages';
+import { grants } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
 import { getOnlyRow } from '../../db/statements';
 import type { ChartNotice } from './chart-notice-schema';
@@ -18,7 +20,7 @@ import type { ChartNotice } from './chart-notice-schema';
 const DEFAULT_TTL_MS = 3 * DAY_MS;
 const YOUR_TURN_TTL_MS = HOUR_MS;
 
-type AppointmentNotice = Exclude<ChartNotice, { kind: 'message' | 'document' }>;
+type AppointmentNotice = Exclude<ChartNotice, { kind: 'message' | 'document' | 'grant_ending' }>;
 
 /** For a notice whose item has no deadline of its own. */
 export function getDefaultExpiry(now: Date): string {
@@ -55,9 +57,10 @@ async function findAppointmentNoticeExpiry(db: Database, notice: AppointmentNoti
     case 'appointment_change_refused':
       return refusedChange ? bookingExpiry : undefined;
     case 'appointment_declined':
-    case 'appointment_cancelled':
-      // Both statuses are final.
       return getDefaultExpiry(now);
+    case 'appointment_cancelled':
+      // Staff may have undone a no-show since the notice was enqueued.
+      return status === 'cancelled' ? getDefaultExpiry(now) : undefined;
     case 'your_turn':
       return status === 'checked_in' && calledAt
         ? addMilliseconds(calledAt, YOUR_TURN_TTL_MS)
@@ -79,6 +82,11 @@ export async function findNoticeExpiry(
   if (notice.kind === 'document') {
     const isDocument = eq(documents.id, notice.id);
     const rowCount = await db.$count(documents, and(isDocument, isNull(documents.retractedAt)));
+    return rowCount > 0 ? getDefaultExpiry(now) : undefined;
+  }
+  if (notice.kind === 'grant_ending') {
+    const isEnding = lte(grants.endsAt, getGrantNoticeCutoff(now));
+    const rowCount = await db.$count(grants, and(eq(grants.id, notice.id), isEnding));
     return rowCount > 0 ? getDefaultExpiry(now) : undefined;
   }
   return findAppointmentNoticeExpiry(db, notice, now);

@@ -2,15 +2,25 @@ import { NOTICE_ROUTING, type NoticeKind } from '@portal/domain';
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 import { isGrantActive } from '../../access/active-grant';
 import type { Database } from '../../db/database';
-import { sessions } from '../../db/schema/auth';
+import { accounts, sessions } from '../../db/schema/auth';
 import { devices, notificationPrefs } from '../../db/schema/notifications';
 import { grants } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
+import { hasVerifiedEmail } from './reachability';
+
+/** The grant is active, its practice licensed and the account's toggle on. */
+function isNoticeAllowed(kind: NoticeKind, now: Date) {
+  const { category } = NOTICE_ROUTING[kind];
+  return and(
+    isGrantActive(now),
+    eq(practices.subscribed, true),
+    category ? sql`${notificationPrefs[category]} is not false` : undefined,
+  );
+}
 
 /**
- * Selects each device that may receive a notice at `now`, once: its session is current, its grant
- * active, the practice licensed and the toggle on. `filter` may refer to `grants` and `devices`.
- * Of an account's matching grants, the oldest gives the `patientId`.
+ * Selects each device with a current session that may receive a notice at `now`, once. `filter` may
+ * refer to `grants` and `devices`. Of an account's matching grants, the oldest gives `patientId`.
  */
 export function selectRecipients(
   db: Database,
@@ -18,7 +28,6 @@ export function selectRecipients(
   now: Date,
   filter: SQL | undefined,
 ) {
-  const { category } = NOTICE_ROUTING[kind];
   return db
     .selectDistinctOn([devices.sessionId], {
       sessionId: devices.sessionId,
@@ -30,14 +39,22 @@ export function selectRecipients(
     .innerJoin(sessions, eq(sessions.accountId, grants.accountId))
     .innerJoin(devices, eq(devices.sessionId, sessions.id))
     .leftJoin(notificationPrefs, eq(notificationPrefs.accountId, grants.accountId))
-    .where(
-      and(
-        filter,
-        isGrantActive(now),
-        eq(practices.subscribed, true),
-        gt(sessions.expiresAt, now.toISOString()),
-        category ? sql`${notificationPrefs[category]} is not false` : undefined,
-      ),
-    )
+    .where(and(filter, isNoticeAllowed(kind, now), gt(sessions.expiresAt, now.toISOString())))
     .orderBy(devices.sessionId, grants.createdAt, grants.id);
+}
+
+/** The same for accounts with a verified address. `filter` may refer to `grants` and `accounts`. */
+export function selectMailRecipients(
+  db: Database,
+  kind: NoticeKind,
+  now: Date,
+  filter: SQL | undefined,
+) {
+  return db
+    .selectDistinct({ accountId: grants.accountId, email: accounts.email })
+    .from(grants)
+    .innerJoin(practices, eq(practices.id, grants.practiceId))
+    .innerJoin(accounts, eq(accounts.id, grants.accountId))
+    .leftJoin(notificationPrefs, eq(notificationPrefs.accountId, grants.accountId))
+    .where(and(filter, isNoticeAllowed(kind, now), hasVerifiedEmail));
 }

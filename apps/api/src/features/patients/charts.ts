@@ -6,6 +6,7 @@ import { threads } from '../../db/schema/messages';
 import { charts } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
 import { getOnlyRow } from '../../db/statements';
+import { selectReachability } from '../notifications/reachability';
 
 export const chartColumns = {
   id: charts.id,
@@ -24,6 +25,7 @@ export async function getChart(db: Database, scope: ChartScope): Promise<ChartDe
         threadId: threads.id,
         timeZone: practices.timeZone,
         childAccessEndAge: practices.childAccessEndAge,
+        reachability: selectReachability(scope.now),
       })
       .from(charts)
       .innerJoin(practices, eq(practices.id, charts.practiceId))

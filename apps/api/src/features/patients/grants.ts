@@ -11,7 +11,11 @@ import { getAccessTopic } from '../../live/topics';
 import type { Services } from '../../services';
 import { deleteUnusedInvites } from './revoke-invites';
 
-const oldestFirst = defineKeyset('asc', [grants.createdAt, 'timestamptz'], [grants.id, 'text']);
+export const oldestFirst = defineKeyset(
+  'asc',
+  [grants.createdAt, 'timestamptz'],
+  [grants.id, 'text'],
+);
 
 export function listGrants(
   db: Database,

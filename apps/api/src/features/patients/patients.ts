@@ -1,4 +1,10 @@
-import type { Page, PageQuery, Patient } from '@portal/domain';
+import {
+  getGrantNoticeCutoff,
+  isRecordOwner,
+  type Page,
+  type PageQuery,
+  type Patient,
+} from '@portal/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import { isGrantActive } from '../../access/active-grant';
 import { isInvalidInviteError } from '../../access/invite-access';
@@ -25,6 +31,7 @@ const selectPatientCharts = defineStatement((db) =>
       lastName: charts.lastName,
       dateOfBirth: charts.dateOfBirth,
       relationship: grants.relationship,
+      endsAt: grants.endsAt,
       practice: practiceColumns,
     })
     .from(grants)
@@ -39,10 +46,19 @@ const selectPatientCharts = defineStatement((db) =>
 async function loadPatients(db: Database, { actor, now }: FamilyScope): Promise<Patient[]> {
   const rows = await selectPatientCharts(db).execute({ accountId: actor.id, now });
   const patientsById = new Map<string, Patient>();
-  for (const { practice, ...person } of rows) {
-    const patient = patientsById.get(person.id) ?? { ...person, practiceIds: [], practices: [] };
+  const noticeCutoff = getGrantNoticeCutoff(now);
+  for (const { practice, endsAt, ...person } of rows) {
+    const patient: Patient = patientsById.get(person.id) ?? {
+      ...person,
+      practiceIds: [],
+      practices: [],
+    };
     patient.practiceIds.push(practice.id);
     patient.practices.push(practice);
+    if (isRecordOwner({ ...person, timeZone: practice.timeZone }, now)) patient.ownRecord = true;
+    if (endsAt !== null && endsAt <= noticeCutoff) {
+      patient.endingGrants = [...(patient.endingGrants ?? []), { practiceId: practice.id, endsAt }];
+    }
     patientsById.set(person.id, patient);
   }
   return [...patientsById.values()];

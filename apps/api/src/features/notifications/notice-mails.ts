@@ -1,0 +1,45 @@
+import { NOTICE_WORDING, type NoticeKind } from '@portal/domain';
+import { and, not, type SQL } from 'drizzle-orm';
+import { noticeMails } from '../../db/schema/notifications';
+import type { JobContext } from '../../jobs/job-context';
+import { enqueueJobs, type JobOptions } from '../../jobs/queue';
+import type { Mail } from '../../outbound/mailer';
+import { hasPushDevice } from './reachability';
+import { selectMailRecipients } from './recipients';
+
+interface MailFanOut {
+  notice: Pick<typeof noticeMails.$inferInsert, 'noticeId' | 'kind' | 'chartId'>;
+  recipientFilter: SQL | undefined;
+  jobOptions: JobOptions;
+  /** Each job receives it with its `accountId`. */
+  payload: object;
+}
+
+/**
+ * Adds one job per recipient without a push device, so that a failing mailbox delays no other.
+ * Idempotent for one `noticeId`.
+ */
+export async function enqueueNoticeMails(
+  { db, now }: JobContext,
+  { notice, recipientFilter, jobOptions, payload }: MailFanOut,
+): Promise<void> {
+  const filter = and(recipientFilter, not(hasPushDevice(now)));
+  const recipients = await selectMailRecipients(db, notice.kind, now, filter);
+  if (recipients.length === 0) return;
+
+  const createdAt = now.toISOString();
+  await db.transaction(async (transaction) => {
+    const insertedRows = await transaction
+      .insert(noticeMails)
+      .values(recipients.map(({ accountId }) => ({ ...notice, accountId, createdAt })))
+      .onConflictDoNothing()
+      .returning({ accountId: noticeMails.accountId });
+    const payloads = insertedRows.map(({ accountId }) => ({ ...payload, accountId }));
+    await enqueueJobs(transaction, jobOptions, payloads);
+  });
+}
+
+export function buildNoticeMail(kind: NoticeKind, email: string): Mail {
+  const { title, body } = NOTICE_WORDING[kind];
+  return { to: email, subject: title, text: body };
+}
