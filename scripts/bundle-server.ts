@@ -2,18 +2,32 @@ import { build } from 'esbuild';
 import apiPackage from '../apps/api/package.json';
 
 /**
- * Inlines the workspace packages, which are TypeScript source. `outputDirectory` must be two levels
- * below apps/api, from where the bundle resolves its npm packages and the migrations.
+ * The workspace packages are TypeScript source. The others consist of hundreds of modules, which
+ * Node is slow to load one by one.
  */
-export async function bundleServer(outputDirectory: string): Promise<void> {
+const INLINED_PACKAGES = [
+  '@portal/domain',
+  '@fastify/static',
+  '@fastify/swagger',
+  'drizzle-orm',
+  'fast-json-stringify',
+  'fastify',
+];
+/** Inlined CommonJS code calls `require`, which an ES module lacks. */
+const REQUIRE_DEFINITION = `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`;
+
+/** `outputDirectory` must be two levels below apps/api, whose packages and migrations it uses. */
+export async function bundleServer(outputDirectory: string, entryPoint = 'apps/api/src/main.ts'): Promise<void> {
+  const dependencyNames = Object.keys(apiPackage.dependencies);
   await build({
-    entryPoints: ['apps/api/src/main.ts'],
+    entryPoints: [entryPoint],
     outdir: outputDirectory,
     bundle: true,
     splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(apiPackage.dependencies).filter((name) => !name.startsWith('@portal/')),
+    external: dependencyNames.filter((name) => !INLINED_PACKAGES.includes(name)),
+    banner: { js: REQUIRE_DEFINITION },
   });
 }

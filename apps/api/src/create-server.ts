@@ -7,6 +7,7 @@ import { registerApiReference } from './http/api-reference';
 import { drainConnectionsOnClose } from './http/drain-connections';
 import { closeMalformedConnection, sendProblem } from './http/error-handler';
 import { registerJsonBodyParser } from './http/json-body';
+import { createLazySerializer } from './http/lazy-serializer';
 import { buildOpenApiDocument } from './http/openapi';
 import { registerRoute } from './http/register-route';
 import { DEFAULT_HEADERS } from './http/security-headers';
@@ -55,6 +56,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   server.decorateRequest('credential');
   registerJsonBodyParser(server);
+  server.setSerializerCompiler(createLazySerializer);
   server.setErrorHandler(sendProblem);
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches this method and path.');
@@ -82,7 +84,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     });
   }
   await registerSocketRoutes(server, services, socketRoutes);
-  await registerApiReference(server, buildOpenApiDocument(routes, socketRoutes));
+  await registerApiReference(server, () => buildOpenApiDocument(routes, socketRoutes));
   for (const route of routes) registerRoute(server, services, route);
   if (options.webAppDirectories) registerWebApps(server, options.webAppDirectories);
   return server;

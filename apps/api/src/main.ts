@@ -14,6 +14,9 @@ await runCommand(async () => {
   const settings = parseProductionSettings(process.env);
   const logger = createLogger(settings.LOG_LEVEL);
   exitOnUncaughtError(logger);
+  if (settings.PUBLIC_URL.startsWith('https:') && settings.TRUSTED_PROXIES.length === 0) {
+    logger.warn('TRUSTED_PROXIES is unset, so all clients share the rate limits of the proxy');
+  }
   await assertProductionDatabase(settings.DATABASE_URL);
   const mailFrom = settings.MAIL_FROM ?? `no-reply@${new URL(settings.PUBLIC_URL).hostname}`;
   await startServer({

@@ -1,17 +1,23 @@
-import swagger, { type StaticDocumentSpec } from '@fastify/swagger';
+import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import type { FastifyInstance } from 'fastify';
 import { PAGE_HEADERS } from './security-headers';
 
 /** Serves the OpenAPI document, and an interactive page on it that loads nothing from outside. */
-export async function registerApiReference(server: FastifyInstance, document: object) {
-  server.get('/openapi.json', () => document);
+export async function registerApiReference(server: FastifyInstance, buildDocument: () => object) {
+  // Built on the first request, to keep it out of the start.
+  let document: object | undefined;
+  const getDocument = () => (document ??= buildDocument());
+
+  server.get('/openapi.json', getDocument);
+  // The page requires this plugin, and gets its document from `transformSpecification`.
   await server.register(swagger, {
     mode: 'static',
-    specification: { document: document as StaticDocumentSpec['document'] },
+    specification: { document: { openapi: '3.1.0', info: { title: '', version: '' }, paths: {} } },
   });
   await server.register(swaggerUi, {
     routePrefix: '/docs',
+    transformSpecification: getDocument,
     theme: { title: 'API reference' },
     uiHooks: {
       onRequest(_request, reply, done) {
