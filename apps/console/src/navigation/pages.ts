@@ -5,8 +5,10 @@ import {
   Clock,
   ClipboardCheck,
   type LucideIcon,
+  ScrollText,
   Settings,
   MessageCircle,
+  UserRound,
   Users,
 } from 'lucide-react';
 import type { ComponentType } from 'react';
@@ -76,6 +78,19 @@ export const PAGES: ConsolePage[] = [
     icon: Settings,
     loadComponent: async () => (await import('../features/practices/practice-page')).PracticePage,
     requiredRole: 'manager',
+  },
+  {
+    path: 'audit',
+    label: 'Audit trail',
+    icon: ScrollText,
+    loadComponent: async () => (await import('../features/audit/audit-page')).AuditPage,
+    requiredRole: 'manager',
+  },
+  {
+    path: 'account',
+    label: 'My account',
+    icon: UserRound,
+    loadComponent: async () => (await import('../features/account/account-page')).AccountPage,
   },
 ];
 

@@ -6,7 +6,13 @@ import type { ScreenName, ScreenParams } from './screen-params';
 const PATHS: Record<ScreenName, string> = {
   SignIn: 'sign-in',
   CreateAccount: 'create-account',
+  ForgotPassword: 'forgot-password',
   Settings: 'settings',
+  TwoStep: 'settings/two-step',
+  AccountEmail: 'settings/email',
+  ChangePassword: 'settings/password',
+  Devices: 'settings/devices',
+  DeleteAccount: 'delete-account',
   AddPatient: 'patients/add',
   Home: '',
   PatientSwitcher: 'patients',
@@ -25,6 +31,8 @@ const PATHS: Record<ScreenName, string> = {
   Alerts: 'alerts',
   Alert: 'alerts/:alertId',
   DiscountCard: 'discount-card',
+  RecordViews: 'record-views',
+  RecordAccess: 'record-access',
 };
 
 export function createLinkingOptions({

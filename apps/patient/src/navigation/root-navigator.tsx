@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
+import { ChangePasswordScreen } from '../features/account/change-password-screen';
+import { DeleteAccountScreen } from '../features/account/delete-account-screen';
+import { DevicesScreen } from '../features/account/devices-screen';
+import { EmailScreen } from '../features/account/email-screen';
+import { ForgotPasswordScreen } from '../features/account/forgot-password-screen';
 import { AlertScreen } from '../features/alerts/alert-screen';
 import { AlertsScreen } from '../features/alerts/alerts-screen';
 import { AppointmentScreen } from '../features/appointments/appointment-screen';
@@ -7,11 +12,13 @@ import { AppointmentsScreen } from '../features/appointments/appointments-screen
 import { CheckInScreen } from '../features/appointments/check-in-screen';
 import { RequestAppointmentScreen } from '../features/appointments/request/request-appointment-screen';
 import { RescheduleScreen } from '../features/appointments/request/reschedule-screen';
+import { RecordViewsScreen } from '../features/audit/record-views-screen';
 import { CreateAccountScreen } from '../features/auth/create-account-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { DiscountCardScreen } from '../features/discount-card/discount-card-screen';
 import { DocumentScreen } from '../features/documents/document-screen';
 import { DocumentsScreen } from '../features/documents/documents-screen';
+import { RecordAccessScreen } from '../features/guardianship/record-access-screen';
 import { HomeScreen } from '../features/home/home-screen';
 import { MessagesScreen } from '../features/messages/messages-screen';
 import { ThreadScreen } from '../features/messages/thread-screen';
@@ -22,6 +29,7 @@ import { PreregistrationScreen } from '../features/preregistration/preregistrati
 import { ProviderScreen } from '../features/providers/provider-screen';
 import { ProvidersScreen } from '../features/providers/providers-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
+import { TwoStepScreen } from '../features/two-step/two-step-screen';
 import type { Account } from '../session/account';
 import { AccountProvider } from '../session/account-context';
 import { sessionStateAtom } from '../session/session-manager';
@@ -34,6 +42,7 @@ function renderSignedOutScreens() {
     <Stack.Group>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
     </Stack.Group>
   );
 }
@@ -65,6 +74,8 @@ function renderPatientScreens(account: Account) {
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="Alert" component={AlertScreen} />
       <Stack.Screen name="DiscountCard" component={DiscountCardScreen} />
+      <Stack.Screen name="RecordViews" component={RecordViewsScreen} />
+      <Stack.Screen name="RecordAccess" component={RecordAccessScreen} />
     </Stack.Group>
   );
 }
@@ -79,6 +90,11 @@ function renderAccountScreens(account: Account) {
     >
       <Stack.Screen name="AddPatient" component={AddPatientScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="TwoStep" component={TwoStepScreen} />
+      <Stack.Screen name="AccountEmail" component={EmailScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Group>
   );
 }

@@ -4,8 +4,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 interface ParamsByScreen {
   SignIn: undefined;
   CreateAccount: undefined;
+  ForgotPassword: undefined;
 
   Settings: undefined;
+  TwoStep: undefined;
+  AccountEmail: undefined;
+  ChangePassword: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
   AddPatient: undefined;
 
   Home: undefined;
@@ -25,6 +31,8 @@ interface ParamsByScreen {
   Alerts: undefined;
   Alert: { alertId: string };
   DiscountCard: undefined;
+  RecordViews: undefined;
+  RecordAccess: undefined;
 }
 
 export type ScreenName = keyof ParamsByScreen;

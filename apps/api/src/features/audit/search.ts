@@ -41,15 +41,19 @@ const actorName = sql<string | null>`case ${auditEvents.actorKind}
     limit 1)
   end`;
 
-function matchesFilter({ practiceId, timeZone }: PracticeScope, filter: AuditFilter) {
-  const { patientId, actorId, category, from, to } = filter;
+function matchesSearch({ practiceId, timeZone }: PracticeScope, search: AuditSearch) {
+  const { patientId, actorId, category, from, to, cursor } = search;
+  const isBeforeEnd = to
+    ? lt(auditEvents.occurredAt, getStartOfDay(addDays(to, 1), timeZone))
+    : undefined;
   return and(
     eq(auditEvents.practiceId, practiceId),
     patientId ? eq(auditEvents.chartId, patientId) : undefined,
     actorId ? eq(auditEvents.actorId, actorId) : undefined,
     category ? eq(auditEvents.category, category) : undefined,
     from ? gte(auditEvents.occurredAt, getStartOfDay(from, timeZone)) : undefined,
-    to ? lt(auditEvents.occurredAt, getStartOfDay(addDays(to, 1), timeZone)) : undefined,
+    // Only one upper bound: given both, PostgreSQL can start its index scan at the later one.
+    cursor ? newestFirst.isAfterCursor : isBeforeEnd,
   );
 }
 
@@ -74,7 +78,7 @@ export async function readEventPage(
       })
       .from(auditEvents)
       .leftJoin(charts, eq(charts.id, auditEvents.chartId))
-      .where(and(matchesFilter(scope, search), newestFirst.isAfterCursor))
+      .where(matchesSearch(scope, search))
       .orderBy(...newestFirst.orderBy)
       .limit(newestFirst.limit)
       .execute(page),

@@ -1,11 +1,11 @@
-import { assertSuccess, createApiClient, CURSOR_PAGING, readResponse } from '@portal/api-client';
-import { createPageSchema, MINUTE_MS, type NewDocument, StaffDocumentSchema } from '@portal/domain';
+import { assertSuccess, CURSOR_PAGING, readResponse } from '@portal/api-client';
+import { createPageSchema, type NewDocument, StaffDocumentSchema } from '@portal/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { createFileClient, saveFile } from '../../session/files';
 import type { StaffSession } from '../../session/session-manager';
 import { useStaff } from '../../session/staff-context';
 
 export const DOCUMENT_QUERY_KEY = ['document'] as const;
-const FILE_TIMEOUT_MS = 5 * MINUTE_MS;
 const DocumentPageSchema = createPageSchema(StaffDocumentSchema);
 
 export type NewPdf = Pick<NewDocument, 'patientId' | 'title' | 'body'> & { file: File };
@@ -21,10 +21,6 @@ export function useDocuments(patientId: string) {
         api.GET('/staff/documents', { params: { query: { patientId, cursor } } }),
       ),
   });
-}
-
-function createFileClient({ apiUrl, tokenSource }: StaffSession) {
-  return createApiClient({ baseUrl: apiUrl, tokenSource, timeoutMs: FILE_TIMEOUT_MS });
 }
 
 /** The API stores repeated content once, so a retry needs no idempotency key. */
@@ -50,8 +46,5 @@ export async function downloadPdf(session: StaffSession, id: string): Promise<vo
       parseAs: 'blob',
     }),
   );
-  if (!file) return;
-  const url = URL.createObjectURL(file);
-  Object.assign(document.createElement('a'), { href: url, download: `${id}.pdf` }).click();
-  URL.revokeObjectURL(url);
+  if (file) saveFile(file, `${id}.pdf`);
 }

@@ -7,6 +7,7 @@ import { Page } from '../../ui/page';
 import { BookVisitButton } from '../appointments/book-visit-button';
 import { DiscountCardSection } from '../discount-card/discount-card-section';
 import { DocumentsSection } from '../documents/documents-section';
+import { UnreachableAlert } from '../notifications/reachability';
 import { AccessSection } from './access-section';
 import { DetailsSection } from './details-section';
 import { IdentityForm } from './identity-form';
@@ -34,6 +35,7 @@ function ChartOverview({ chart }: { chart: ChartDetails }) {
       <Text c="dimmed" mt="-md">
         {describeChart(chart)}
       </Text>
+      <UnreachableAlert reachability={chart.reachability} />
       <Grid gap="lg" columns={10}>
         <Grid.Col span={{ base: 10, lg: 7 }}>
           <Stack gap="lg">

@@ -4,6 +4,8 @@ import { QueryFallback } from '../../layout/query-fallback';
 import { Card } from '../../ui/card';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { SplitRow } from '../../ui/stack';
+import { GrantEndingNotices } from '../guardianship/grant-ending-notices';
+import { VerifyEmailPrompt } from '../account/verify-email-prompt';
 import { NotificationPermissionCard } from '../notifications/permission-card';
 import { AccessEndedNotice } from '../offline/access-ended-notice';
 import { usePrefetch } from '../offline/use-prefetch';
@@ -11,12 +13,14 @@ import { PatientChip } from '../patients/patient-chip';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 import { SettingsButton } from '../settings/settings-button';
 import { NextAppointmentCard, NoAppointmentCard } from './next-appointment-card';
+import { PrivacyLinks } from './privacy-links';
 import { useHome } from './queries';
 import { SectionTiles } from './section-tiles';
 import { UrgentAlertBanner } from './urgent-alert-banner';
 
 export function HomeScreen() {
-  const query = useHome(useSelectedPatient().id);
+  const patient = useSelectedPatient();
+  const query = useHome(patient.id);
   usePrefetch(query.isSuccess);
   const nextAppointment = query.data?.nextAppointment;
   const header = (
@@ -41,8 +45,11 @@ export function HomeScreen() {
             <QueryFallback query={query} />
           </Card>
         )}
+        <GrantEndingNotices patient={patient} />
         <NotificationPermissionCard />
         <SectionTiles unread={query.data?.unread} />
+        <PrivacyLinks />
+        <VerifyEmailPrompt />
       </ScrollContent>
     </Screen>
   );

@@ -18,5 +18,7 @@ export function getItemRoute({ type, id }: PushData): ScreenRoute {
       return { name: 'Document', params: { documentId: id } };
     case 'broadcast':
       return { name: 'Alert', params: { alertId: id } };
+    case 'grant':
+      return { name: 'RecordAccess', params: undefined };
   }
 }

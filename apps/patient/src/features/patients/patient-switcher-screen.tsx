@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../layout/screen-header';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
+import { GrantEndingNotices } from '../guardianship/grant-ending-notices';
 import { PatientRow } from './patient-row';
 import { useSwitchPatient } from './patient-switching';
 import { usePatients } from './queries';
@@ -39,6 +40,9 @@ export function PatientSwitcherScreen({ navigation }: ScreenProps<'PatientSwitch
           label={t('patients.add')}
           onPress={() => navigation.navigate('AddPatient')}
         />
+        {patients?.map((patient) => (
+          <GrantEndingNotices key={patient.id} patient={patient} />
+        ))}
       </ScrollContent>
     </Screen>
   );

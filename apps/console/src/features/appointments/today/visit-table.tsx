@@ -3,6 +3,7 @@ import type { StaffAppointment } from '@portal/domain';
 import { memo, useDeferredValue } from 'react';
 import { useNow } from '../../../session/use-now';
 import { useDateFormatter } from '../../../wording/use-date-formatter';
+import { UnreachableMark } from '../../notifications/reachability';
 import { PatientCell } from '../patient-cell';
 import type { DateFormatter } from '../wording';
 import { VisitActions } from './visit-actions';
@@ -31,6 +32,7 @@ const VisitRow = memo(function VisitRow({ visit, now, formatter }: VisitRowProps
       </Table.Td>
       <Table.Td>
         <PatientCell patient={patient} formatter={formatter} />
+        <UnreachableMark reachability={visit.reachability} />
       </Table.Td>
       <Table.Td>
         {provider.name}

@@ -1,0 +1,41 @@
+import { Alert, Group, Text } from '@mantine/core';
+import type { Reachability } from '@portal/domain';
+import { BellOff } from 'lucide-react';
+
+const WORDING = {
+  no_account: {
+    label: 'No account',
+    explanation: 'Nobody has an app account for this patient. Call instead, or issue an invite.',
+  },
+  no_channel: {
+    label: 'No reminders',
+    explanation:
+      'No account for this patient has notifications on a phone or a verified e-mail. Call instead, and ask them to verify their e-mail in the app.',
+  },
+};
+
+interface ReachabilityProps {
+  reachability: Reachability;
+}
+
+export function UnreachableMark({ reachability }: ReachabilityProps) {
+  if (reachability === 'reachable') return null;
+  const { label, explanation } = WORDING[reachability];
+  return (
+    <Group gap={4} wrap="nowrap" title={explanation}>
+      <BellOff size={14} />
+      <Text size="sm" fw={600}>
+        {label}
+      </Text>
+    </Group>
+  );
+}
+
+export function UnreachableAlert({ reachability }: ReachabilityProps) {
+  if (reachability === 'reachable') return null;
+  return (
+    <Alert role="note" color="yellow" icon={<BellOff />} title="Reminders and notices reach nobody">
+      {WORDING[reachability].explanation}
+    </Alert>
+  );
+}

@@ -1,0 +1,34 @@
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { CallOfficeButton } from '../../layout/call-office-button';
+import { PatientScreen } from '../../layout/patient-screen';
+import { EmptyState } from '../../ui/content-states';
+import { ScrollContent } from '../../ui/screen';
+import { useSelectedPatient } from '../patients/selected-patient-context';
+import { GrantEndingNotices } from './grant-ending-notices';
+import { GrantList } from './grant-list';
+
+export function RecordAccessScreen() {
+  const { t } = useTranslation();
+  const patient = useSelectedPatient();
+  return (
+    <PatientScreen title={t('guardianship.title')}>
+      {patient.ownRecord ? (
+        <GrantList key={patient.id} patient={patient} />
+      ) : (
+        <ScrollContent>
+          <GrantEndingNotices patient={patient} />
+          <EmptyState
+            icon={Users}
+            title={t('guardianship.unavailableTitle')}
+            message={t('guardianship.unavailable', { name: patient.firstName })}
+          >
+            {patient.practices.map((practice) => (
+              <CallOfficeButton key={practice.id} practice={practice} />
+            ))}
+          </EmptyState>
+        </ScrollContent>
+      )}
+    </PatientScreen>
+  );
+}

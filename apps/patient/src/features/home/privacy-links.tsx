@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/stack';
+import { useSelectedPatient } from '../patients/selected-patient-context';
+
+export function PrivacyLinks() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { ownRecord } = useSelectedPatient();
+  return (
+    <Column gap="xs">
+      <Button
+        variant="plain"
+        icon={Eye}
+        label={t('audit.title')}
+        onPress={() => navigation.navigate('RecordViews')}
+      />
+      {ownRecord && (
+        <Button
+          variant="plain"
+          icon={Users}
+          label={t('guardianship.title')}
+          onPress={() => navigation.navigate('RecordAccess')}
+        />
+      )}
+    </Column>
+  );
+}
