@@ -1,0 +1,49 @@
+import { DEMOGRAPHIC_FIELDS } from '../preregistration/schemas';
+
+export const IMPORT_KINDS = ['patients', 'providers', 'appointments'] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+export const IMPORT_FORMATS = ['csv', 'xlsx', 'fhir'] as const;
+export type ImportFormat = (typeof IMPORT_FORMATS)[number];
+
+export const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
+
+/** The fields to which a column can be mapped. `sourceId` is the id in the exporting system. */
+export const IMPORT_FIELDS = {
+  patients: [
+    'recordNumber',
+    'sourceId',
+    'firstName',
+    'lastName',
+    'fullName',
+    'dateOfBirth',
+    'deceased',
+    ...DEMOGRAPHIC_FIELDS,
+  ],
+  providers: ['sourceId', 'npi', 'name', 'firstName', 'lastName', 'specialty', 'active'],
+  appointments: [
+    'sourceId',
+    'recordNumber',
+    'patientSourceId',
+    'firstName',
+    'lastName',
+    'fullName',
+    'dateOfBirth',
+    'providerSourceId',
+    'npi',
+    'providerName',
+    'startsAt',
+    'date',
+    'time',
+    'endsAt',
+    'durationMinutes',
+    'status',
+    'visitType',
+    'reason',
+  ],
+} as const satisfies Record<ImportKind, readonly string[]>;
+export type ImportField<Kind extends ImportKind = ImportKind> =
+  (typeof IMPORT_FIELDS)[Kind][number];
+
+/** The column's header for each field. An empty header excludes the field from the import. */
+export type ImportMapping = Partial<Record<ImportField, string>>;
