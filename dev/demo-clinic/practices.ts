@@ -22,7 +22,7 @@ async function addPracticeWithStaff(
   practice: DemoPractice,
   now: Date,
 ): Promise<string> {
-  const { id } = await addPractice(db, practice, now);
+  const { id } = await addPractice(db, { ...practice, requireTwoStep: false }, now);
   const scope = await authorizeOperator(db, id, now);
   for (const member of practice.staff) await addStaffMember(db, scope, member, DEMO_PASSWORD);
   const { key } = await addKey(db, scope, { name: 'Demo clinic loader', role: 'manager' });

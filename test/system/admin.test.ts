@@ -5,6 +5,7 @@ import {
   createStaffMember,
 } from '../../apps/api/test/support/factories';
 import { test } from '../../apps/api/test/support/fixtures';
+import { enrollTwoStep } from '../../apps/api/test/support/two-step';
 import { ADMIN_SCRIPT, runScript } from './support/scripts';
 
 const PRACTICE_OPTIONS = {
@@ -91,6 +92,20 @@ test('add-staff prints credentials that sign in', async ({ api, clinic }) => {
     name: 'Ana',
     role: 'desk',
     practice: { id: clinic.practiceId },
+  });
+});
+
+test('reset-sign-in prints credentials that need no two-step code', async ({ api, clinic }) => {
+  const manager = await createStaffMember(clinic, { role: 'manager' });
+  await enrollTwoStep(api, manager, '/staff');
+  const options = { practice: clinic.practiceId, email: manager.email };
+
+  const { email, password } = await runAdminAsJson(api, 'reset-sign-in', options);
+
+  const session = await api.createClient().post('/staff/auth/login', { email, password });
+  expect(await api.createClient({ token: session.access_token }).get('/staff/me')).toMatchObject({
+    mustChangePassword: true,
+    twoStep: { enabled: false },
   });
 });
 

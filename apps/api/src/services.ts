@@ -6,6 +6,8 @@ import { createKeyedHasher, deriveKey } from './access/secrets';
 import type { Clock } from './clock';
 import { createDatabase, createPool, type Database } from './db/database';
 import { type Cipher, createCipher } from './features/two-step/cipher';
+import { type CapacityLimiter, createCapacityLimiter } from './http/capacity-limiter';
+import { createFloodLimiter, type FloodLimiter } from './http/flood-limiter';
 import { type LiveHub, startLiveHub } from './live/live-hub';
 
 export interface ServiceOptions {
@@ -25,6 +27,8 @@ export interface Services {
   accessTokens: AccessTokens;
   revocationTokens: RevocationTokens;
   guessLimiter: GuessLimiter;
+  floodLimiter: FloodLimiter;
+  capacityLimiter: CapacityLimiter;
   twoStepCipher: Cipher;
   hashInviteCode: (code: string) => string;
   /** The address of the browser app, with a trailing slash. */
@@ -52,6 +56,8 @@ export async function startServices({
     accessTokens: createAccessTokens(deriveKey(appSecret, 'access-token')),
     revocationTokens: createRevocationTokens(appSecret),
     guessLimiter: createGuessLimiter(pool, createKeyedHasher(appSecret, 'rate-limit')),
+    floodLimiter: createFloodLimiter(),
+    capacityLimiter: createCapacityLimiter(),
     twoStepCipher: createCipher(deriveKey(appSecret, 'two-step')),
     hashInviteCode: createKeyedHasher(appSecret, 'invite-code'),
     patientAppUrl,

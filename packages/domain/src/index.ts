@@ -32,6 +32,8 @@ export * from './http/live';
 export * from './http/pagination';
 export * from './http/problems';
 export * from './http/versioning';
+export * from './imports/fields';
+export * from './imports/schemas';
 export * from './messages/schemas';
 export * from './messages/staff-schemas';
 export * from './notifications/notices';

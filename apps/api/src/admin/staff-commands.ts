@@ -1,7 +1,9 @@
 import { KEY_ROLES, NewPracticeKeySchema, NewStaffMemberSchema, STAFF_ROLES } from '@portal/domain';
+import * as v from 'valibot';
 import { authorizeOperator } from '../access/operator-access';
 import { addKey } from '../features/practices/keys';
 import { addStaffMember } from '../features/practices/staff-members';
+import { resetSignIn } from '../features/two-step/staff-resets';
 import { parseInput } from '../http/validation';
 import { type CommandContext, createChoiceOption, type PracticeOption } from './command-context';
 
@@ -17,6 +19,18 @@ export function registerStaffCommands({ program, clock, runOperation }: CommandC
       const member = parseInput(NewStaffMemberSchema, options);
       return runOperation(async (db) =>
         addStaffMember(db, await authorizeOperator(db, options.practice, clock.now()), member),
+      );
+    });
+
+  program
+    .command('reset-sign-in')
+    .description("turn a staff member's two-step sign-in off and print a temporary password")
+    .requiredOption('--practice <id>')
+    .requiredOption('--email <address>')
+    .action((options: PracticeOption) => {
+      const { email } = parseInput(v.pick(NewStaffMemberSchema, ['email']), options);
+      return runOperation(async (db) =>
+        resetSignIn(db, await authorizeOperator(db, options.practice, clock.now()), email),
       );
     });
 

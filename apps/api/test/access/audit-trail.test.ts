@@ -47,7 +47,11 @@ describe('a change commits only with its audit row:', () => {
 describe('a staff response that names a chart records a read:', () => {
   const reads = OPERATIONS.filter(
     (operation) =>
-      isRead(operation) && operation.audience === 'staff' && operation.successStatus === 200,
+      isRead(operation) &&
+      operation.audience === 'staff' &&
+      operation.successStatus === 200 &&
+      // The reader is a key, which has no account.
+      !operation.path.startsWith('/staff/account'),
   );
   for (const operation of reads) {
     test(operation.name, async ({ api, victim }) => {

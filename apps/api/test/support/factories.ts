@@ -44,6 +44,7 @@ export async function createClinic(api, overrides = {}) {
     timeZone: 'America/New_York',
     country: 'US',
     subscribed: true,
+    requireTwoStep: false,
     ...overrides,
   };
   const { id: practiceId } = await addPractice(api.db, practice, api.clock.now());

@@ -20,6 +20,11 @@ export function removeSeparators(text: string): string {
   return text.replace(SEPARATORS, '');
 }
 
+/** Accepts a code in any letter case, with spaces or dashes. */
+export function normalizeCode(code: string): string {
+  return removeSeparators(normalizeIdentifier(code)).toUpperCase();
+}
+
 export const StorableStringSchema = v.pipe(
   v.string(),
   v.check((text) => !UNSTORABLE_CHARACTER.test(text), failWith('invalid_characters')),

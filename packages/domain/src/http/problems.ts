@@ -21,6 +21,7 @@ export const PROBLEM_STATUSES = {
   already_done: 409,
   email_taken: 409,
   idempotency_key_reused: 409,
+  import_in_progress: 409,
   message_id_taken: 409,
   patient_already_linked: 409,
   possible_duplicate: 409,
@@ -37,8 +38,10 @@ export const PROBLEM_STATUSES = {
 
   cancel_too_late: 422,
   invalid_email_code: 422,
+  invalid_import_file: 422,
   invalid_invite_code: 422,
   last_manager: 422,
+  missing_import_column: 422,
   not_in_person: 422,
   not_own_record: 422,
   not_subscribed: 422,

@@ -5,6 +5,7 @@ import { createIntegerSchema } from '../fields/numbers';
 import { createRequiredTextSchema, createTextSchema, NameSchema } from '../fields/text';
 import { VersionCheckSchema } from '../http/versioning';
 import { ADULT_AGE } from '../patients/adult-age';
+import { TwoStepStatusSchema } from '../two-step/schemas';
 
 export const PracticeSchema = v.object({
   id: v.string(),
@@ -29,12 +30,14 @@ export const NewPracticeSchema = v.object({
   timeZone: TimeZoneSchema,
   country: v.optional(CountrySchema, 'US'),
   subscribed: v.optional(v.boolean(), true),
+  requireTwoStep: v.optional(v.boolean()),
 });
 export type NewPractice = v.InferOutput<typeof NewPracticeSchema>;
 
 export const PracticeSettingsSchema = v.object({
   ...PracticeSchema.entries,
   childAccessEndAge: v.number(),
+  requireTwoStep: v.boolean(),
   version: v.number(),
 });
 export type PracticeSettings = v.InferOutput<typeof PracticeSettingsSchema>;
@@ -76,6 +79,7 @@ export const StaffMemberSchema = v.object({
   role: v.picklist(STAFF_ROLES),
   active: v.boolean(),
   mustChangePassword: MustChangePasswordSchema,
+  twoStepEnabled: v.boolean(),
   version: v.number(),
 });
 export type StaffMember = v.InferOutput<typeof StaffMemberSchema>;
@@ -116,6 +120,7 @@ export const StaffProfileSchema = v.object({
   name: v.string(),
   role: v.picklist(KEY_ROLES),
   mustChangePassword: MustChangePasswordSchema,
+  twoStep: TwoStepStatusSchema,
   practice: PracticeSchema,
 });
 export type StaffProfile = v.InferOutput<typeof StaffProfileSchema>;

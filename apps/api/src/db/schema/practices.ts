@@ -17,6 +17,7 @@ export const practices = pgTable(
     subscribed: boolean().notNull(),
     checkinWindowMinutes: integer().notNull().default(30),
     childAccessEndAge: integer().notNull().default(ADULT_AGE),
+    requireTwoStep: boolean().notNull().default(true),
     officeHours: text().notNull().default(''),
     replyTime: text().notNull().default(''),
     version: integer().notNull().default(1),

@@ -11,9 +11,9 @@ import { updateChildGrantEnds } from '../patients/child-grant-ends';
 import { parsePhone, practiceColumns } from './practices';
 
 function selectSettings(db: Database, { practiceId }: PracticeScope) {
-  const { childAccessEndAge, version } = practices;
+  const { childAccessEndAge, requireTwoStep, version } = practices;
   return db
-    .select({ ...practiceColumns, childAccessEndAge, version })
+    .select({ ...practiceColumns, childAccessEndAge, requireTwoStep, version })
     .from(practices)
     .where(eq(practices.id, practiceId));
 }

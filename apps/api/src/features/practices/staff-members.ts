@@ -6,7 +6,7 @@ import type {
   StaffMember,
   StaffMemberUpdate,
 } from '@portal/domain';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import { createNotFoundError } from '../../access/policy';
 import type { PracticeScope } from '../../access/scopes';
@@ -14,6 +14,7 @@ import type { Database } from '../../db/database';
 import { defineKeyset } from '../../db/keyset';
 import { accounts, sessions } from '../../db/schema/auth';
 import { staffMembers } from '../../db/schema/practices';
+import { twoStepCredentials } from '../../db/schema/two-step';
 import { ApiError } from '../../http/api-error';
 import { assertVersion } from '../../http/version-check';
 import { getAccessTopic } from '../../live/topics';
@@ -33,10 +34,12 @@ function selectMembers(db: Database, { practiceId }: PracticeScope) {
       role: staffMembers.role,
       active: staffMembers.active,
       mustChangePassword: staffMembers.mustChangePassword,
+      twoStepEnabled: sql<boolean>`${twoStepCredentials.accountId} is not null`,
       version: staffMembers.version,
       position: byName.position,
     })
     .from(accounts)
+    .leftJoin(twoStepCredentials, eq(twoStepCredentials.accountId, accounts.id))
     .innerJoin(
       staffMembers,
       and(eq(staffMembers.accountId, accounts.id), eq(staffMembers.practiceId, practiceId)),
