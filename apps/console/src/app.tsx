@@ -3,6 +3,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import type { DataRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
+import { ForgotPasswordButton } from './features/account/forgot-password-button';
+import { InactivityWarning } from './features/auth/inactivity-warning';
 import { SignInPage } from './features/auth/sign-in-page';
 import { StaffProvider } from './features/auth/staff-provider';
 import type { SessionManager } from './session/session-manager';
@@ -27,9 +29,12 @@ export function App({ sessionManager, router }: AppProps) {
             <RouterProvider router={router} />
           </StaffProvider>
         ) : (
-          <SignInPage isExpired={state.status === 'expired'} signIn={sessionManager.signIn} />
+          <SignInPage status={state.status} signIn={sessionManager.signIn}>
+            <ForgotPasswordButton client={sessionManager.passwordResetClient} />
+          </SignInPage>
         )}
       </QueryClientProvider>
+      {state.status === 'signedIn' && <InactivityWarning timer={sessionManager.inactivityTimer} />}
     </MantineProvider>
   );
 }

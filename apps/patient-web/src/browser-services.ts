@@ -1,4 +1,4 @@
-import { createPatientAuthClient } from '@portal/api-client';
+import { createInactivityTimer, createPatientAuthClient } from '@portal/api-client';
 import type { AppServices } from '@portal/patient/src/ports/app-services';
 import { browserCryptography } from './cryptography';
 import { browserDocumentViewer } from './document-viewer';
@@ -19,5 +19,6 @@ export function createBrowserServices(apiUrl: string): AppServices {
     networkMonitor: browserNetworkMonitor,
     documentViewer: browserDocumentViewer,
     unloadWarning: browserUnloadWarning,
+    inactivityTimer: createInactivityTimer(window, 'last-activity'),
   };
 }

@@ -5,6 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLockGate } from './features/app-lock/app-lock-gate';
+import { InactivityWarning } from './features/auth/inactivity-warning';
 import { createI18n } from './locales/i18n';
 import { AppNavigation } from './navigation/app-navigation';
 import type { AppServices } from './ports/app-services';
@@ -37,6 +38,7 @@ export function createApp(services: AppServices, appStore = createStore()): Comp
                 <AppLockGate>
                   <AppNavigation />
                 </AppLockGate>
+                {services.inactivityTimer && <InactivityWarning timer={services.inactivityTimer} />}
               </KeyboardProvider>
             </SafeAreaProvider>
           </I18nextProvider>

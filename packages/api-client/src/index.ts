@@ -2,6 +2,7 @@ export * from './auth-client';
 export * from './backoff';
 export * from './client';
 export * from './errors';
+export * from './inactivity-timer';
 export * from './live-socket';
 export * from './paging';
 export * from './read-response';

@@ -3,10 +3,16 @@ import { useWindowEvent } from '@mantine/hooks';
 import { useBlocker } from 'react-router';
 
 /** Render this while a page holds unsaved input. It asks before any navigation away. */
-export function DiscardPrompt() {
+export function DiscardPrompt({ onDiscard }: { onDiscard?: () => void }) {
   const blocker = useBlocker(true);
   useWindowEvent('beforeunload', (event) => event.preventDefault());
   const cancelNavigation = () => blocker.reset?.();
+
+  function discardInput(): void {
+    blocker.proceed?.();
+    onDiscard?.();
+  }
+
   return (
     <Modal
       title="Discard what you typed?"
@@ -18,7 +24,7 @@ export function DiscardPrompt() {
         <Button variant="default" onClick={cancelNavigation}>
           Keep editing
         </Button>
-        <Button color="red" onClick={blocker.proceed}>
+        <Button color="red" onClick={discardInput}>
           Discard
         </Button>
       </Group>

@@ -1,7 +1,8 @@
 import { AppShell, Badge, NavLink, Stack, Text } from '@mantine/core';
-import { KeyRound, LogOut } from 'lucide-react';
+import { KeyRound, LogOut, ShieldCheck } from 'lucide-react';
 import { NavLink as RouterLink } from 'react-router';
 import { PasswordForm } from '../features/auth/password-form';
+import { TwoStepSettings } from '../features/two-step/two-step-settings';
 import { type ConsolePage, listPages } from '../navigation/pages';
 import { useStaff } from '../session/staff-context';
 import { openDialog } from '../ui/dialogs';
@@ -44,6 +45,12 @@ export function Sidebar() {
         label="Change password"
         leftSection={<KeyRound size={20} />}
         onClick={() => openDialog('Change password', <PasswordForm />)}
+      />
+      <NavLink
+        component="button"
+        label="Two-step sign-in"
+        leftSection={<ShieldCheck size={20} />}
+        onClick={() => openDialog('Two-step sign-in', <TwoStepSettings />)}
       />
       <NavLink
         component="button"

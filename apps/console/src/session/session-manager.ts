@@ -1,9 +1,13 @@
 import {
   type ApiClient,
   createApiClient,
+  createInactivityTimer,
   createServerClock,
   createStaffAuthClient,
   createTokenSource,
+  getBackoffDelayMs,
+  type InactivityTimer,
+  isTransientError,
   type ServerClock,
   type TokenSource,
 } from '@portal/api-client';
@@ -24,11 +28,18 @@ export interface StaffSession {
   signOut: () => void;
 }
 
-type SessionStatus =
-  { status: 'signedIn'; session: StaffSession } | { status: 'signedOut' | 'expired' };
+export type SignedOutStatus = 'signedOut' | 'expired' | 'timedOut';
+type SessionStatus = { status: 'signedIn'; session: StaffSession } | { status: SignedOutStatus };
 type SessionState = SessionStatus & { queryClient: QueryClient };
 
+export type PasswordResetClient = Pick<
+  ReturnType<typeof createStaffAuthClient>,
+  'requestPasswordReset' | 'resetPassword'
+>;
+
 export interface SessionManager {
+  inactivityTimer: InactivityTimer;
+  passwordResetClient: PasswordResetClient;
   getState: () => SessionState;
   subscribe: (listener: () => void) => () => void;
   signIn: (credentials: SignIn) => Promise<void>;
@@ -48,6 +59,7 @@ function clearConsoleStorage(): void {
 
 export function createSessionManager(apiUrl: string): SessionManager {
   const auth = createStaffAuthClient(apiUrl);
+  const inactivityTimer = createInactivityTimer(window, `${STORAGE_PREFIX}last-activity`);
   const listeners = new Set<() => void>();
   let state: SessionState = { status: 'signedOut', queryClient: createQueryClient() };
 
@@ -58,12 +70,21 @@ export function createSessionManager(apiUrl: string): SessionManager {
     for (const listener of listeners) listener();
   }
 
+  /** Retries while the tab is open, because the network is often still down right after sleep. */
+  function revokeSession(tokens: Session, retryIndex = 0): void {
+    auth.signOut(tokens.refresh_token).catch((error: unknown) => {
+      if (!isTransientError(error)) return;
+      setTimeout(() => revokeSession(tokens, retryIndex + 1), getBackoffDelayMs(retryIndex));
+    });
+  }
+
   function startSession(tokens: Session): void {
     let hasEnded = false;
 
-    function endSession(status: 'signedOut' | 'expired'): void {
+    function endSession(status: SignedOutStatus): void {
       if (hasEnded) return;
       hasEnded = true;
+      inactivityTimer.stop();
       sessionStorage.removeItem(SESSION_KEY);
       setStatus({ status });
     }
@@ -71,9 +92,19 @@ export function createSessionManager(apiUrl: string): SessionManager {
     function signOut(): void {
       endSession('signedOut');
       clearConsoleStorage();
-      // If the request fails, no copy of the tokens remains and the session expires unused.
-      auth.signOut(tokens.refresh_token).catch(() => undefined);
+      revokeSession(tokens);
     }
+
+    function timeOutSession(): void {
+      endSession('timedOut');
+      revokeSession(tokens);
+    }
+
+    if (inactivityTimer.hasTimedOut()) {
+      timeOutSession();
+      return;
+    }
+    inactivityTimer.start(timeOutSession);
 
     const tokenSource = createTokenSource({
       session: tokens,
@@ -95,11 +126,17 @@ export function createSessionManager(apiUrl: string): SessionManager {
   if (storedSession.success) startSession(storedSession.output);
 
   return {
+    passwordResetClient: auth,
+    inactivityTimer,
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    signIn: async (credentials) => startSession(await auth.signIn(credentials)),
+    async signIn(credentials) {
+      const tokens = await auth.signIn(credentials);
+      inactivityTimer.reset();
+      startSession(tokens);
+    },
   };
 }

@@ -9,7 +9,9 @@ const PROBLEM_MESSAGES: Partial<Record<string, string>> = {
   email_taken: 'A staff account with this e-mail already exists.',
   idempotency_key_reused: 'Your first attempt was saved after all. Close this form and check it.',
   invalid_credentials: 'The e-mail or password is incorrect.',
+  invalid_email_code: 'The code is incorrect or has expired.',
   invalid_input: 'Some details need correcting. Nothing was saved.',
+  invalid_two_step_code: 'That code is incorrect or was already used. Try the next one.',
   last_manager: 'The practice needs an active manager. Make someone else a manager first.',
   not_found: 'This item no longer exists.',
   not_in_person: 'A phone visit has no check-in.',
@@ -23,6 +25,11 @@ const PROBLEM_MESSAGES: Partial<Record<string, string>> = {
   role_not_permitted: 'Only a manager can do this.',
   too_early: 'It is too early to do this.',
   too_late: 'It is too late to do this.',
+  two_step_already_enabled:
+    'Two-step sign-in is already on. Get new recovery codes if you have none.',
+  two_step_not_enabled: 'Two-step sign-in is already off.',
+  two_step_required: 'Your practice now requires two-step sign-in. Setup opens in a moment.',
+  two_step_setup_expired: 'This setup has expired. Choose Start again.',
   unauthenticated: 'Your session has ended. Sign in again.',
   unseen_patient_message:
     'The patient wrote again in the meantime, so nothing was sent or closed. Read the new message, then try again.',
@@ -30,6 +37,7 @@ const PROBLEM_MESSAGES: Partial<Record<string, string>> = {
     'A colleague replied in the meantime, so nothing was sent or closed. Read their reply first.',
   version_conflict: 'Someone else changed this in the meantime, so your change was not saved.',
   wrong_password: 'The current password is incorrect.',
+  wrong_setup_code: 'That code is incorrect. Check the time on your phone, then try the next one.',
   wrong_status: 'A colleague or the patient has already changed this, so nothing was done.',
 } satisfies Partial<Record<ProblemCode, string>>;
 

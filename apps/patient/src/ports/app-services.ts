@@ -1,3 +1,4 @@
+import type { InactivityTimer } from '@portal/api-client';
 import type { AppSwitcher } from './app-switcher';
 import type { Auth } from './auth';
 import type { Biometrics } from './biometrics';
@@ -29,5 +30,6 @@ export interface AppServices {
   biometrics?: Biometrics;
   appSwitcher?: AppSwitcher;
   unloadWarning?: UnloadWarning;
+  inactivityTimer?: InactivityTimer;
   notifier?: Notifier;
 }

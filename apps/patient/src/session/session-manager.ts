@@ -9,7 +9,8 @@ import type { SessionRevoker } from './session-revoker';
 import { readStoredSession, removeStoredSession, writeStoredSession } from './stored-session';
 
 type SessionState =
-  { status: 'restoring' | 'signedOut' | 'expired' } | { status: 'signedIn'; account: Account };
+  | { status: 'restoring' | 'signedOut' | 'expired' | 'timedOut' }
+  | { status: 'signedIn'; account: Account };
 
 export const sessionStateAtom = atom<SessionState>({ status: 'restoring' });
 
@@ -25,6 +26,7 @@ export function createSessionManager(
   appStore: ReturnType<typeof createStore>,
   revoker: SessionRevoker,
 ): SessionManager {
+  const { inactivityTimer } = services;
   // A sign-in waits for the previous sign-out, whose wipe would otherwise delete its data.
   const transitionQueue = createSerialQueue();
 
@@ -35,11 +37,28 @@ export function createSessionManager(
 
   /** Keeps the account's storage, so that its drafts and unsent messages survive. */
   async function expireSession(account: Account): Promise<void> {
+    inactivityTimer?.stop();
     appStore.set(sessionStateAtom, { status: 'expired' });
     await transitionQueue.enqueue(async () => {
       await removeStoredSession(services);
       await account.close();
     });
+  }
+
+  /** Keeps the storage as an expiry does, and ends the server's session as a sign-out does. */
+  async function timeOutSession(revocationToken: string): Promise<void> {
+    const account = findOpenAccount();
+    appStore.set(sessionStateAtom, { status: 'timedOut' });
+    await transitionQueue.enqueue(async () => {
+      await revoker.enqueueToken(revocationToken);
+      await removeStoredSession(services);
+      await account?.close();
+    });
+  }
+
+  function activateAccount(account: Account): void {
+    inactivityTimer?.start(() => void timeOutSession(account.revocationToken));
+    appStore.set(sessionStateAtom, { status: 'signedIn', account });
   }
 
   async function openSession(session: Session): Promise<Account> {
@@ -65,20 +84,27 @@ export function createSessionManager(
       try {
         const session = await readStoredSession(services);
         if (!session) return;
+        if (inactivityTimer?.hasTimedOut()) {
+          await timeOutSession(session.revocation_token);
+          return;
+        }
         const account = await openSession(session);
         account.appLock.lock();
-        appStore.set(sessionStateAtom, { status: 'signedIn', account });
+        activateAccount(account);
       } finally {
-        if (!findOpenAccount()) appStore.set(sessionStateAtom, { status: 'signedOut' });
+        const isRestoring = appStore.get(sessionStateAtom).status === 'restoring';
+        if (isRestoring) appStore.set(sessionStateAtom, { status: 'signedOut' });
       }
     },
     startSession: (session) =>
       transitionQueue.enqueue(async () => {
+        inactivityTimer?.reset();
         await writeStoredSession(services, session);
-        appStore.set(sessionStateAtom, { status: 'signedIn', account: await openSession(session) });
+        activateAccount(await openSession(session));
       }),
     signOut() {
       const account = findOpenAccount();
+      inactivityTimer?.stop();
       appStore.set(sessionStateAtom, { status: 'signedOut' });
       return transitionQueue.enqueue(async () => {
         if (account) await revoker.enqueueToken(account.revocationToken);

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
+import { Appearance, Platform, StyleSheet } from 'react-native';
 
 const LIGHT_COLORS = {
   page: '#F4F7F7',
@@ -51,6 +51,8 @@ export const PALETTES = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { badge: 8, control: 12, card: 16, pill: 999 } as const;
+/** Distinguishes 0 from O and 1 from I. */
+export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 export const MIN_TOUCH_SIZE = 48;
 export const PRESSED_STYLE = { opacity: 0.7 } as const;
 /** Keeps lines readable on tablets and desktops. */

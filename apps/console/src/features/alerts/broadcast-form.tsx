@@ -1,5 +1,4 @@
 import { Card, Radio, Stack, Textarea, TextInput } from '@mantine/core';
-import { DatePickerInput } from '@mantine/dates';
 import {
   addDays,
   addMilliseconds,
@@ -9,12 +8,15 @@ import {
   SECOND_MS,
   SEVERITIES,
 } from '@portal/domain';
+import { useEffect } from 'react';
 import * as v from 'valibot';
 import { DiscardPrompt } from '../../forms/discard-prompt';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
+import { DateField } from '../../ui/date-field';
 import { openDialog } from '../../ui/dialogs';
 import { useDateFormatter } from '../../wording/use-date-formatter';
+import type { BroadcastDraft } from './broadcast-draft';
 import { BroadcastPreview } from './broadcast-preview';
 import { SEVERITY_DISPLAY } from './severity';
 
@@ -27,11 +29,17 @@ function getEndOfDay(date: string, timeZone: string): string {
   return addMilliseconds(getStartOfDay(addDays(date, 1), timeZone), -SECOND_MS);
 }
 
-export function BroadcastForm({ onClose }: { onClose: () => void }) {
+interface BroadcastFormProps {
+  draft: BroadcastDraft;
+  onChange: (draft: BroadcastDraft) => void;
+  onClose: () => void;
+}
+
+export function BroadcastForm({ draft, onChange, onClose }: BroadcastFormProps) {
   const { today, timeZone } = useDateFormatter();
   const form = useSchemaForm({
     schema: DraftSchema,
-    initialValues: { title: '', body: '', severity: 'info', lastDay: null },
+    initialValues: draft,
     submit: ({ lastDay, ...content }) =>
       Promise.resolve({ ...content, expiresAt: lastDay && getEndOfDay(lastDay, timeZone) }),
     onSuccess: (broadcast) =>
@@ -41,10 +49,12 @@ export function BroadcastForm({ onClose }: { onClose: () => void }) {
         'lg',
       ),
   });
+  useEffect(() => onChange(form.values), [onChange, form.values]);
+  const hasText = draft.title !== '' || draft.body !== '';
 
   return (
     <Card maw={720}>
-      {form.isDirty() && <DiscardPrompt />}
+      {hasText && <DiscardPrompt onDiscard={onClose} />}
       <Form form={form} submitLabel="Preview" cancelLabel="Discard" onCancel={onClose}>
         <TextInput label="Title" autoFocus {...form.getInputProps('title')} />
         <Textarea
@@ -63,7 +73,7 @@ export function BroadcastForm({ onClose }: { onClose: () => void }) {
             })}
           </Stack>
         </Radio.Group>
-        <DatePickerInput
+        <DateField
           label="Last day (optional)"
           placeholder="No end date"
           w={260}

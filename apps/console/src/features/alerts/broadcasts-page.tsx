@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { PagedContent } from '../../layout/paged-content';
 import { Page } from '../../ui/page';
+import { EMPTY_DRAFT, useBroadcastDraft } from './broadcast-draft';
 import { BroadcastForm } from './broadcast-form';
 import { BroadcastTable } from './broadcast-table';
 import { useBroadcasts } from './queries';
@@ -13,12 +13,13 @@ const EMPTY_STATE = {
 
 export function BroadcastsPage() {
   const query = useBroadcasts();
-  const [isFormOpen, { open: openForm, close: closeForm }] = useDisclosure();
+  const [draft, setDraft, discardDraft] = useBroadcastDraft();
+  const openForm = () => setDraft(EMPTY_DRAFT);
 
-  if (isFormOpen) {
+  if (draft) {
     return (
       <Page title="New broadcast">
-        <BroadcastForm onClose={closeForm} />
+        <BroadcastForm draft={draft} onChange={setDraft} onClose={discardDraft} />
       </Page>
     );
   }

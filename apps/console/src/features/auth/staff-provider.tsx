@@ -2,13 +2,14 @@ import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { ErrorAlert } from '../../layout/error-alert';
+import { discardOtherOwnersDrafts } from '../../session/drafts';
 import { getProfileQuery } from '../../session/profile-query';
 import type { StaffSession } from '../../session/session-manager';
 import { StaffContext } from '../../session/staff-context';
 import { CenteredPage } from '../../ui/centered-page';
 import { LoadingState } from '../../ui/content-states';
+import { EnrollmentGate } from '../two-step/enrollment-gate';
 import { PasswordForm } from './password-form';
-import { discardOtherOwnersDrafts } from '../messages/reply-draft';
 
 interface StaffProviderProps {
   session: StaffSession;
@@ -30,7 +31,7 @@ export function StaffProvider({ session, children }: StaffProviderProps) {
             <PasswordForm />
           </CenteredPage>
         ) : (
-          children
+          <EnrollmentGate>{children}</EnrollmentGate>
         )}
       </StaffContext>
     );

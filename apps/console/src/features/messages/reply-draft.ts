@@ -1,8 +1,5 @@
-import { useSessionStorage } from '@mantine/hooks';
 import * as v from 'valibot';
-import { useStaff } from '../../session/staff-context';
-
-const KEY_PREFIX = 'console.reply.';
+import { useDraft } from '../../session/drafts';
 
 const ReplyDraftSchema = v.object({
   /** Every attempt sends the same id, so the API stores the reply once. */
@@ -13,32 +10,7 @@ const ReplyDraftSchema = v.object({
   /** The text was edited after an attempt that turned out to have succeeded. */
   hasSentVersion: v.boolean(),
 });
-type ReplyDraft = v.InferOutput<typeof ReplyDraftSchema>;
 
-const StoredDraftSchema = v.pipe(v.string(), v.parseJson(), ReplyDraftSchema);
-
-function parseDraft(storedValue: string | undefined): ReplyDraft | undefined {
-  const result = v.safeParse(StoredDraftSchema, storedValue);
-  return result.success ? result.output : undefined;
-}
-
-function getOwnerPrefix(staffId: string): string {
-  return `${KEY_PREFIX}${staffId}.`;
-}
-
-/** A draft belongs to one staff member and lasts as long as the tab. */
 export function useReplyDraft(threadId: string) {
-  return useSessionStorage<ReplyDraft | undefined>({
-    key: getOwnerPrefix(useStaff().profile.id) + threadId,
-    deserialize: parseDraft,
-    getInitialValueInEffect: false,
-  });
-}
-
-export function discardOtherOwnersDrafts(staffId: string): void {
-  for (const key of Object.keys(sessionStorage)) {
-    if (key.startsWith(KEY_PREFIX) && !key.startsWith(getOwnerPrefix(staffId))) {
-      sessionStorage.removeItem(key);
-    }
-  }
+  return useDraft(`reply.${threadId}`, ReplyDraftSchema);
 }

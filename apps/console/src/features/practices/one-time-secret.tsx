@@ -5,9 +5,15 @@ interface OneTimeSecretProps {
   label: string;
   secret: string;
   instructions: string;
+  onDone?: () => void;
 }
 
-export function OneTimeSecret({ label, secret, instructions }: OneTimeSecretProps) {
+export function OneTimeSecret({
+  label,
+  secret,
+  instructions,
+  onDone = closeDialog,
+}: OneTimeSecretProps) {
   return (
     <Stack>
       <Text>{instructions}</Text>
@@ -32,7 +38,7 @@ export function OneTimeSecret({ label, secret, instructions }: OneTimeSecretProp
             </Button>
           )}
         </CopyButton>
-        <Button onClick={closeDialog}>Done</Button>
+        <Button onClick={onDone}>Done</Button>
       </Group>
     </Stack>
   );

@@ -107,6 +107,11 @@ function SettingsForm({ settings }: { settings: PracticeSettings }) {
             nothingFoundMessage="Try the nearest large city"
             {...form.getInputProps('timeZone')}
           />
+          <Checkbox
+            label="Require two-step sign-in of all staff"
+            description="Anyone without it, you included, must set it up before they go on."
+            {...form.getInputProps('requireTwoStep', { type: 'checkbox' })}
+          />
         </Section>
         <Section title="In the patient app">
           <TextInput

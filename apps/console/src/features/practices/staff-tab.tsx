@@ -4,6 +4,7 @@ import { PagedContent } from '../../layout/paged-content';
 import { useStaff } from '../../session/staff-context';
 import { type Column, DataTable } from '../../ui/data-table';
 import { openDialog } from '../../ui/dialogs';
+import { ResetTwoStepButton } from '../two-step/reset-two-step-button';
 import { useStaffMembers } from './queries';
 import { ROLE_LABELS } from './role-field';
 import { EditMemberForm, NewMemberForm, ResetPasswordForm } from './staff-forms';
@@ -24,6 +25,17 @@ function renderStatus({ active, mustChangePassword }: StaffMember) {
   if (!active) return <Badge color="gray">Inactive</Badge>;
   if (mustChangePassword) return <Badge color="yellow">Needs a new password</Badge>;
   return <Badge color="green">Active</Badge>;
+}
+
+function TwoStepCell({ member }: { member: StaffMember }) {
+  const { profile } = useStaff();
+  if (!member.twoStepEnabled) return 'Off';
+  return (
+    <Group gap="xs" wrap="nowrap">
+      On
+      {member.id !== profile.id && <ResetTwoStepButton member={member} />}
+    </Group>
+  );
 }
 
 function MemberActions({ member }: { member: StaffMember }) {
@@ -54,6 +66,7 @@ const COLUMNS: Column<StaffMember>[] = [
   { header: 'Name', renderCell: renderIdentity },
   { header: 'Role', width: 120, renderCell: ({ role }) => ROLE_LABELS[role] },
   { header: 'Status', renderCell: renderStatus },
+  { header: 'Two-step', width: 150, renderCell: (member) => <TwoStepCell member={member} /> },
   {
     header: 'Actions',
     isHeaderHidden: true,

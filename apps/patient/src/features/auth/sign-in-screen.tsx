@@ -1,5 +1,7 @@
-import { SignInSchema } from '@portal/domain';
+import { hasProblemCode, INACTIVITY_TIMEOUT_MINUTES } from '@portal/api-client';
+import { type SignIn, SignInSchema } from '@portal/domain';
 import { useAtomValue } from 'jotai';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
@@ -11,6 +13,7 @@ import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { SignInCodeStep } from '../two-step/sign-in-code-step';
 import { AuthErrorNotice } from './auth-error-notice';
 import { EmailField, PasswordField } from './credential-fields';
 import { WelcomeHeading } from './welcome-heading';
@@ -18,12 +21,29 @@ import { WelcomeHeading } from './welcome-heading';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { auth, sessionManager } = useServices();
-  const hasExpired = useAtomValue(sessionStateAtom).status === 'expired';
+  const { status } = useAtomValue(sessionStateAtom);
+  const [credentialsAwaitingCode, setCredentialsAwaitingCode] = useState<SignIn>();
   const form = useSchemaForm(SignInSchema, { email: '', password: '' });
-  const { submit, error, isSubmitting } = useSubmit(form, async (credentials) => {
-    await sessionManager.startSession(await auth.signIn(credentials));
-  });
+  const { submit, error, isSubmitting } = useSubmit(form, signIn);
 
+  async function signIn(credentials: SignIn): Promise<void> {
+    try {
+      await sessionManager.startSession(await auth.signIn(credentials));
+    } catch (failure) {
+      if (!hasProblemCode(failure, 'code_required')) throw failure;
+      setCredentialsAwaitingCode(credentials);
+      form.resetField('password');
+    }
+  }
+
+  if (credentialsAwaitingCode) {
+    return (
+      <SignInCodeStep
+        submitCode={(code) => signIn({ ...credentialsAwaitingCode, code })}
+        onBack={() => setCredentialsAwaitingCode(undefined)}
+      />
+    );
+  }
   return (
     <Screen>
       <ScrollContent>
@@ -33,7 +53,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           title={t('auth.emergencyTitle')}
           message={t('auth.emergencyMessage')}
         />
-        {hasExpired && <Notice tone="primary" message={t('auth.sessionExpired')} isAnnounced />}
+        {status === 'timedOut' && (
+          <Notice
+            tone="primary"
+            message={t('auth.sessionTimedOut', { minutes: INACTIVITY_TIMEOUT_MINUTES })}
+            isAnnounced
+          />
+        )}
+        {status === 'expired' && (
+          <Notice tone="primary" message={t('auth.sessionExpired')} isAnnounced />
+        )}
         <EmailField
           control={form.control}
           name="email"
@@ -51,6 +80,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         />
         <AuthErrorNotice error={error} />
         <Button label={t('auth.signIn')} isBusy={isSubmitting} onPress={submit} />
+        <Button
+          variant="plain"
+          label={t('account.reset.title')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
         <Card>
           <Text color="muted">{t('auth.newHere')}</Text>
           <Button

@@ -1,12 +1,12 @@
 import type { DiscountCard } from '@portal/domain';
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { spellOutCharacters } from '../../locales/spell-out';
 import { Icon } from '../../ui/icon';
 import { Column, SplitRow } from '../../ui/stack';
 import { Heading, Text } from '../../ui/text';
-import { createThemedStyles, radius } from '../../ui/theme';
+import { createThemedStyles, MONOSPACE_FONT, radius } from '../../ui/theme';
 
 const FIELD_NAMES = ['bin', 'pcn', 'group', 'memberId'] as const;
 
@@ -47,8 +47,7 @@ export function CardFace({ card, holderName }: { card: DiscountCard; holderName:
 const useStyles = createThemedStyles((colors) => ({
   face: { padding: 20, borderRadius: radius.card, backgroundColor: colors.primary },
   value: {
-    // A monospaced font distinguishes 0 from O and 1 from I.
-    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontFamily: MONOSPACE_FONT,
     fontSize: 34,
     lineHeight: 42,
     fontWeight: '700',

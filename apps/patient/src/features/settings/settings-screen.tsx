@@ -1,37 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { OfflineBar } from '../../layout/offline-bar';
-import { ScreenHeader } from '../../layout/screen-header';
 import { useAccount } from '../../session/account-context';
 import { Card } from '../../ui/card';
-import { Screen, ScrollContent } from '../../ui/screen';
+import { ScrollContent } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
+import { AccountLinks } from '../account/account-links';
+import { AccountScreen } from '../account/account-screen';
+import { useAccountProfile } from '../account/queries';
 import { AppLockSettings } from '../app-lock/app-lock-settings';
 import { NotificationSettings } from '../notifications/notification-settings';
+import { TwoStepSettings } from '../two-step/two-step-settings';
 import { SignOutButton } from './sign-out-button';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const header = (
-    <>
-      <ScreenHeader title={t('settings.title')} />
-      <OfflineBar />
-    </>
-  );
+  const email = useAccountProfile().data?.email ?? user.email;
   return (
-    <Screen header={header}>
+    <AccountScreen title={t('settings.title')}>
       <ScrollContent>
         <NotificationSettings />
         <AppLockSettings />
+        <TwoStepSettings />
         <Card>
           <Heading>{t('settings.account')}</Heading>
-          <Text>{t('settings.signedInAs', { email: user.email })}</Text>
+          <Text>{t('settings.signedInAs', { email })}</Text>
           <Text variant="small" color="muted">
             {t('settings.signOutEffect')}
           </Text>
           <SignOutButton />
         </Card>
+        <AccountLinks />
       </ScrollContent>
-    </Screen>
+    </AccountScreen>
   );
 }

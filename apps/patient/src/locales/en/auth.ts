@@ -13,5 +13,9 @@ export const auth = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   unreachable: "Can't reach sign-in, try again",
+  inactivityTitle: 'Are you still there?',
+  inactivityWarning: "To protect your privacy, you'll be signed out in less than 2 minutes.",
+  sessionTimedOut:
+    'You were signed out after {{minutes}} minutes without activity. Anything you were writing is saved.',
   sessionExpired: 'Please sign in again. Anything you were writing is saved.',
 } as const;

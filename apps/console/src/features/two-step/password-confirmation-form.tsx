@@ -1,0 +1,38 @@
+import { PasswordInput, Text } from '@mantine/core';
+import { type TwoStepPassword, TwoStepPasswordSchema } from '@portal/domain';
+import type { ComponentProps } from 'react';
+import { Form } from '../../forms/form';
+import { useSchemaForm } from '../../forms/use-schema-form';
+import { PROFILE_QUERY_KEY } from '../../session/profile-query';
+
+interface PasswordConfirmationFormProps<Result> extends Omit<ComponentProps<typeof Form>, 'form'> {
+  submit: (body: TwoStepPassword) => Promise<Result>;
+  onSuccess?: (result: Result) => void;
+}
+
+export function PasswordConfirmationForm<Result>({
+  submit,
+  onSuccess,
+  children,
+  ...formProps
+}: PasswordConfirmationFormProps<Result>) {
+  const form = useSchemaForm({
+    schema: TwoStepPasswordSchema,
+    initialValues: { currentPassword: '' },
+    submit,
+    invalidates: [PROFILE_QUERY_KEY],
+    onSuccess,
+  });
+  return (
+    <Form form={form} {...formProps}>
+      <Text>{children}</Text>
+      <PasswordInput
+        label="Current password"
+        autoComplete="current-password"
+        autoFocus
+        data-autofocus
+        {...form.getInputProps('currentPassword')}
+      />
+    </Form>
+  );
+}
