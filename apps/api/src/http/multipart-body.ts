@@ -36,6 +36,11 @@ async function readParts(request: FastifyRequest, fileSize: number) {
   return Object.fromEntries(values);
 }
 
+/** An upload without a Content-Length counts as one of `maxFileBytes`. */
+export function estimateUploadBytes({ headers }: FastifyRequest, maxFileBytes: number): number {
+  return Math.min(Number(headers['content-length'] ?? maxFileBytes), maxFileBytes);
+}
+
 /** Reads a `multipart/form-data` body into memory: text fields as strings, one file as bytes. */
 export async function readMultipartBody(
   request: FastifyRequest,

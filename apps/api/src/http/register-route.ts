@@ -41,17 +41,17 @@ function addRoute(server: FastifyInstance, services: Services, route: Route): vo
   const coerceQuery = createQueryCoercer(route.query);
 
   function executeRoute(request: FastifyRequest<RouteTypes>, body: unknown, isUpload: boolean) {
-      const { params, query, headers, credential, ip } = request;
+    const { params, query, headers, credential, ip } = request;
     return route.execute(services, {
-        params,
-        query: coerceQuery(query),
-        headers,
-        body,
-        isUpload,
-        credential,
-        clientAddress: normalizeClientAddress(ip),
-        userAgent: headers['user-agent'] ?? '',
-      });
+      params,
+      query: coerceQuery(query),
+      headers,
+      body,
+      isUpload,
+      credential,
+      clientAddress: normalizeClientAddress(ip),
+      userAgent: headers['user-agent'] ?? '',
+    });
   }
 
   /** The file stays in memory until the handler returns, even if the client has disconnected. */

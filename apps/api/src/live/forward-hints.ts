@@ -1,24 +1,18 @@
 import type { WebSocket } from '@fastify/websocket';
-import { CLOSE_CODE_BASE, type LiveEvent, SECOND_MS } from '@portal/domain';
+import { CLOSE_CODE_BASE, type LiveEvent } from '@portal/domain';
 import { ApiError } from '../http/api-error';
+import { startHeartbeat } from './heartbeat';
 import type { LiveHub, Subscriber } from './live-hub';
 import type { Topic } from './topics';
 
-const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
+/** About 1,000 hints beyond those that the operating system buffers. */
+const MAX_UNSENT_BYTES = 64 * 1024;
 const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 
-/** Keeps proxies from closing an idle socket, and drops a peer that has vanished. */
-function startHeartbeat(socket: WebSocket): void {
-  let hasAnswered = true;
-  socket.on('pong', () => (hasAnswered = true));
-  const timer = setInterval(() => {
-    if (hasAnswered) socket.ping();
-    else socket.terminate();
-    hasAnswered = false;
-  }, HEARTBEAT_INTERVAL_MS);
-  socket.once('close', () => {
-    clearInterval(timer);
-  });
+/** Terminates a socket whose peer has stopped reading. A close frame would never reach it. */
+function sendEvent(socket: WebSocket, event: LiveEvent): void {
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+  else socket.send(JSON.stringify(event));
 }
 
 /**
@@ -40,7 +34,7 @@ export function forwardHints(
       while (pendingHints.length > 0) {
         const hints = pendingHints.splice(0);
         await checkAccess();
-        for (const event of hints) if (event) socket.send(JSON.stringify(event));
+        for (const event of hints) if (event) sendEvent(socket, event);
       }
     } catch (error) {
       if (error instanceof ApiError) socket.close(CLOSE_CODE_BASE + error.status, error.code);

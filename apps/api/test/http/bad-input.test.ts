@@ -13,6 +13,8 @@ const MALFORMED_BODIES = {
   'a __proto__ key': '{"__proto__": {"role": "manager"}}',
 };
 
+const LONG_TEXT_OPERATIONS = ['POST /staff/broadcasts', 'POST /staff/documents'];
+
 async function sendRawBody(victim, operation, body, contentType = 'application/json') {
   const request = await ACCESS_CASES[operation.name].buildRequest(victim);
   const headers = { 'content-type': contentType };
@@ -51,12 +53,13 @@ for (const operation of OPERATIONS.filter(({ bodySchema }) => bodySchema)) {
       expect(response.body.detail).toMatch(/^body must/);
     });
 
-    test('cannot exceed 64 KiB', async ({ victim }) => {
-      const body = JSON.stringify({ note: 'x'.repeat(65_536) });
+    test('cannot exceed its size limit', async ({ victim }) => {
+      const maxBytes = LONG_TEXT_OPERATIONS.includes(operation.name) ? 262_144 : 65_536;
+      const body = JSON.stringify({ note: 'x'.repeat(maxBytes) });
       const response = await sendRawBody(victim, operation, body);
 
       expectProblem(response, 413, 'body_too_large');
-      expect(response.body.detail).toBe('body must be at most 65536 bytes.');
+      expect(response.body.detail).toBe(`body must be at most ${maxBytes} bytes.`);
     });
 
     test('cannot have another media type', async ({ victim }) => {

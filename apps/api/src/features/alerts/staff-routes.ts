@@ -8,6 +8,7 @@ import {
 } from '@portal/domain';
 import * as v from 'valibot';
 import { requireStaff } from '../../access/staff-access';
+import { MAX_LONG_TEXT_BODY_BYTES } from '../../http/json-body';
 import { defineRoute, IdParamsSchema } from '../../http/route';
 import { publishBroadcast } from './publish-broadcast';
 import { retractBroadcast } from './retract-broadcast';
@@ -41,6 +42,7 @@ export const staffAlertRoutes = [
     access: requireStaff(),
     headers: v.object({ 'idempotency-key': v.optional(IdSchema) }),
     body: NewBroadcastSchema,
+    maxBodyBytes: MAX_LONG_TEXT_BODY_BYTES,
     response: StaffBroadcastSchema,
     status: 201,
     handle: ({ db }, { scope, body, headers }) =>

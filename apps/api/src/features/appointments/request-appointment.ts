@@ -71,11 +71,12 @@ async function insertRequest(db: Database, scope: ChartScope, row: RequestRow): 
 }
 
 export async function requestAppointment(
-  { db, live }: Pick<Services, 'db' | 'live'>,
+  { db, live, floodLimiter }: Pick<Services, 'db' | 'live' | 'floodLimiter'>,
   scope: PatientScope,
   { providerId, reason, visitType, preferredWindows }: AppointmentRequest,
   idempotencyKey: string | undefined,
 ): Promise<Appointment> {
+  await floodLimiter.countRequest('appointmentRequest', scope.actor.id);
   const practiceIds = scope.charts.map((chart) => chart.practiceId);
   const provider = await getRequestableProvider(db, providerId, practiceIds);
   const chart = selectChart(scope, provider.practiceId);

@@ -1,7 +1,8 @@
-import { createPageSchema, DocumentSchema, FileSchema, PageQuerySchema } from '@portal/domain';
+import { createPageSchema, DocumentSchema, PageQuerySchema } from '@portal/domain';
 import * as v from 'valibot';
 import { requirePatient, requirePatientItem } from '../../access/patient-access';
 import { documents } from '../../db/schema/documents';
+import { DownloadSchema } from '../../http/download';
 import { defineRoute, IdParamsSchema, PatientIdSchema } from '../../http/route';
 import { getDocument, getDocumentFile, listDocuments, markDocumentRead } from './queries';
 
@@ -30,7 +31,7 @@ export const patientDocumentRoutes = [
     method: 'GET',
     path: '/documents/{id}/file',
     summary: "Download a document's PDF",
-    response: FileSchema,
+    response: DownloadSchema,
     responseMediaType: 'application/pdf',
     handle: ({ db }, { scope, params }) => getDocumentFile(db, scope, params.id),
   }),

@@ -7,7 +7,9 @@ import { defineKeyset } from '../../db/keyset';
 import { documentFiles, documentReads, documents } from '../../db/schema/documents';
 import { practices } from '../../db/schema/practices';
 import { bind, defineStatement, isAnyOf } from '../../db/statements';
+import type { Download } from '../../http/download';
 import { practiceColumns } from '../practices/practices';
+import { createFileDownload, storedFileColumns } from './file-download';
 
 export const newestFirst = defineKeyset(
   'desc',
@@ -65,7 +67,7 @@ const selectDocument = defineStatement((db) =>
 
 const selectFile = defineStatement((db) =>
   db
-    .select({ content: documentFiles.content })
+    .select(storedFileColumns)
     .from(documents)
     .innerJoin(documentFiles, eq(documentFiles.documentId, documents.id))
     .where(isRequested)
@@ -108,10 +110,10 @@ export async function getDocumentFile(
   db: Database,
   scope: ChartScope,
   documentId: string,
-): Promise<Uint8Array> {
+): Promise<Download> {
   const [file] = await selectFile(db).execute(getItemParameters(scope, documentId));
   if (!file) throw createNotFoundError('id');
-  return file.content;
+  return createFileDownload(db, file);
 }
 
 /** A repeat keeps the first `readAt`. */

@@ -7,7 +7,9 @@ import type { Database } from '../../db/database';
 import { documentFiles, documentReads, documents } from '../../db/schema/documents';
 import { charts } from '../../db/schema/patients';
 import { getOnlyRow } from '../../db/statements';
+import type { Download } from '../../http/download';
 import { chartColumns } from '../patients/charts';
+import { createFileDownload, storedFileColumns } from './file-download';
 import { documentColumns, newestFirst } from './queries';
 
 const firstReadAt: SQL<string | null> = sql`(
@@ -64,12 +66,12 @@ export async function getStaffDocumentFile(
   db: Database,
   scope: ChartScope,
   documentId: string,
-): Promise<Uint8Array> {
+): Promise<Download> {
   const [file] = await db
-    .select({ content: documentFiles.content })
+    .select(storedFileColumns)
     .from(documents)
     .innerJoin(documentFiles, eq(documentFiles.documentId, documents.id))
     .where(isScopedDocument(scope, documentId));
   if (!file) throw createNotFoundError('id');
-  return file.content;
+  return createFileDownload(db, file);
 }

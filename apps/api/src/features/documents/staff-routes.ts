@@ -1,6 +1,5 @@
 import {
   createPageSchema,
-  FileSchema,
   IdSchema,
   MAX_PDF_BYTES,
   NewDocumentSchema,
@@ -11,6 +10,8 @@ import {
 import * as v from 'valibot';
 import { requireStaff, requireStaffItem, staffChartInBody } from '../../access/staff-access';
 import { documents } from '../../db/schema/documents';
+import { DownloadSchema } from '../../http/download';
+import { MAX_LONG_TEXT_BODY_BYTES } from '../../http/json-body';
 import { defineRoute, IdParamsSchema } from '../../http/route';
 import { retractDocument } from './retract-document';
 import { RETRY_WINDOW_MINUTES, sendDocument } from './send-document';
@@ -36,6 +37,7 @@ export const staffDocumentRoutes = [
     access: staffChartInBody,
     headers: v.object({ 'idempotency-key': v.optional(IdSchema) }),
     body: NewDocumentSchema,
+    maxBodyBytes: MAX_LONG_TEXT_BODY_BYTES,
     upload: { schema: PdfUploadSchema, maxFileBytes: MAX_PDF_BYTES },
     response: StaffDocumentSchema,
     status: 201,
@@ -47,7 +49,7 @@ export const staffDocumentRoutes = [
     method: 'GET',
     path: '/staff/documents/{id}/file',
     summary: "Download a document's PDF, even after its retraction",
-    response: FileSchema,
+    response: DownloadSchema,
     responseMediaType: 'application/pdf',
     handle: ({ db }, { scope, params }) => getStaffDocumentFile(db, scope, params.id),
   }),

@@ -49,11 +49,12 @@ function storeMessage(db: Database, scope: ChartScope, threadId: string, newMess
 
 /** Sends as the scope's actor. A resend returns the stored message, even if the license lapsed. */
 export async function sendMessage(
-  { db, live }: Pick<Services, 'db' | 'live'>,
+  { db, live, floodLimiter }: Pick<Services, 'db' | 'live' | 'floodLimiter'>,
   scope: ChartScope,
   threadId: string,
   newMessage: NewReply,
 ): Promise<Message> {
+  await floodLimiter.countRequest('message', `${scope.actor.id}:${threadId}`);
   const appended = scope.isSubscribed
     ? await storeMessage(db, scope, threadId, newMessage)
     : undefined;
