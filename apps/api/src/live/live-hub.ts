@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { type LiveEvent, LiveEventSchema } from '@portal/domain';
 import type pg from 'pg';
 import type { Logger } from 'pino';
@@ -8,6 +9,9 @@ import type { Topic } from './topics';
 const CHANNEL = 'live_hints';
 /** PostgreSQL refuses a NOTIFY payload of 8,000 bytes or more. */
 const MAX_PAYLOAD_BYTES = 7900;
+const NOTIFY_RETRY_DELAY_MS = 250;
+/** Bounds memory while NOTIFY fails and writes still succeed. */
+const MAX_QUEUED_HINTS = 100_000;
 
 const PayloadSchema = v.pipe(
   v.string(),
@@ -43,6 +47,7 @@ export async function startLiveHub({ databaseUrl, pool, logger }: HubOptions): P
   const subscribersByTopic = new Map<string, Set<Subscriber>>();
   const queuedHints: string[] = [];
   let activeFlush: Promise<void> | undefined;
+  let isStopping = false;
 
   const listener = await startChannelListener({
     databaseUrl,
@@ -72,20 +77,28 @@ export async function startLiveHub({ databaseUrl, pool, logger }: HubOptions): P
     return `[${batch.join(',')}]`;
   }
 
+  /** Retries, because sockets on other processes stay open and would not learn of a lost hint. */
+  async function sendBatch(payload: string): Promise<void> {
+    do {
+      try {
+        await pool.query('select pg_notify($1, $2)', [CHANNEL, payload]);
+        return;
+      } catch (error) {
+        logger.warn({ err: error }, 'live hints not sent');
+        await sleep(NOTIFY_RETRY_DELAY_MS);
+      }
+    } while (!isStopping);
+  }
+
   /** One NOTIFY runs at a time, so hints that queue up meanwhile share the next one. */
   async function flushHints(): Promise<void> {
-    while (queuedHints.length > 0) {
-      try {
-        await pool.query('select pg_notify($1, $2)', [CHANNEL, takeBatch()]);
-      } catch (error) {
-        logger.warn({ err: error }, 'live hints dropped');
-      }
-    }
+    while (queuedHints.length > 0) await sendBatch(takeBatch());
     activeFlush = undefined;
   }
 
   return {
     publish(topic, event) {
+      if (queuedHints.length >= MAX_QUEUED_HINTS) return;
       queuedHints.push(JSON.stringify({ topic, event }));
       activeFlush ??= flushHints();
     },
@@ -99,6 +112,7 @@ export async function startLiveHub({ databaseUrl, pool, logger }: HubOptions): P
     },
     isConnected: () => listener.isConnected(),
     async stop() {
+      isStopping = true;
       await activeFlush;
       await listener.stop();
     },

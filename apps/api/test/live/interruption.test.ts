@@ -1,4 +1,6 @@
-import { expect, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
+import { startLiveHub } from '../../src/live/live-hub';
+import { getThreadTopic } from '../../src/live/topics';
 import { sendStaffMessage } from '../support/factories';
 import { test } from '../support/fixtures';
 import { openThreadSocket } from '../support/test-socket';
@@ -40,4 +42,16 @@ test('hints resume after a lost LISTEN connection', async ({ api, clinic, accoun
   const { id } = await sendStaffMessage(clinic.staff, account.threadId, 'Results are in.');
 
   expect(await socket.waitForEvent(id)).toEqual({ event: 'message', id });
+});
+
+test('a hint is sent again after its NOTIFY fails', async ({ api, account }) => {
+  const socket = await waitForSocket(api, account);
+  const query = vi.fn(api.queryRows).mockRejectedValueOnce(new Error('Connection terminated'));
+  const hub = await startLiveHub({ ...api, pool: { query } });
+  onTestFinished(hub.stop);
+  const event = { event: 'message', id: 'message-1' };
+
+  hub.publish(getThreadTopic(account.threadId), event);
+
+  expect(await socket.waitForEvent(event.id)).toEqual(event);
 });
