@@ -17,7 +17,10 @@ const INLINED_PACKAGES = [
 const REQUIRE_DEFINITION = `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`;
 
 /** `outputDirectory` must be two levels below apps/api, whose packages and migrations it uses. */
-export async function bundleServer(outputDirectory: string, entryPoint = 'apps/api/src/main.ts'): Promise<void> {
+export async function bundleServer(
+  outputDirectory: string,
+  entryPoint = 'apps/api/src/main.ts',
+): Promise<void> {
   const dependencyNames = Object.keys(apiPackage.dependencies);
   await build({
     entryPoints: [entryPoint],

@@ -18,8 +18,9 @@ export function createLogger(level: LevelWithSilent, destination?: DestinationSt
     {
       level,
       serializers: { err: serializeError },
-      // @fastify/websocket logs the URL of a refused upgrade as `path`.
-      redact: { paths: ['path'], remove: true },
+      // @fastify/websocket logs the URL of a refused upgrade as `path`, and
+      // @fastify/multipart logs an upload's headers, with its token, in `busboyOptions`.
+      redact: { paths: ['path', 'busboyOptions'], remove: true },
       hooks: {
         // Given only an error, as libraries pass it, pino would use its message as the entry's.
         logMethod(args, log) {

@@ -22,6 +22,7 @@ export async function openSocket(instance, path, token) {
 
   return {
     ...handshake,
+    socket,
     events,
     waitForClose: () => closeCode,
     /** Returns the first event that has one of `ids`. */
