@@ -14,6 +14,8 @@ const NO_PATIENT_DATA = { hasPatientData: false };
 
 /** The victim and the intruders are shared, and other cases need them signed in and unchanged. */
 async function restoreAccountsAfterTest(api) {
+  const backups = await api.queryRows(`select from pg_namespace where nspname = 'backup'`);
+  if (backups.length > 0) return;
   await api.queryRows(`
     create schema backup;
     create table backup.accounts as table accounts;
@@ -104,7 +106,9 @@ export const ACCOUNT_CASES = {
   'POST /account/password': defineAccountCommandCase(
     defineRequest(() => ({ currentPassword: PASSWORD, newPassword: NEW_PASSWORD })),
   ),
-  'POST /account/delete': defineAccountCommandCase(
+  // With the right password, `otherFamily` would revoke its own grant in the victim's practice.
+  'POST /account/delete': definePatientCaseType(422, 422)(
     defineRequest(() => ({ currentPassword: PASSWORD })),
+    { buildIntruderRequest: defineRequest(() => ({ currentPassword: 'a guess' })) },
   ),
 };

@@ -1,6 +1,6 @@
 import { resolveSchema } from '../support/operations';
 
-const REQUEST_PARTS = { path: 'params', query: 'query', header: 'headers' };
+export const REQUEST_PARTS = { path: 'params', query: 'query', header: 'headers' };
 /** A text field without `maxLength` must still refuse this many characters. */
 const UNDECLARED_MAX_LENGTH = 10_000;
 
@@ -51,7 +51,7 @@ function toMutations(part, path, invalidValues) {
   }));
 }
 
-function listChildFields(schema) {
+export function listChildFields(schema) {
   if (schema.type === 'array') return [[0, schema.items, true]];
   return Object.entries(schema.properties ?? {}).map(([name, child]) => [
     name,

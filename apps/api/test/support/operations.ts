@@ -1,17 +1,18 @@
 import { buildOpenApiDocument } from '../../src/http/openapi';
 import { routes, socketRoutes } from '../../src/routes';
 
-const document = buildOpenApiDocument(routes, socketRoutes);
+export const OPENAPI_DOCUMENT = buildOpenApiDocument(routes, socketRoutes);
 
 /** Follows a `$ref`, and selects the non-null branch of a nullable schema. */
 export function resolveSchema(schema) {
-  if (schema.$ref) return resolveSchema(document.components.schemas[schema.$ref.split('/').at(-1)]);
+  if (schema.$ref)
+    return resolveSchema(OPENAPI_DOCUMENT.components.schemas[schema.$ref.split('/').at(-1)]);
   if (schema.anyOf) return resolveSchema(schema.anyOf.find((branch) => branch.type !== 'null'));
   return schema;
 }
 
 /** Every operation of the OpenAPI document. */
-export const OPERATIONS = Object.entries(document.paths).flatMap(([path, pathItem]) =>
+export const OPERATIONS = Object.entries(OPENAPI_DOCUMENT.paths).flatMap(([path, pathItem]) =>
   Object.entries(pathItem).map(([method, { security, parameters, requestBody, responses }]) => ({
     name: `${method.toUpperCase()} ${path}`,
     method: method.toUpperCase(),
@@ -19,6 +20,8 @@ export const OPERATIONS = Object.entries(document.paths).flatMap(([path, pathIte
     parameters,
     audience: security.flatMap(Object.keys)[0] ?? 'public',
     bodySchema: requestBody?.content['application/json']?.schema,
+    uploadSchema: requestBody?.content['multipart/form-data']?.schema,
+    responses,
     isBodyRequired: requestBody?.required ?? false,
     successStatus: Number(Object.keys(responses)[0]),
   })),
