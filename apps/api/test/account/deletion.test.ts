@@ -4,6 +4,7 @@ import { receiveMails, verifyEmail } from '../support/account';
 import { sendSignIn, sendSignUp } from '../support/auth-requests';
 import {
   bookVisit,
+  createAccount,
   createInviteCode,
   findGrant,
   PASSWORD,
@@ -20,6 +21,14 @@ test('deletion ends all access', async ({ api, clinic, account }) => {
   expectProblem(await account.send('GET', '/patients'), 401, 'unauthenticated');
   expectProblem(await sendSignIn(api.createClient(), account.email), 401, 'invalid_credentials');
   expect(await findGrant(clinic, account)).toBeUndefined();
+});
+
+test('another guardian keeps access', async ({ clinic, account }) => {
+  const guardian = await createAccount(clinic, { chartId: account.patientId });
+
+  await deleteAccount(account);
+
+  expect((await guardian.get('/patients')).items).toMatchObject([{ id: account.patientId }]);
 });
 
 test('the practice keeps its messages and visits', async ({ clinic, account }) => {

@@ -1,7 +1,6 @@
 import { AppShell, Badge, NavLink, Stack, Text } from '@mantine/core';
-import { KeyRound, LogOut, ShieldCheck } from 'lucide-react';
+import { LogOut, ShieldCheck } from 'lucide-react';
 import { NavLink as RouterLink } from 'react-router';
-import { PasswordForm } from '../features/auth/password-form';
 import { TwoStepSettings } from '../features/two-step/two-step-settings';
 import { type ConsolePage, listPages } from '../navigation/pages';
 import { useStaff } from '../session/staff-context';
@@ -40,12 +39,6 @@ export function Sidebar() {
       <Text size="sm" c="dimmed" p="sm" pb={4}>
         {profile.name}
       </Text>
-      <NavLink
-        component="button"
-        label="Change password"
-        leftSection={<KeyRound size={20} />}
-        onClick={() => openDialog('Change password', <PasswordForm />)}
-      />
       <NavLink
         component="button"
         label="Two-step sign-in"

@@ -9,6 +9,7 @@ export function describeFieldError({ code, limit }: { code: string; limit?: numb
     too_small: `Enter ${bound} or more`,
     too_large: `Enter ${bound} or less`,
     invalid_characters: 'Remove the unusual characters',
+    common_password: 'This password is too easy to guess. Try a few unrelated words',
     invalid_email: 'Enter an e-mail such as name@example.com',
     invalid_phone: 'Enter a phone number with its area code',
     invalid_postal_code: 'Enter a valid postal code',

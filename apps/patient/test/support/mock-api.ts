@@ -35,6 +35,7 @@ function createHandler(method, path, result, receivedRequests = []) {
 /** Most tests pass through Home or Settings, so their requests always have an answer. */
 export const mockApi = setupServer(
   createHandler('get', '/patients', buildPage([MAYA])),
+  createHandler('get', '/account', { email: 'elena@example.com', isEmailVerified: true }),
   createHandler('get', '/home', EMPTY_HOME),
   createHandler('get', '/notification-prefs', DEFAULT_PREFS),
   createHandler('get', '/discount-card/:patientId', createProblemResponse('not_found')),

@@ -10,7 +10,10 @@ import { hashPassword } from './passwords';
 import { startSession } from './sessions';
 
 export async function signUp(
-  services: Pick<Services, 'db' | 'clock' | 'accessTokens' | 'guessLimiter' | 'hashInviteCode'>,
+  services: Pick<
+    Services,
+    'db' | 'clock' | 'accessTokens' | 'revocationTokens' | 'guessLimiter' | 'hashInviteCode'
+  >,
   form: SignUp,
   clientAddress: string,
 ): Promise<Session> {

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, SignUpSchema } from '@portal/domain';
+import { MIN_PASSWORD_LENGTH, type SignUp, SignUpSchema } from '@portal/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation/screen-params';
 import { useServices } from '../../session/services-context';
 import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
+import { ClaimEmailCard } from '../account/claim-email-card';
 import { InviteCodeField } from '../patients/invite-code-field';
 import { useInviteLink } from '../patients/invite-link';
 import { AuthErrorNotice } from './auth-error-notice';
@@ -18,15 +19,17 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
   const { auth, sessionManager } = useServices();
   const inviteLink = useInviteLink();
   const form = useSchemaForm(SignUpSchema, { email: '', password: '', inviteCode: '' });
-  const { submit, error, isSubmitting } = useSubmit(
-    form,
-    async (values) => {
-      const session = await auth.signUp(values);
-      inviteLink?.markHandled();
-      await sessionManager.startSession(session);
-    },
-    { email_taken: 'email', invalid_invite_code: 'inviteCode' },
-  );
+
+  async function signUp(values: SignUp): Promise<void> {
+    const session = await auth.signUp(values);
+    inviteLink?.markHandled();
+    await sessionManager.startSession(session);
+  }
+  const { submit, error, isSubmitting } = useSubmit(form, signUp, {
+    email_taken: 'email',
+    invalid_invite_code: 'inviteCode',
+  });
+  const isEmailTaken = form.formState.errors.email?.type === 'email_taken';
   // The link stays unhandled until sign-up, so that signing in instead leads to Add patient.
   useEffect(() => {
     if (inviteLink) form.setValue('inviteCode', inviteLink.code);
@@ -57,6 +60,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
         <AuthErrorNotice error={error} />
         <Button label={t('auth.createAccount')} isBusy={isSubmitting} onPress={submit} />
         <Button variant="plain" label={t('auth.haveAccount')} onPress={openSignIn} />
+        {isEmailTaken && <ClaimEmailCard getValues={() => form.getValues()} signUp={signUp} />}
       </ScrollContent>
     </Screen>
   );
