@@ -27,7 +27,7 @@ test('an adult sees who viewed their record and revokes a caregiver', async ({
   await expectAccessibleScreen(page, 'record-access');
   await app.pressButton(`Remove access for ${caregiver.email}`);
   await expectAccessibleScreen(page, 'record-access-dialog');
-  await app.pressButton('Remove access');
+  await app.pressButton('Yes, remove access');
 
   await expect(app.getText('Only you have access')).toBeVisible();
   await expectAccessibleScreen(page, 'record-access-empty');

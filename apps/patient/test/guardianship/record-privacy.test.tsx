@@ -52,14 +52,14 @@ test("Home gives the date on which a guardian's access ends", async () => {
 
 test('a confirmed revocation is sent', async () => {
   const revocations = await openRevocationDialog(new Response(null, { status: 204 }));
-  await pressControl('Remove access');
+  await pressControl('Yes, remove access');
   expect(await screen.findByText(/^sam@example.com no longer has access/)).toBeOnTheScreen();
   expect(revocations).toMatchObject([{ params: { id: GRANT.id } }]);
 });
 
 test('a failed revocation shows its error in the dialog', async () => {
   await openRevocationDialog(createProblemResponse('internal_error'));
-  await pressControl('Remove access');
-  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+  await pressControl('Yes, remove access');
+  expect(await screen.findByText(/^That didn't work/)).toBeOnTheScreen();
   expect(screen.getByText('Remove access?')).toBeOnTheScreen();
 });

@@ -62,7 +62,7 @@ export function GrantList({ patient }: { patient: Patient }) {
           <ErrorNotice error={revocation.error} />
           <Button
             variant="danger"
-            label={t('guardianship.revoke')}
+            label={t('guardianship.confirmRevoke')}
             isBusy={revocation.isPending}
             onPress={() => revocation.mutate(selectedGrant)}
           />

@@ -20,6 +20,7 @@ export const guardianship = {
   revokeTitle: 'Remove access?',
   revokeEffect:
     "{{email}} will lose access to {{name}}'s record at {{practice}} right away. To get it back, they need a new invite code from the office.",
+  confirmRevoke: 'Yes, remove access',
   keep: 'Keep access',
   revoked: "{{email}} no longer has access to {{name}}'s record at {{practice}}.",
   endingTitle: "Your access to {{name}}'s record ends on {{date}}",
