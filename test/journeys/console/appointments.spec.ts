@@ -106,6 +106,23 @@ test.describe('Today', () => {
     await expect(desk.getRow('Maya Reyes')).toContainText('Waiting');
   });
 
+  test('asks before an undone no-show overlaps a newer visit', async ({
+    clinic,
+    account,
+    desk,
+  }) => {
+    await bookVisit(clinic, account.patientId, 0);
+    await desk.signIn();
+    await desk.pressButton('No-show: Maya Reyes');
+    await expect(desk.getButton('Undo: Maya Reyes')).toBeVisible();
+    await bookNewPatient(clinic, 'Walter', 0);
+
+    await desk.pressButton('Undo: Maya Reyes');
+    await desk.pressButton('Undo and keep both');
+
+    await expect(desk.getRow('Expected')).toHaveCount(2);
+  });
+
   test("cancels a provider's day only as previewed", async ({ clinic, account, desk }) => {
     const otherProvider = await addSecondProvider(clinic);
     const visit = await bookVisit(clinic, account.patientId, DAY_MS);

@@ -9,6 +9,8 @@ export const LATE_ARRIVAL_LIMIT_MS = 15 * MINUTE_MS;
 const PREREGISTRATION_LEAD_MS = 7 * DAY_MS;
 /** Wide enough for any early arrival, and narrow enough to catch a click on the wrong day. */
 const STAFF_ACTION_LEAD_MS = 12 * HOUR_MS;
+/** One shift, measured from `updatedAt`. */
+const UNDO_WINDOW_MS = 12 * HOUR_MS;
 
 /** A practice whose license lapsed can still close the visits that it has. */
 const ACTIONS_WITHOUT_LICENSE: readonly AppointmentAction[] = [
@@ -21,7 +23,7 @@ const ACTIONS_WITHOUT_LICENSE: readonly AppointmentAction[] = [
 /** The fields of an appointment that its rules depend on. */
 export interface AppointmentState extends Pick<
   Appointment,
-  'status' | 'startsAt' | 'visitType' | 'calledAt'
+  'status' | 'startsAt' | 'visitType' | 'checkedInAt' | 'calledAt' | 'cancelCause' | 'updatedAt'
 > {
   practice: Pick<Practice, 'subscribed' | 'checkinWindowMinutes'>;
 }
@@ -68,7 +70,7 @@ function evaluateWindow({ opensAt, closesAt }: TimeWindow, now: Date): Verdict<R
 /** The conditions that an action has beyond the transition table. */
 function evaluateGuard(
   action: AppointmentAction,
-  { startsAt, visitType, calledAt, practice }: AppointmentState,
+  { startsAt, visitType, calledAt, updatedAt, practice }: AppointmentState,
   now: Date,
 ): Verdict<RefusalReason> {
   if (startsAt === null) return ALLOWED;
@@ -90,6 +92,9 @@ function evaluateGuard(
       return evaluateWindow({ opensAt: addMilliseconds(startsAt, -STAFF_ACTION_LEAD_MS) }, now);
     case 'markNoShow':
       return evaluateWindow({ opensAt: startsAt }, now);
+    case 'undoComplete':
+    case 'undoNoShow':
+      return evaluateWindow({ closesAt: addMilliseconds(updatedAt, UNDO_WINDOW_MS) }, now);
     case 'callIn':
       return calledAt === null ? ALLOWED : { allowed: false, reason: 'already_called' };
     case 'withdraw':
@@ -102,6 +107,16 @@ function evaluateGuard(
   }
 }
 
+/** Applies the transition table. An undo also depends on how the visit was closed. */
+function resolveNextStatus(
+  action: AppointmentAction,
+  { status, checkedInAt, cancelCause }: AppointmentState,
+): AppointmentStatus | undefined {
+  const nextStatus = findNextStatus(action, status);
+  if (!nextStatus || (action === 'undoNoShow' && cancelCause !== 'no_show')) return undefined;
+  return action === 'undoComplete' && checkedInAt ? 'checked_in' : nextStatus;
+}
+
 /** Decides whether `action` is allowed at `now`. Every button and every route asks this. */
 export function evaluateAction(
   action: AppointmentAction,
@@ -112,7 +127,7 @@ export function evaluateAction(
   if (isCheckIn && appointment.status === 'checked_in') {
     return { allowed: false, reason: 'already_checked_in' };
   }
-  const nextStatus = findNextStatus(action, appointment.status);
+  const nextStatus = resolveNextStatus(action, appointment);
   if (!nextStatus) return { allowed: false, reason: 'wrong_status' };
   if (!appointment.practice.subscribed && !ACTIONS_WITHOUT_LICENSE.includes(action)) {
     return { allowed: false, reason: 'not_subscribed' };

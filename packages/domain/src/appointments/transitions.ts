@@ -10,7 +10,9 @@ export type StaffAction =
   | 'undoCheckIn'
   | 'callIn'
   | 'complete'
-  | 'markNoShow';
+  | 'undoComplete'
+  | 'markNoShow'
+  | 'undoNoShow';
 export type AppointmentAction = PatientAction | StaffAction;
 
 type StatusMap = Partial<Record<AppointmentStatus, AppointmentStatus>>;
@@ -53,7 +55,10 @@ const TRANSITIONS: Record<AppointmentAction, StatusMap> = {
   undoCheckIn: { checked_in: 'confirmed' },
   callIn: { checked_in: 'checked_in' },
   complete: { confirmed: 'completed', checked_in: 'completed' },
+  // `evaluateAction` restores `checked_in` instead when the visit has `checkedInAt`.
+  undoComplete: { completed: 'confirmed' },
   markNoShow: { confirmed: 'cancelled', reschedule_requested: 'cancelled' },
+  undoNoShow: { cancelled: 'confirmed' },
 };
 
 export function findNextStatus(

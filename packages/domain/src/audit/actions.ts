@@ -29,6 +29,7 @@ export const AUDIT_ACTION_WORDING = {
   'appointment.reschedule': 'Asked to move a visit',
   'appointment.undoCheckIn': 'Undid a check-in',
   'appointment.undoComplete': 'Reopened a completed visit',
+  'appointment.undoNoShow': 'Undid a no-show',
   'appointment.update': 'Changed the length or reason of a visit',
   'appointment.withdraw': 'Withdrew a request to change a visit',
 

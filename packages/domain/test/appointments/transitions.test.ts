@@ -21,6 +21,8 @@ const ACTIONS = [
   'checkInByStaff',
   'undoCheckIn',
   'callIn',
+  'undoComplete',
+  'undoNoShow',
 ];
 
 /** The product's rules by status and role, where the implementation lists them by action. */
@@ -36,8 +38,8 @@ const EXPECTED_NEXT_STATUSES = {
   },
   cancel_requested: { patient: ['confirmed'], staff: ['confirmed', 'cancelled', 'checked_in'] },
   checked_in: { patient: [], staff: ['confirmed', 'cancelled', 'completed'] },
-  cancelled: { patient: [], staff: [] },
-  completed: { patient: [], staff: [] },
+  cancelled: { patient: [], staff: ['confirmed'] },
+  completed: { patient: [], staff: ['confirmed'] },
   declined: { patient: [], staff: [] },
 };
 

@@ -7,7 +7,10 @@ export function createAppointment(overrides = {}) {
     visitType: 'in_person',
     preregStatus: 'not_started',
     preferredWindows: [],
+    checkedInAt: null,
     calledAt: null,
+    cancelCause: null,
+    updatedAt: STARTS_AT,
     practice: { subscribed: true, checkinWindowMinutes: 30 },
     ...overrides,
   };

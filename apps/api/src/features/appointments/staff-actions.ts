@@ -2,6 +2,7 @@ import {
   type Appointment,
   exceedsBackdatingLimit,
   MAX_BACKDATING_HOURS,
+  type Reopening,
   type Scheduling,
   type StaffAction,
   type StaffActionInput,
@@ -19,7 +20,8 @@ import { applyTransition, type AppointmentChanges, publishAppointmentChange } fr
 
 type ActionServices = Pick<Services, 'db' | 'live'>;
 export type SchedulingAction = Extract<StaffAction, 'confirm' | 'move'>;
-export type StatusAction = Exclude<StaffAction, SchedulingAction>;
+export type ReopeningAction = Extract<StaffAction, 'undoComplete' | 'undoNoShow'>;
+export type StatusAction = Exclude<StaffAction, SchedulingAction | ReopeningAction>;
 
 /** Gives an appointment its time. Confirming also applies what a reschedule request asked for. */
 export async function scheduleAppointment(
@@ -54,14 +56,40 @@ export async function scheduleAppointment(
   return toStaffAppointment(db, scope, appointment);
 }
 
-function getPendingChange({ status }: Appointment): Appointment['refusedChange'] {
+/** Closing a visit released its slot, so reopening it must reserve the slot again. */
+export async function reopenAppointment(
+  { db, live }: ActionServices,
+  scope: ChartScope,
+  id: string,
+  action: ReopeningAction,
+  { note, allowOverlap, expectedVersion }: Reopening,
+): Promise<StaffAppointment> {
+  const appointment = await db.transaction(async (transaction) => {
+    const reopened = await applyTransition(transaction, scope, id, {
+      action,
+      expectedVersion,
+      async getChanges({ providerId, startsAt, durationMinutes }) {
+        if (startsAt === null) throw new Error(`${action} requires an appointment with startsAt`);
+        const slot = { providerId, startsAt, durationMinutes, allowOverlap };
+        await reserveSlot(transaction, scope, id, slot);
+        return { staffNote: note || null };
+      },
+    });
+    await notifyStaffAction(transaction, scope, action, reopened);
+    return reopened;
+  });
+  publishAppointmentChange(live, appointment);
+  return toStaffAppointment(db, scope, appointment);
+}
+
+function getPendingChange({ status }: Pick<Appointment, 'status'>): Appointment['refusedChange'] {
   if (status === 'reschedule_requested') return 'reschedule';
   return status === 'cancel_requested' ? 'cancel' : null;
 }
 
-function getStatusChanges(
+export function getStatusChanges(
   action: StatusAction,
-  current: Appointment,
+  current: Pick<Appointment, 'status' | 'cancelCause' | 'cancelReason'>,
   staffNote: string | null,
   now: string,
 ): AppointmentChanges {

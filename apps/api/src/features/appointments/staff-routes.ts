@@ -4,6 +4,7 @@ import {
   createPageSchema,
   DayCancellationSchema,
   PageQuerySchema,
+  ReopeningSchema,
   SchedulingSchema,
   StaffActionSchema,
   StaffAppointmentQuerySchema,
@@ -19,6 +20,8 @@ import { listOpenRequests } from './open-requests';
 import { getAppointment } from './queries';
 import {
   changeAppointmentStatus,
+  reopenAppointment,
+  type ReopeningAction,
   scheduleAppointment,
   type SchedulingAction,
   type StatusAction,
@@ -52,6 +55,18 @@ function defineStatusRoute(pathSuffix: string, action: StatusAction, summary: st
     body: StaffActionSchema,
     handle: (services, { scope, params, body }) =>
       changeAppointmentStatus(services, scope, params.id, action, body),
+  });
+}
+
+function defineReopeningRoute(pathSuffix: string, action: ReopeningAction, summary: string) {
+  return defineRoute({
+    ...practiceAppointment,
+    method: 'POST',
+    path: `/staff/appointments/{id}/${pathSuffix}`,
+    summary,
+    body: ReopeningSchema,
+    handle: (services, { scope, params, body }) =>
+      reopenAppointment(services, scope, params.id, action, body),
   });
 }
 
@@ -121,4 +136,6 @@ export const staffAppointmentRoutes = [
   defineStatusRoute('call', 'callIn', 'Call a patient in, which posts the "your turn" message'),
   defineStatusRoute('complete', 'complete', 'Complete a visit'),
   defineStatusRoute('no-show', 'markNoShow', 'Cancel a visit as a no-show'),
+  defineReopeningRoute('undo-complete', 'undoComplete', 'Reopen a completed visit'),
+  defineReopeningRoute('undo-no-show', 'undoNoShow', 'Reopen a visit marked as a no-show'),
 ];

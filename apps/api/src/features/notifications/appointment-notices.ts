@@ -14,10 +14,14 @@ const SCHEDULE_CHANGING_ACTIONS: readonly NotifiedAction[] = [
   'markNoShow',
 ];
 
-function findNoticeKind(action: NotifiedAction, { refusedChange }: Appointment) {
+export function findNoticeKind(
+  action: NotifiedAction,
+  { refusedChange }: Pick<Appointment, 'refusedChange'>,
+) {
   switch (action) {
     case 'book':
     case 'confirm':
+    case 'undoNoShow':
       return 'appointment_confirmed';
     case 'move':
       return 'appointment_moved';
@@ -31,6 +35,7 @@ function findNoticeKind(action: NotifiedAction, { refusedChange }: Appointment) 
     case 'checkInByStaff':
     case 'undoCheckIn':
     case 'complete':
+    case 'undoComplete':
       return undefined;
   }
 }
@@ -43,7 +48,7 @@ export async function notifyStaffAction(
   appointment: Appointment,
 ): Promise<void> {
   if (SCHEDULE_CHANGING_ACTIONS.includes(action)) {
-    await rebuildReminders(transaction, appointment, now);
+    await rebuildReminders(transaction, [appointment], now);
   }
   const kind = findNoticeKind(action, appointment);
   if (kind) await enqueueChartNotice(transaction, { kind, chartId, id: appointment.id });

@@ -41,6 +41,9 @@ export function describeChange(
       ? 'A colleague just reviewed the preregistration.'
       : 'The patient just preregistered.';
   }
+  const wasClosed = before.status === 'completed' || before.status === 'cancelled';
+  if (wasClosed && after.status !== before.status)
+    return 'A colleague already reopened this visit.';
   switch (after.status) {
     case 'confirmed':
       return describeConfirmedVisit(before, after, formatter);

@@ -31,7 +31,7 @@ export function NoteForm({
   const form = useSchemaForm({
     schema: StaffActionSchema,
     initialValues: { note: '' },
-    submit: ({ note }) => sendStatusAction(api, action, snapshot, note),
+    submit: ({ note }) => sendStatusAction(api, action, snapshot, { note }),
     invalidates: [APPOINTMENT_QUERY_KEY],
     successMessage,
     onSuccess: closeDialog,
@@ -49,7 +49,6 @@ export function NoteForm({
       {!conflict && <Text size="sm">{consequence}</Text>}
       <Textarea
         label="Note to the patient (optional)"
-
         rows={3}
         data-autofocus
         {...form.getInputProps('note')}

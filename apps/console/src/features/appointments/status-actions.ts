@@ -8,7 +8,9 @@ const ACTION_PATHS = {
   undoCheckIn: '/staff/appointments/{id}/undo-checkin',
   callIn: '/staff/appointments/{id}/call',
   complete: '/staff/appointments/{id}/complete',
+  undoComplete: '/staff/appointments/{id}/undo-complete',
   markNoShow: '/staff/appointments/{id}/no-show',
+  undoNoShow: '/staff/appointments/{id}/undo-no-show',
 } as const satisfies Partial<Record<StaffAction, string>>;
 
 export type StatusAction = keyof typeof ACTION_PATHS;
@@ -18,8 +20,8 @@ export function sendStatusAction(
   api: ApiClient,
   action: StatusAction,
   { id, version }: StaffAppointment,
-  note?: string,
+  fields?: { note?: string; allowOverlap?: boolean },
 ) {
-  const body = { note, expectedVersion: version };
+  const body = { ...fields, expectedVersion: version };
   return assertSuccess(api.POST(ACTION_PATHS[action], { params: { path: { id } }, body }));
 }

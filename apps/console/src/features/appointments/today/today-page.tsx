@@ -73,7 +73,7 @@ export function TodayPage() {
       <QueryContent query={query}>
         {() =>
           visits.length > 0 ? (
-            <VisitTable visits={visits} />
+            <VisitTable key={date} visits={visits} />
           ) : (
             <EmptyState
               title="No visits on this day"

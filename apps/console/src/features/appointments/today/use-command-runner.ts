@@ -1,6 +1,7 @@
 import { useDebouncedValue } from '@mantine/hooks';
 import { hasProblemCode } from '@portal/api-client';
 import { getFullName, type StaffAppointment } from '@portal/domain';
+import { openConfirmDialog } from '../../../forms/confirm-dialog';
 import { useStaff } from '../../../session/staff-context';
 import { useWrite } from '../../../session/use-action';
 import { showErrorToast } from '../../../ui/toasts';
@@ -26,6 +27,20 @@ export function useCommandRunner(visit: StaffAppointment, formatter: DateFormatt
     showErrorToast(`Not done for ${getFullName(visit.patient)}. ${message}`);
   }
 
+  function confirmOverlap(action: StatusAction): void {
+    openConfirmDialog('Keep both visits?', {
+      message: `${visit.provider.name} has another visit at the same time as ${getFullName(visit.patient)}’s.`,
+      confirmLabel: 'Undo and keep both',
+      submit: () => sendStatusAction(api, action, visit, { allowOverlap: true }),
+      invalidates: [APPOINTMENT_QUERY_KEY],
+    });
+  }
+
+  function handleRefusal(error: Error, action: StatusAction): void {
+    if (hasProblemCode(error, 'provider_overlap')) confirmOverlap(action);
+    else void showRefusal(error);
+  }
+
   const mutation = useWrite({
     submit: (action: StatusAction) => sendStatusAction(api, action, visit),
     invalidates: [APPOINTMENT_QUERY_KEY],
@@ -35,7 +50,7 @@ export function useCommandRunner(visit: StaffAppointment, formatter: DateFormatt
   function runCommand(command: VisitCommand): void {
     if (isBusy) return;
     if ('openDialog' in command) command.openDialog(visit);
-    else mutation.mutate(command.action, { onError: (error) => void showRefusal(error) });
+    else mutation.mutate(command.action, { onError: handleRefusal });
   }
 
   return { runCommand, isBusy };

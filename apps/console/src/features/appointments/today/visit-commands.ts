@@ -13,7 +13,9 @@ export type VisitCommand =
   | { label: string; action: StatusAction };
 
 const CHECK_IN: VisitCommand = { label: 'Check in', action: 'checkInByStaff' };
-const UNDO: VisitCommand = { label: 'Undo', action: 'undoCheckIn' };
+const UNDO_CHECK_IN: VisitCommand = { label: 'Undo', action: 'undoCheckIn' };
+const UNDO_COMPLETE: VisitCommand = { label: 'Undo', action: 'undoComplete' };
+const UNDO_NO_SHOW: VisitCommand = { label: 'Undo', action: 'undoNoShow' };
 const CALL_IN: VisitCommand = { label: 'Call in', action: 'callIn' };
 const COMPLETE: VisitCommand = { label: 'Complete', action: 'complete' };
 const NO_SHOW: VisitCommand = { label: 'No-show', action: 'markNoShow' };
@@ -28,7 +30,7 @@ const DECLINE: VisitCommand = {
   action: 'decline',
   openDialog: openDeclineRequestDialog,
 };
-const ANSWER_MOVE: VisitCommand = {
+const ANSWER_WITH_TIME: VisitCommand = {
   label: 'Answer',
   action: 'confirm',
   openDialog: openConfirmRequestDialog,
@@ -44,15 +46,25 @@ interface CommandLayout {
 function getLayout({ status, visitType, calledAt }: StaffAppointment): CommandLayout {
   const checkIn = visitType === 'in_person' ? CHECK_IN : undefined;
   switch (status) {
+    case 'requested':
+      return { primary: ANSWER_WITH_TIME, menu: [DECLINE] };
     case 'confirmed':
       return { primary: checkIn ?? COMPLETE, secondary: NO_SHOW, menu: [COMPLETE, MOVE, CANCEL] };
     case 'checked_in':
-      return { primary: calledAt ? COMPLETE : CALL_IN, secondary: UNDO, menu: [COMPLETE, CANCEL] };
+      return {
+        primary: calledAt ? COMPLETE : CALL_IN,
+        secondary: UNDO_CHECK_IN,
+        menu: [COMPLETE, CANCEL],
+      };
     case 'reschedule_requested':
-      return { primary: ANSWER_MOVE, secondary: checkIn, menu: [DECLINE, NO_SHOW, CANCEL] };
+      return { primary: ANSWER_WITH_TIME, secondary: checkIn, menu: [DECLINE, NO_SHOW, CANCEL] };
     case 'cancel_requested':
       return { primary: ANSWER_CANCEL, secondary: checkIn, menu: [DECLINE] };
-    default:
+    case 'completed':
+      return { secondary: UNDO_COMPLETE, menu: [] };
+    case 'cancelled':
+      return { secondary: UNDO_NO_SHOW, menu: [] };
+    case 'declined':
       return { menu: [] };
   }
 }
