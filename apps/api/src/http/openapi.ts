@@ -5,6 +5,7 @@ import { toJsonSchemaDefs } from '@valibot/to-json-schema';
 import type * as v from 'valibot';
 import type { SocketRoute } from '../live/socket-route';
 import { CONVERSION_CONFIG, listProperties } from './json-schema';
+import { buildExampleBody } from './request-examples';
 import type { Route } from './route';
 
 type Operation = Omit<Route, 'execute'>;
@@ -54,7 +55,10 @@ export function buildOpenApiDocument(routes: Route[], socketRoutes: SocketRoute[
     return {
       required: listProperties(body ?? upload?.schema).some((property) => property.required),
       content: {
-        'application/json': body && registerComponent(body, `${operationId}Body`),
+        'application/json': body && {
+          ...registerComponent(body, `${operationId}Body`),
+          example: buildExampleBody(body),
+        },
         'multipart/form-data': upload && registerComponent(upload.schema, `${operationId}Upload`),
       },
     };
