@@ -1,18 +1,7 @@
 import { ActionIcon, Group } from '@mantine/core';
-import { DatePickerInput } from '@mantine/dates';
 import { addDays } from '@portal/domain';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
-
-const CALENDAR_LABELS = {
-  monthLevelControl: 'Choose a month',
-  yearLevelControl: 'Choose a year',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
-  previousYear: 'Previous year',
-  nextYear: 'Next year',
-  previousDecade: 'Previous decade',
-  nextDecade: 'Next decade',
-};
+import { DateField } from '../../ui/date-field';
 
 interface DayStepperProps {
   /** YYYY-MM-DD */
@@ -24,13 +13,9 @@ interface DayStepperProps {
 export function DayStepper({ value, onChange, isLabelHidden }: DayStepperProps) {
   return (
     <Group gap={4} align="flex-end" wrap="nowrap">
-      <DatePickerInput
+      <DateField
         {...(isLabelHidden ? { 'aria-label': 'Day' } : { label: 'Day' })}
         w={170}
-        valueFormat="ddd, MMM D, YYYY"
-        firstDayOfWeek={0}
-        weekendDays={[]}
-        ariaLabels={CALENDAR_LABELS}
         value={value}
         onChange={(date) => onChange(date ?? value)}
       />

@@ -4,6 +4,7 @@ import { createPartialDemographicsSchema, type Demographics } from '@portal/doma
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useStaff } from '../../session/staff-context';
 import { closeDialog } from '../../ui/dialogs';
+import { DEMOGRAPHICS_LABELS as LABELS } from './demographics-labels';
 import { EditForm } from './edit-form';
 import { PATIENT_QUERY_KEY } from './queries';
 
@@ -26,27 +27,35 @@ export function DemographicsForm({ demographics }: { demographics: Demographics 
   return (
     <EditForm form={form} submitLabel="Save">
       <SimpleGrid cols={2}>
-        <TextInput data-autofocus type="tel" label="Phone" {...form.getInputProps('phone')} />
-        <TextInput type="email" label="E-mail" {...form.getInputProps('email')} />
-        <TextInput label="Street address" {...form.getInputProps('address.line1')} />
-        <TextInput label="Apartment or unit" {...form.getInputProps('address.line2')} />
+        <TextInput
+          data-autofocus
+          type="tel"
+          label={LABELS.phone}
+          {...form.getInputProps('phone')}
+        />
+        <TextInput type="email" label={LABELS.email} {...form.getInputProps('email')} />
+        <TextInput label={LABELS.line1} {...form.getInputProps('address.line1')} />
+        <TextInput label={LABELS.line2} {...form.getInputProps('address.line2')} />
       </SimpleGrid>
       <SimpleGrid cols={3}>
-        <TextInput label="City" {...form.getInputProps('address.city')} />
-        <TextInput label="State or region" {...form.getInputProps('address.region')} />
-        <TextInput label="Postal code" {...form.getInputProps('address.postalCode')} />
+        <TextInput label={LABELS.city} {...form.getInputProps('address.city')} />
+        <TextInput label={LABELS.region} {...form.getInputProps('address.region')} />
+        <TextInput label={LABELS.postalCode} {...form.getInputProps('address.postalCode')} />
       </SimpleGrid>
       <Title order={3} mt="xs">
         Insurance
       </Title>
       <SimpleGrid cols={3}>
-        <TextInput label="Insurer" {...form.getInputProps('insurer')} />
-        <TextInput label="Member ID" {...form.getInputProps('memberId')} />
-        <TextInput label="Group number" {...form.getInputProps('groupNumber')} />
+        <TextInput label={LABELS.insurer} {...form.getInputProps('insurer')} />
+        <TextInput label={LABELS.memberId} {...form.getInputProps('memberId')} />
+        <TextInput label={LABELS.groupNumber} {...form.getInputProps('groupNumber')} />
       </SimpleGrid>
       <SimpleGrid cols={2}>
-        <TextInput label="Policy holder" {...form.getInputProps('policyHolder')} />
-        <TextInput label="Holder’s relationship" {...form.getInputProps('holderRelationship')} />
+        <TextInput label={LABELS.policyHolder} {...form.getInputProps('policyHolder')} />
+        <TextInput
+          label={LABELS.holderRelationship}
+          {...form.getInputProps('holderRelationship')}
+        />
       </SimpleGrid>
     </EditForm>
   );

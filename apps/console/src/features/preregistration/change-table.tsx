@@ -1,20 +1,6 @@
 import { Table, Text } from '@mantine/core';
 import type { FieldChange } from '@portal/domain';
-
-const FIELD_LABELS: Record<FieldChange['field'], string> = {
-  line1: 'Street address',
-  line2: 'Apartment or suite',
-  city: 'City',
-  region: 'State or region',
-  postalCode: 'Postal code',
-  phone: 'Phone',
-  email: 'E-mail',
-  insurer: 'Insurer',
-  memberId: 'Member ID',
-  groupNumber: 'Group number',
-  policyHolder: 'Policy holder',
-  holderRelationship: 'Relationship to holder',
-};
+import { DEMOGRAPHICS_LABELS } from '../patients/demographics-labels';
 
 const BLANK_VALUE = (
   <Text span size="sm" c="dimmed" fs="italic">
@@ -36,7 +22,7 @@ export function ChangeTable({ changes }: { changes: FieldChange[] }) {
         {changes.map(({ field, before, after }) => (
           <Table.Tr key={field}>
             <Table.Th scope="row" fw={400}>
-              {FIELD_LABELS[field]}
+              {DEMOGRAPHICS_LABELS[field]}
             </Table.Th>
             <Table.Td c="dimmed">{before || BLANK_VALUE}</Table.Td>
             <Table.Td fw={600}>{after || BLANK_VALUE}</Table.Td>
