@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { MINUTE_MS } from '@portal/domain';
+import { HOUR_MS, MINUTE_MS } from '@portal/domain';
 import {
   createAccount,
   createChart,
@@ -29,6 +29,11 @@ async function openQuestion(desk, account) {
 async function sendReply(desk) {
   await desk.getField('Reply').fill(REPLY);
   await desk.page.keyboard.press('Control+Enter');
+}
+
+async function expireSession(api, desk) {
+  api.clock.advanceBy(13 * HOUR_MS);
+  await desk.page.reload();
 }
 
 async function listStoredReplies(account) {
@@ -136,7 +141,8 @@ test('an edit made after a lost response is kept as unsent', async ({ desk, acco
   await expect(desk.getField('Reply')).toHaveValue('Yes, but only after 3 PM.');
 });
 
-test('a draft survives an outage, navigation, a reload and a new sign-in', async ({
+test('a draft survives an outage, navigation, a reload and session expiry', async ({
+  api,
   desk,
   account,
 }) => {
@@ -149,19 +155,31 @@ test('a draft survives an outage, navigation, a reload and a new sign-in', async
 
   await desk.openPage('Inbox');
   await getThreadLinks(desk).click();
-  await desk.page.reload();
-  await desk.pressButton('Sign out');
+  await expireSession(api, desk);
   await desk.submitCredentials(member.email, PASSWORD);
 
   await expect(desk.getField('Reply')).toHaveValue(REPLY);
 });
 
-test("a colleague's sign-in erases the draft", async ({ desk, clinic, account }) => {
+test('an outage shows one alert, however many queries fail', async ({ desk, account }) => {
+  await openQuestion(desk, account);
+  await desk.page.context().setOffline(true);
+
+  // Returning to the tab refetches every query.
+  await desk.page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await desk.getText('All').click();
+
+  await expect(desk.getText('Not loaded')).toBeVisible();
+  await expect(desk.page.getByRole('alert')).toHaveText([/^Connection lost/]);
+  await expect(getMessage(desk, QUESTION)).toBeVisible();
+});
+
+test("a colleague's sign-in erases the draft", async ({ api, desk, clinic, account }) => {
   const colleague = await createStaffMember(clinic, { name: 'Omar Said' });
   await openQuestion(desk, account);
   await desk.getField('Reply').fill(REPLY);
 
-  await desk.pressButton('Sign out');
+  await expireSession(api, desk);
   await desk.submitCredentials(colleague.email, PASSWORD);
 
   await expect(desk.getField('Reply')).toHaveValue('');

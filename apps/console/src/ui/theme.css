@@ -37,6 +37,12 @@ body {
   font-size: var(--mantine-font-size-xs);
 }
 
+/* Containers that useFocusRecovery focuses. */
+:is(tr, table, article, section, main):focus-visible {
+  outline: 2px solid var(--mantine-primary-color-filled);
+  outline-offset: -2px;
+}
+
 .mantine-Input-input:focus-within {
   outline: 1px solid var(--input-bd);
 }

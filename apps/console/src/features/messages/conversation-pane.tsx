@@ -11,6 +11,7 @@ export function ConversationPane({ threadId }: { threadId: string }) {
     data: threadQuery.data &&
       messageQuery.data && { thread: threadQuery.data, messages: messageQuery.data },
     error: threadQuery.error ?? messageQuery.error,
+    isFetching: threadQuery.isFetching || messageQuery.isFetching,
     refetch: () => Promise.all([threadQuery.refetch(), messageQuery.refetch()]),
   };
   return (
