@@ -13,6 +13,8 @@ const INLINED_PACKAGES = [
   'fast-json-stringify',
   'fastify',
 ];
+/** The server loads this worker thread's script from its own directory. */
+const WORKBOOK_WORKER = 'apps/api/src/features/imports/readers/table/workbook-worker.js';
 /** Inlined CommonJS code calls `require`, which an ES module lacks. */
 const REQUIRE_DEFINITION = `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`;
 
@@ -23,7 +25,8 @@ export async function bundleServer(
 ): Promise<void> {
   const dependencyNames = Object.keys(apiPackage.dependencies);
   await build({
-    entryPoints: [entryPoint],
+    entryPoints: [entryPoint, WORKBOOK_WORKER],
+    entryNames: '[name]',
     outdir: outputDirectory,
     bundle: true,
     splitting: true,

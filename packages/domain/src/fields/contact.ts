@@ -46,7 +46,7 @@ const POSTAL_CODE_LAYOUTS: Partial<Record<string, { pattern: RegExp; replacement
 };
 
 /** Returns the code as `country` writes it, or undefined when it does not fit the pattern. */
-function normalizePostalCode(postalCode: string, country: string): string | undefined {
+export function normalizePostalCode(postalCode: string, country: string): string | undefined {
   const layout = POSTAL_CODE_LAYOUTS[country];
   const upperCase = normalizeIdentifier(postalCode).toUpperCase();
   const normalized = layout

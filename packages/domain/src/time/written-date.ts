@@ -34,6 +34,8 @@ export interface DateConventions {
   country: string;
   /** A two-digit year takes the latest century that does not put the date after this one. */
   latestDate: string;
+  /** Overrides the order of day and month that `country` implies. */
+  dateOrder?: 'mdy' | 'dmy';
 }
 
 export type WrittenDate =
@@ -75,10 +77,10 @@ function joinDateParts(parts: string[], order: DateOrder, latestDate: string): s
 /** Reads a date as people write it: 1/2/2015, Jan 2 2015, 02-Jan-15, 2015-01-02 or 20150102. */
 export function parseWrittenDate(
   text: string,
-  { country, latestDate }: DateConventions,
+  { country, latestDate, dateOrder = getDateOrder(country) }: DateConventions,
 ): WrittenDate {
   const normalized = normalizeDateText(text);
-  const candidates = DATE_LAYOUTS.flatMap(({ pattern, order = getDateOrder(country) }) => {
+  const candidates = DATE_LAYOUTS.flatMap(({ pattern, order = dateOrder }) => {
     const parts = pattern.exec(normalized)?.slice(1);
     return (parts && joinDateParts(parts, order, latestDate)) ?? [];
   });

@@ -70,6 +70,15 @@ export function toInstant(wallTime: WallTime, timeZone: string): string {
   return new Date(wallMs - (matchingOffsetMs ?? offsetBeforeMs)).toISOString();
 }
 
+/** Returns every instant of a wall time: none for a skipped time, and two for a repeated one. */
+export function listInstants(wallTime: WallTime, timeZone: string): string[] {
+  const wallMs = parseAsUtc(wallTime);
+  const offsetsMs = [wallMs - DAY_MS, wallMs + DAY_MS].map((ms) => getOffsetMs(ms, timeZone));
+  return [...new Set(offsetsMs)]
+    .filter((offsetMs) => getOffsetMs(wallMs - offsetMs, timeZone) === offsetMs)
+    .map((offsetMs) => new Date(wallMs - offsetMs).toISOString());
+}
+
 export function getStartOfDay(date: string, timeZone: string): string {
   return toInstant({ date, time: '00:00' }, timeZone);
 }
