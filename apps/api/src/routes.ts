@@ -12,6 +12,7 @@ import { patientDocumentRoutes } from './features/documents/patient-routes';
 import { staffDocumentRoutes } from './features/documents/staff-routes';
 import { patientGuardianshipRoutes } from './features/guardianship/patient-routes';
 import { patientHomeRoutes } from './features/home/patient-routes';
+import { staffImportRoutes } from './features/imports/staff-routes';
 import { patientMessageRoutes, threadSocketRoute } from './features/messages/patient-routes';
 import { staffMessageRoutes } from './features/messages/staff-routes';
 import { patientNotificationRoutes } from './features/notifications/patient-routes';
@@ -57,6 +58,7 @@ export const routes = [
   ...staffPracticeRoutes,
   ...managerPracticeRoutes,
   ...staffAuditRoutes,
+  ...staffImportRoutes,
 
   ...systemRoutes,
 ];

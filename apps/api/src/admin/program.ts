@@ -4,6 +4,7 @@ import { runWithClient } from '../db/connect-client';
 import { createDatabase, type Database } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
 import { registerAlertCommands } from './alert-commands';
+import { registerImportCommands } from './import-commands';
 import { registerPracticeCommands } from './practice-commands';
 import { registerStaffCommands } from './staff-commands';
 
@@ -13,10 +14,17 @@ interface AdminOptions {
   clock: Clock;
 }
 
+/** A list of objects prints as its length, then one indented line per item. */
+function formatValue(value: unknown): string {
+  if (!Array.isArray(value)) return String(value);
+  const lines = value.map((item: object) => `  ${Object.values(item).join(': ')}`);
+  return [value.length, ...lines].join('\n');
+}
+
 function formatResult(result: object, asJson: boolean): string {
   if (asJson) return JSON.stringify(result);
   return Object.entries(result)
-    .map(([name, value]) => `${name}: ${String(value)}`)
+    .map(([name, value]) => `${name}: ${formatValue(value)}`)
     .join('\n');
 }
 
@@ -37,5 +45,6 @@ export function createAdminProgram({ getDatabaseUrl, clock }: AdminOptions): Com
   registerPracticeCommands(context);
   registerStaffCommands(context);
   registerAlertCommands(context);
+  registerImportCommands(context);
   return program;
 }

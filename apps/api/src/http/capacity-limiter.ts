@@ -9,6 +9,8 @@ const RETRY_AFTER_SECONDS = 5;
 const CAPACITIES = {
   sockets: { unit: 'open sockets', session: 100, account: 500, process: 10_000 },
   downloads: { unit: 'concurrent downloads', session: 32, account: 32, process: 128 },
+  // Each holds a pooled connection, also while it waits for an earlier import.
+  imports: { unit: 'concurrent imports', session: 3, account: 3, process: 4 },
   uploadBytes: {
     unit: 'bytes of concurrent uploads',
     session: 100 * MEBIBYTE,

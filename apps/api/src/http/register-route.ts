@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticateToken, type Credential } from '../access/credentials';
 import type { Services } from '../services';
 import { releaseOnClose } from './capacity-limiter';
@@ -54,12 +54,34 @@ function addRoute(server: FastifyInstance, services: Services, route: Route): vo
     });
   }
 
+  async function processUpload(
+    request: FastifyRequest<RouteTypes>,
+    reply: FastifyReply,
+    body: unknown,
+  ) {
+    const release =
+      upload?.capacity && capacityLimiter.reserveCapacity(upload.capacity, request.credential);
+    // Node closes an idle socket unless its timeout has a listener, and a large import takes longer.
+    const ignoreTimeout = () => undefined;
+    reply.raw.on('timeout', ignoreTimeout);
+    try {
+      return await executeRoute(request, body, true);
+    } finally {
+      reply.raw.off('timeout', ignoreTimeout);
+      release?.();
+    }
+  }
+
   /** The file stays in memory until the handler returns, even if the client has disconnected. */
-  async function executeUpload(request: FastifyRequest<RouteTypes>, maxFileBytes: number) {
+  async function executeUpload(
+    request: FastifyRequest<RouteTypes>,
+    reply: FastifyReply,
+    maxFileBytes: number,
+  ) {
     const byteCount = estimateUploadBytes(request, maxFileBytes);
     const release = capacityLimiter.reserveCapacity('uploadBytes', request.credential, byteCount);
     try {
-      return await executeRoute(request, await readMultipartBody(request, maxFileBytes), true);
+      return await processUpload(request, reply, await readMultipartBody(request, maxFileBytes));
     } finally {
       release();
     }
@@ -82,7 +104,7 @@ function addRoute(server: FastifyInstance, services: Services, route: Route): vo
       }
       const result =
         upload && request.isMultipart()
-          ? await executeUpload(request, upload.maxFileBytes)
+          ? await executeUpload(request, reply, upload.maxFileBytes)
           : await executeRoute(request, request.body, false);
       if (responseMediaType) reply.type(responseMediaType).headers(DOWNLOAD_HEADERS);
       reply.status(route.status);

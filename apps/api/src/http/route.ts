@@ -35,7 +35,12 @@ interface RouteDescription<Params, Query, Headers, Body, Upload, Result> {
   /** Replaces the server's limit on the size of a JSON body. */
   maxBodyBytes?: number;
   /** Accepts `multipart/form-data` with one file. The handler receives its fields as `body`. */
-  upload?: { schema: v.GenericSchema<unknown, Upload>; maxFileBytes: number };
+  upload?: {
+    schema: v.GenericSchema<unknown, Upload>;
+    maxFileBytes: number;
+    /** Limits how many of these uploads are processed at once. */
+    capacity?: 'imports';
+  };
   /** A route without a response schema answers 204. */
   response?: v.GenericSchema<unknown, Result>;
   /** For a `response` of DownloadSchema: its bytes are sent as a download of this type. */

@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type LiveEvent, LiveEventSchema } from '@portal/domain';
+import { sql } from 'drizzle-orm';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import * as v from 'valibot';
+import type { Database } from '../db/database';
 import { startChannelListener } from './channel-listener';
 import type { Topic } from './topics';
 
@@ -35,6 +37,11 @@ export interface LiveHub {
   subscribe(topic: Topic, subscriber: Subscriber): () => void;
   isConnected(): boolean;
   stop(): Promise<void>;
+}
+
+/** Like `publish`, for code that also runs in a process without a hub. Call it after the commit. */
+export async function sendHint(db: Database, topic: Topic, event: LiveEvent): Promise<void> {
+  await db.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify([{ topic, event }])})`);
 }
 
 interface HubOptions {

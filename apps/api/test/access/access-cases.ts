@@ -35,8 +35,10 @@ import {
   defineStaffItemCase,
   defineStaffListCase,
   defineStaffSocketCase,
+  defineClosedVisitRequest,
   defineVisitRequest,
 } from './case-builders';
+import { IMPORT_CASES } from './import-cases';
 import { TWO_STEP_CASES } from './two-step-cases';
 import { MARKED_DEMOGRAPHICS, MARKER } from './victim';
 
@@ -124,6 +126,7 @@ export const ACCESS_CASES = {
   ),
   ...defineSessionCases('/staff/auth', ({ manager }) => manager.session.user),
   ...TWO_STEP_CASES,
+  ...IMPORT_CASES,
 
   // Patients
   'GET /patients': defineAccountCase(),
@@ -236,18 +239,10 @@ export const ACCESS_CASES = {
     defineVisitRequest({ startsInMs: 0 }),
   ),
   'POST /staff/appointments/{id}/undo-complete': defineStaffItemCase(
-    defineVisitRequest({
-      startsInMs: 0,
-      priorStaffAction: 'complete',
-      body: { allowOverlap: true },
-    }),
+    defineClosedVisitRequest('complete'),
   ),
   'POST /staff/appointments/{id}/undo-no-show': defineStaffItemCase(
-    defineVisitRequest({
-      startsInMs: 0,
-      priorStaffAction: 'no-show',
-      body: { allowOverlap: true },
-    }),
+    defineClosedVisitRequest('no-show'),
   ),
   'POST /staff/appointments/{id}/no-show': defineStaffItemCase(
     defineVisitRequest({ startsInMs: 0 }),

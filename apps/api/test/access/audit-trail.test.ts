@@ -11,7 +11,7 @@ import { findMarkedValues, getRightfulCaller, readVictimState, test } from './vi
 const UNAUDITED_PATH = /\/(setup|refresh|logout|revoke|send-code|devices|notification-prefs|read)$/;
 
 function isRead({ method, path }) {
-  return method === 'GET' || path.endsWith('/search');
+  return method === 'GET' || /\/(search|columns|preview|rejected-rows)$/.test(path);
 }
 
 function listReads(api, chartId, actorId) {

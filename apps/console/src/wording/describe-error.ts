@@ -17,6 +17,7 @@ const PROBLEM_MESSAGES: Partial<Record<string, string>> = {
   not_in_person: 'A phone visit has no check-in.',
   not_subscribed: 'The practice or provider is not subscribed, so nothing new can be sent.',
   password_unchanged: 'Choose a password that differs from the current one.',
+  patient_deceased: 'This patient is marked as deceased.',
   provider_inactive: 'This provider is no longer active. Choose another.',
   provider_overlap: 'The provider already has a visit at that time.',
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',

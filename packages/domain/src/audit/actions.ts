@@ -42,6 +42,7 @@ export const AUDIT_ACTION_WORDING = {
   'chart.read': 'Viewed the record',
   'chart.unmarkDeceased': 'Removed the deceased mark',
   'chart.update': 'Corrected the name, birth date or record number',
+  'dataExport.download': 'Downloaded a copy of the record',
   'demographics.update': 'Changed contact or insurance details',
   'discountCard.issue': 'Issued a discount card',
   'discountCard.remove': 'Removed a discount card',

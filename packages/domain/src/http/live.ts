@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { ImportProgressSchema } from '../imports/progress';
 
 export const LIVE_PROTOCOL = 'portal.v1';
 
@@ -10,7 +11,8 @@ export const CLOSE_CODE_BASE = 4000;
 
 /** A hint that an item changed. It holds no content: the client fetches the item over HTTP. */
 export const LiveEventSchema = v.object({
-  event: v.picklist(['message', 'thread', 'appointment', 'preregistration']),
+  event: v.picklist(['message', 'thread', 'appointment', 'preregistration', 'importProgress']),
   id: v.string(),
+  progress: v.optional(ImportProgressSchema),
 });
 export type LiveEvent = v.InferOutput<typeof LiveEventSchema>;

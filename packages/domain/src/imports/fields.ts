@@ -47,3 +47,29 @@ export type ImportField<Kind extends ImportKind = ImportKind> =
 
 /** The column's header for each field. An empty header excludes the field from the import. */
 export type ImportMapping = Partial<Record<ImportField, string>>;
+
+/** For each description, the fields of at least one alternative must all be mapped. */
+const REQUIRED_FIELDS: Record<ImportKind, Record<string, ImportField[][]>> = {
+  patients: {
+    'the name': [['firstName', 'lastName'], ['fullName']],
+    'the date of birth': [['dateOfBirth']],
+  },
+  providers: { 'the name': [['name'], ['firstName', 'lastName']] },
+  appointments: {
+    'the patient': [
+      ['recordNumber'],
+      ['patientSourceId'],
+      ['fullName', 'dateOfBirth'],
+      ['firstName', 'lastName', 'dateOfBirth'],
+    ],
+    'the provider': [['providerName'], ['npi'], ['providerSourceId']],
+    'the date and time': [['startsAt'], ['date', 'time']],
+  },
+};
+
+export function listUnmetRequirements(kind: ImportKind, mapping: ImportMapping) {
+  const isMapped = (fields: ImportField[]) => fields.every((field) => mapping[field]);
+  return Object.entries(REQUIRED_FIELDS[kind])
+    .filter(([, alternatives]) => !alternatives.some(isMapped))
+    .map(([description, alternatives]) => ({ description, alternatives }));
+}

@@ -41,6 +41,7 @@ export const ChartSchema = v.object({
   lastName: v.string(),
   dateOfBirth: v.string(),
   recordNumber: v.nullable(v.string()),
+  deceased: v.boolean(),
 });
 export type Chart = v.InferOutput<typeof ChartSchema>;
 

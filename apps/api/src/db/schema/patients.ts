@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH, RELATIONSHIPS } from '@portal/domain';
 import { sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,
+  boolean,
   check,
   date,
   foreignKey,
@@ -25,6 +26,7 @@ export const charts = pgTable(
     lastName: text().notNull(),
     dateOfBirth: date().notNull(),
     recordNumber: text(),
+    deceased: boolean().notNull().default(false),
     idempotencyKey: id(),
     version: integer().notNull().default(1),
     createdAt: instant().notNull(),
@@ -43,6 +45,9 @@ export const charts = pgTable(
       .where(sql`${table.idempotencyKey} is not null`),
     index('charts_by_name').on(table.practiceId, table.searchText, table.id),
     index('charts_by_date_of_birth').on(table.practiceId, table.dateOfBirth),
+    index('charts_deceased')
+      .on(table.id)
+      .where(sql`${table.deceased}`),
     index('charts_search').using('gin', table.searchText.op('gin_trgm_ops')),
     check('charts_first_name_length', hasLengthBetween(table.firstName, 1, MAX_NAME_LENGTH)),
     check('charts_last_name_length', hasLengthBetween(table.lastName, 1, MAX_NAME_LENGTH)),

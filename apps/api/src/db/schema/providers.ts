@@ -1,8 +1,11 @@
 import { MAX_NAME_LENGTH } from '@portal/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { hasLengthBetween, id } from '../columns';
+import { boolean, check, index, integer, pgTable, text, unique, uniqueIndex } from 'drizzle-orm/pg-core';
+import { hasLengthBetween, id, isOneOf } from '../columns';
 import { createPracticeIdColumn } from './practices';
+
+/** `detached` came from the directory import, and is now managed by its practice. */
+const PROVIDER_SOURCES = ['practice', 'directory', 'detached'] as const;
 
 export const providers = pgTable(
   'providers',
@@ -11,6 +14,9 @@ export const providers = pgTable(
     practiceId: createPracticeIdColumn(),
     name: text().notNull(),
     specialty: text().notNull(),
+    /** The US National Provider Identifier. One person can work at several practices. */
+    npi: id(),
+    source: text({ enum: PROVIDER_SOURCES }).notNull().default('practice'),
     subscribed: boolean().notNull(),
     active: boolean().notNull().default(true),
     version: integer().notNull().default(1),
@@ -27,7 +33,13 @@ export const providers = pgTable(
     unique('providers_in_practice').on(table.practiceId, table.id),
     index('providers_by_name').on(table.sortName, table.id),
     index('providers_by_specialty').on(table.specialtyKey, table.sortName, table.id),
-    index('providers_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    index('providers_search').using('gin', table.searchText.op('gin_trgm_ops'), sql`(array[specialty_key])`),
+    index('providers_subscribed_by_name').on(table.sortName, table.id).where(sql`subscribed`),
+    index('providers_subscribed_by_specialty').on(table.specialtyKey, table.sortName, table.id).where(sql`subscribed`),
+    uniqueIndex('providers_directory_by_npi').on(table.npi).where(sql`source = 'directory'`),
+    index('providers_own_by_npi').on(table.npi).where(sql`source <> 'directory'`),
+    index('providers_own_by_practice').on(table.practiceId).where(sql`source <> 'directory'`),
+    check('providers_source', isOneOf(table.source, PROVIDER_SOURCES)),
     check('providers_name_length', hasLengthBetween(table.name, 1, MAX_NAME_LENGTH)),
   ],
 );

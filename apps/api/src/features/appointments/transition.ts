@@ -34,7 +34,7 @@ const MUTABLE_FIELDS = [
 export type AppointmentChanges = Partial<Pick<Appointment, (typeof MUTABLE_FIELDS)[number]>>;
 
 /** Any action answers or replaces a pending request to move or cancel, and outdates a refusal. */
-const NO_PENDING_CHANGE = {
+export const NO_PENDING_CHANGE = {
   requestedChange: null,
   refusedChange: null,
   cancelCause: null,
@@ -90,8 +90,8 @@ function describeRefusal(refusal: AppointmentRefusal, { status }: Appointment): 
 }
 
 /**
- * The only code that changes an appointment's status. The update and its audit row are one
- * statement, conditional on the version that was read. A lost race is evaluated again.
+ * Changes one appointment's status; imports apply the same rules in bulk. The update and its audit
+ * row are one statement, conditional on the version that was read. A lost race is evaluated again.
  */
 export async function applyTransition(
   db: Database,

@@ -27,6 +27,8 @@ export interface PatientReference {
 /** Has at least one field. */
 export interface ProviderReference {
   sourceId?: string;
+  /** The id of a FHIR PractitionerRole, which is not unique among the ids of Practitioners. */
+  roleSourceId?: string;
   npi?: string;
   name?: string;
 }
@@ -55,8 +57,6 @@ export interface CoverageRecord {
 /** Without `name`, it updates a provider who is stored already or appears in the same file. */
 export interface ProviderRecord extends ProviderReference {
   type: 'provider';
-  /** The id of a FHIR PractitionerRole. Such a record's `name` never replaces a stored name. */
-  roleSourceId?: string;
   specialty?: string;
   active?: boolean;
 }

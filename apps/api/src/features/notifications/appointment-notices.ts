@@ -48,7 +48,7 @@ export async function notifyStaffAction(
   appointment: Appointment,
 ): Promise<void> {
   if (SCHEDULE_CHANGING_ACTIONS.includes(action)) {
-    await rebuildReminders(transaction, appointment, now);
+    await rebuildReminders(transaction, [appointment], now);
   }
   const kind = findNoticeKind(action, appointment);
   if (kind) await enqueueChartNotice(transaction, { kind, chartId, id: appointment.id });

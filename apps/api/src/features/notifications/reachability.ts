@@ -18,10 +18,10 @@ export function hasPushDevice(now: Date): SQL {
 
 /** A column for a query that joins `charts`. It ignores toggles, which are the patient's choice. */
 export function selectReachability(now: Date): SQL<Reachability> {
-  return sql`(
+  return sql`case when ${charts.deceased} then 'deceased' else (
     select case bool_or(${hasVerifiedEmail} or ${hasPushDevice(now)})
       when true then 'reachable' when false then 'no_channel' else 'no_account' end
     from ${grants}
     join ${accounts} on ${accounts.id} = ${grants.accountId}
-    where ${grants.chartId} = ${charts.id} and ${isGrantActive(now)})`;
+    where ${grants.chartId} = ${charts.id} and ${isGrantActive(now)}) end`;
 }

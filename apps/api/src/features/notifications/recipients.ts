@@ -4,15 +4,16 @@ import { isGrantActive } from '../../access/active-grant';
 import type { Database } from '../../db/database';
 import { accounts, sessions } from '../../db/schema/auth';
 import { devices, notificationPrefs } from '../../db/schema/notifications';
-import { grants } from '../../db/schema/patients';
+import { charts, grants } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
 import { hasVerifiedEmail } from './reachability';
 
-/** The grant is active, its practice licensed and the account's toggle on. */
+/** The grant is active, its patient alive, its practice licensed and the account's toggle on. */
 function isNoticeAllowed(kind: NoticeKind, now: Date) {
   const { category } = NOTICE_ROUTING[kind];
   return and(
     isGrantActive(now),
+    sql`not exists (select from ${charts} where ${charts.id} = ${grants.chartId} and ${charts.deceased})`,
     eq(practices.subscribed, true),
     category ? sql`${notificationPrefs[category]} is not false` : undefined,
   );

@@ -1,5 +1,6 @@
-import { type Appointment, listReminders, PENDING_CHANGE_STATUSES } from '@portal/domain';
-import { and, eq, inArray, lte, not, or } from 'drizzle-orm';
+import { listReminders, PENDING_CHANGE_STATUSES, type RemindedAppointment } from '@portal/domain';
+import { and, eq, inArray, lte, not, or, sql } from 'drizzle-orm';
+import { buildBulkInsert } from '../../db/bulk';
 import { isOneOf } from '../../db/columns';
 import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
@@ -11,24 +12,23 @@ import { JOB_PRIORITIES } from './job-priorities';
 /** Adds no reminder that is already past. One whose time is unchanged keeps its row and state. */
 export async function rebuildReminders(
   transaction: Database,
-  appointment: Appointment,
+  visits: (RemindedAppointment & { id: string })[],
   now: Date,
 ): Promise<void> {
-  const appointmentId = appointment.id;
-  const planned = listReminders(appointment);
-  const isPlanned = or(
-    ...planned.map(({ kind, sendAt }) =>
-      and(eq(reminders.kind, kind), eq(reminders.sendAt, sendAt)),
-    ),
+  const planned = visits.flatMap((visit) =>
+    listReminders(visit).map(({ kind, sendAt }) => ({ appointmentId: visit.id, kind, sendAt })),
   );
+  const visitIds = visits.map(({ id }) => id);
+  const isUnplanned = sql`(${reminders.appointmentId}, ${reminders.kind}, ${reminders.sendAt}) not in (
+    select * from json_to_recordset(${JSON.stringify(planned)})
+      as planned ("appointmentId" text, kind text, "sendAt" timestamptz))`;
   await transaction
     .delete(reminders)
-    .where(and(eq(reminders.appointmentId, appointmentId), isPlanned && not(isPlanned)));
+    .where(and(inArray(reminders.appointmentId, visitIds), isUnplanned));
 
-  const rows = planned
-    .filter(({ sendAt }) => new Date(sendAt) >= now)
-    .map(({ kind, sendAt }) => ({ appointmentId, kind, sendAt }));
-  if (rows.length > 0) await transaction.insert(reminders).values(rows).onConflictDoNothing();
+  const rows = planned.filter(({ sendAt }) => new Date(sendAt) >= now);
+  if (rows.length === 0) return;
+  await transaction.execute(sql`${buildBulkInsert(reminders, rows)} on conflict do nothing`);
 }
 
 /** A pending change defers the other kinds until it is refused or withdrawn. */

@@ -14,6 +14,7 @@ export const chartColumns = {
   lastName: charts.lastName,
   dateOfBirth: charts.dateOfBirth,
   recordNumber: charts.recordNumber,
+  deceased: charts.deceased,
 };
 
 export async function getChart(db: Database, scope: ChartScope): Promise<ChartDetails> {

@@ -23,15 +23,34 @@ const INVITE_LIFETIME_MS = 14 * DAY_MS;
 
 const createInviteCode = customAlphabet(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
 
+export type InviteServices = Pick<Services, 'db' | 'hashInviteCode' | 'patientAppUrl'>;
+
+/** Returns a new invite, and the row that stores its hash. */
+export function generateInvite(
+  { hashInviteCode, patientAppUrl }: InviteServices,
+  { chartId, practiceId, now }: ChartScope,
+  relationship: Relationship,
+): { invite: Invite; row: typeof invites.$inferInsert } {
+  const id = createId('invite');
+  const code = createInviteCode();
+  const expiresAt = addMilliseconds(now, INVITE_LIFETIME_MS);
+  return {
+    invite: { code, url: buildInviteUrl(patientAppUrl, code), relationship, expiresAt },
+    row: { id, chartId, practiceId, codeHash: hashInviteCode(code), relationship, expiresAt },
+  };
+}
+
 /** Returns the only copy of the code. */
 export async function issueInvite(
-  { db, hashInviteCode, patientAppUrl }: Pick<Services, 'db' | 'hashInviteCode' | 'patientAppUrl'>,
+  services: InviteServices,
   scope: ChartScope,
   chosenRelationship: Relationship | undefined,
 ): Promise<Invite> {
   assertSubscribed(scope);
-  const { chartId, practiceId, now } = scope;
+  const { db } = services;
+  const { now } = scope;
   const chart = await getChart(db, scope);
+  if (chart.deceased) throw new ApiError('patient_deceased', 'The patient is marked as deceased.');
   const relationship = chosenRelationship ?? getDefaultRelationship(chart, now);
   const verdict = evaluateRelationship(relationship, chart, now);
   if (!verdict.allowed) {
@@ -41,14 +60,10 @@ export async function issueInvite(
     );
   }
 
-  const id = createId('invite');
-  const code = createInviteCode();
-  const expiresAt = addMilliseconds(now, INVITE_LIFETIME_MS);
+  const { invite, row } = generateInvite(services, scope, relationship);
   await db.transaction(async (transaction) => {
-    await transaction
-      .insert(invites)
-      .values({ id, chartId, practiceId, codeHash: hashInviteCode(code), relationship, expiresAt });
-    await recordChange(transaction, scope, 'invite.create', id);
+    await transaction.insert(invites).values(row);
+    await recordChange(transaction, scope, 'invite.create', row.id);
   });
-  return { code, url: buildInviteUrl(patientAppUrl, code), relationship, expiresAt };
+  return invite;
 }

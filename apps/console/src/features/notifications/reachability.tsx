@@ -7,6 +7,10 @@ const WORDING = {
     label: 'No account',
     explanation: 'Nobody has an app account for this patient. Call instead, or issue an invite.',
   },
+  deceased: {
+    label: 'Deceased',
+    explanation: 'An import marked this patient as deceased. No notifications or invites are sent.',
+  },
   no_channel: {
     label: 'No reminders',
     explanation:

@@ -94,7 +94,7 @@ export function AccessSection({ chart }: { chart: ChartDetails }) {
       actions={
         <>
           <RevokeInvitesButton chart={chart} />
-          <Button variant="outline" onClick={openInviteDialog}>
+          <Button variant="outline" disabled={chart.deceased} onClick={openInviteDialog}>
             Issue an invite
           </Button>
         </>

@@ -39,7 +39,12 @@ function ChartTable({ charts }: { charts: Chart[] }) {
         </Anchor>
       ),
     },
-    { header: 'Born', width: 220, renderCell: ({ dateOfBirth }) => formatPlainDate(dateOfBirth) },
+    {
+      header: 'Born',
+      width: 220,
+      renderCell: ({ dateOfBirth, deceased }) =>
+        `${formatPlainDate(dateOfBirth)}${deceased ? ' · Deceased' : ''}`,
+    },
     { header: 'Record number', width: 260, renderCell: ({ recordNumber }) => recordNumber },
   ];
   return <DataTable label="Patients" columns={columns} items={charts} />;

@@ -1,0 +1,92 @@
+import { inArray } from 'drizzle-orm';
+import type { Database } from '../../../db/database';
+import { appointments } from '../../../db/schema/appointments';
+import { grants } from '../../../db/schema/patients';
+import { enqueueJobs } from '../../../jobs/queue';
+import { findNoticeKind } from '../../notifications/appointment-notices';
+import type { ChartNotice } from '../../notifications/chart-notice-schema';
+import { JOB_PRIORITIES } from '../../notifications/job-priorities';
+import { rebuildReminders } from '../../notifications/reminders';
+import { splitIntoBatches } from '../batches';
+import type { ImportContext, WriteStep } from '../planner';
+import { buildSourceValueSteps } from '../source-values';
+import {
+  buildAnalyzeSteps,
+  buildAuditSteps,
+  buildInsertSteps,
+  buildUpdateSteps,
+} from '../write-steps';
+import type { TrackedVisit } from './load-visits';
+
+/** Nobody is told of a past visit, or of one that is already closed when it is first imported. */
+function listNotices(visit: TrackedVisit, now: Date): ChartNotice[] {
+  const { id, chartId, isNew, current, actions } = visit;
+  if (new Date(current.startsAt) <= now || (isNew && current.status !== 'confirmed')) return [];
+  return actions.flatMap((action) => {
+    const kind = action !== 'update' && findNoticeKind(action, current);
+    return kind ? [{ kind, chartId, id }] : [];
+  });
+}
+
+/** Omits charts without an account, whose jobs would only delay other notifications. */
+async function enqueueNotices(transaction: Database, notices: ChartNotice[]): Promise<void> {
+  if (notices.length === 0) return;
+  const chartIds = notices.map(({ chartId }) => chartId);
+  const heldCharts = await transaction
+    .selectDistinct({ chartId: grants.chartId })
+    .from(grants)
+    .where(inArray(grants.chartId, chartIds));
+  const heldChartIds = new Set(heldCharts.map(({ chartId }) => chartId));
+  await enqueueJobs(
+    transaction,
+    { task: 'send_chart_notice', priority: JOB_PRIORITIES.chartNotice },
+    notices.filter(({ chartId }) => heldChartIds.has(chartId)),
+  );
+}
+
+function buildNotificationSteps(
+  { scope: { now }, practice }: ImportContext,
+  visits: TrackedVisit[],
+): WriteStep[] {
+  const withTransition = visits.filter(({ actions }) => actions.some((name) => name !== 'update'));
+  return splitIntoBatches(withTransition).map((batch) => async (transaction) => {
+    const states = batch.map(({ id, current }) => ({ id, practice, ...current }));
+    const notices = batch.flatMap((visit) => listNotices(visit, now));
+    await rebuildReminders(transaction, states, now);
+    await enqueueNotices(transaction, notices);
+  });
+}
+
+/** Updates come last, so that their row locks delay a check-in only briefly. */
+export function buildVisitSteps(context: ImportContext, visits: TrackedVisit[]): WriteStep[] {
+  const { scope } = context;
+  const { practiceId } = scope;
+  const now = scope.now.toISOString();
+  const newVisits = visits.filter(({ isNew }) => isNew);
+  const changedVisits = visits.filter(({ isNew, actions }) => !isNew && actions.length > 0);
+  const changes = visits.flatMap((visit) => visit.actions.map((action) => ({ visit, action })));
+  return [
+    ...buildInsertSteps(appointments, newVisits, ({ id, chartId, current }) => ({
+      id,
+      chartId,
+      practiceId,
+      createdAt: now,
+      ...current,
+    })),
+    ...buildAnalyzeSteps(appointments, newVisits.length),
+    ...buildNotificationSteps(context, newVisits),
+    ...buildSourceValueSteps(practiceId, 'appointments', visits),
+    ...buildAuditSteps(scope, changes, ({ visit, action }) => ({
+      action: `appointment.${action}`,
+      chartId: visit.chartId,
+      subjectId: visit.id,
+    })),
+    ...buildUpdateSteps(appointments, 'id', changedVisits, ({ id, version, current }) => ({
+      id,
+      version,
+      ...current,
+      updatedAt: now,
+    })),
+    ...buildNotificationSteps(context, changedVisits),
+  ];
+}

@@ -1,0 +1,74 @@
+import { and, eq, getTableColumns, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { buildTextSet } from '../../../db/bulk';
+import { importedRecords } from '../../../db/schema/imports';
+import { charts } from '../../../db/schema/patients';
+import { demographics } from '../../../db/schema/preregistration';
+import { splitIntoBatches } from '../batches';
+import type { ImportContext } from '../planner';
+import type { PatientReference } from '../records';
+import { isImportedKind, selectSourceColumns } from '../source-values';
+import { ChartIndex, type ChartValues } from './chart-index';
+
+/** Equal for at least those numbers for which `getNumberKey` is. */
+function getNumberStem(recordNumber: SQLWrapper): SQL {
+  return sql`ltrim(split_part(lower(${recordNumber}), '.', 1), '0')`;
+}
+
+async function listCandidateIds(
+  { transaction, scope }: ImportContext,
+  references: PatientReference[],
+): Promise<string[]> {
+  const birthDates = buildTextSet([...new Set(references.map(({ dateOfBirth }) => dateOfBirth))]);
+  const numbers = buildTextSet(references.map(({ recordNumber }) => recordNumber));
+  const sourceIds = buildTextSet(references.map(({ sourceId }) => sourceId));
+  const matchesChart = or(
+    sql`${charts.dateOfBirth} in (select value::date from ${birthDates})`,
+    sql`${getNumberStem(charts.recordNumber)} in (select ${getNumberStem(sql`value`)} from ${numbers})`,
+  );
+  const matchesSource = or(
+    sql`${importedRecords.sourceId} in (select value from ${sourceIds})`,
+    sql`${importedRecords.sourceValues} ->> 'dateOfBirth' in (select value from ${birthDates})`,
+  );
+  const { rows } = await transaction.execute<{ id: string }>(sql`
+    select ${charts.id} from ${charts}
+    where ${and(eq(charts.practiceId, scope.practiceId), matchesChart)}
+    union
+    select ${importedRecords.subjectId} from ${importedRecords}
+    where ${and(isImportedKind(scope.practiceId, 'patients'), matchesSource)}`);
+  return rows.map(({ id }) => id);
+}
+
+/** Loads every chart that one of `references` could match. */
+export async function loadChartIndex(
+  context: ImportContext,
+  references: PatientReference[],
+): Promise<ChartIndex> {
+  const index = new ChartIndex();
+  const { chartId, version, ...demographicColumns } = getTableColumns(demographics);
+  const { firstName, lastName, dateOfBirth, deceased } = charts;
+  const recordNumber = sql<string>`coalesce(${charts.recordNumber}, '')`;
+
+  for (const ids of splitIntoBatches(await listCandidateIds(context, references))) {
+    const batch = await context.transaction
+      .select({
+        id: charts.id,
+        version: charts.version,
+        demographicsVersion: version,
+        current: {
+          firstName,
+          lastName,
+          dateOfBirth,
+          recordNumber,
+          deceased,
+          ...demographicColumns,
+        },
+        ...selectSourceColumns<ChartValues>(),
+      })
+      .from(charts)
+      .innerJoin(demographics, eq(chartId, charts.id))
+      .leftJoin(importedRecords, eq(importedRecords.subjectId, charts.id))
+      .where(sql`${charts.id} in (select value from ${buildTextSet(ids)})`);
+    for (const chart of batch) index.addChart(chart);
+  }
+  return index;
+}

@@ -1,0 +1,44 @@
+import type { DemographicValues } from '../records';
+import type { Outcome } from '../report';
+import { claimValues, hasValues, isSameValue, pickChanges, rememberValues } from '../source-values';
+import type { ChartValues, TrackedChart } from './chart-index';
+
+/** The fields of a group are only meaningful together. */
+const FIELD_GROUPS: (keyof DemographicValues)[][] = [
+  ['line1', 'line2', 'city', 'region', 'postalCode'],
+  ['phone'],
+  ['email'],
+  ['insurer', 'memberId', 'groupNumber', 'policyHolder', 'holderRelationship'],
+];
+
+/**
+ * Returns the values against which `incoming` counts as changed. A field's first imported value
+ * may be older than what was entered here, so it changes no group that a person has edited.
+ */
+function getBaseline({ current, imported }: TrackedChart, incoming: Partial<ChartValues>) {
+  const isEdited = (field: keyof DemographicValues) =>
+    !isSameValue(current[field], imported?.[field] ?? '') &&
+    !isSameValue(current[field], incoming[field]);
+  const baseline = { ...imported };
+  for (const field of FIELD_GROUPS.filter((group) => group.some(isEdited)).flat()) {
+    baseline[field] ??= incoming[field];
+  }
+  return baseline;
+}
+
+/** Applies to `chart` the values that have changed in the source since the last import. */
+export function mergeChart(
+  chart: TrackedChart,
+  row: number,
+  values: Partial<ChartValues>,
+  sourceId?: string,
+): Outcome {
+  const incoming = claimValues(chart, row, values);
+  const changes = pickChanges(incoming, chart.current, getBaseline(chart, incoming));
+  rememberValues(chart, incoming, sourceId);
+  if (chart.isNew && chart.current.deceased) return 'skipped';
+  if (!hasValues(changes)) return 'unchanged';
+  Object.assign(chart.current, changes);
+  chart.changes = { ...chart.changes, ...changes };
+  return 'updated';
+}

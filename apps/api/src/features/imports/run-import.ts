@@ -1,0 +1,105 @@
+import type { ImportKind, ImportProgress } from '@portal/domain';
+import { recordChange } from '../../access/audit';
+import type { PracticeScope } from '../../access/scopes';
+import type { Database } from '../../db/database';
+import { isConstraintViolation } from '../../db/errors';
+import { sendHint } from '../../live/live-hub';
+import { getPracticeTopic } from '../../live/topics';
+import { getPractice } from '../practices/practices';
+import { planAppointments } from './appointments/plan-appointments';
+import { BATCH_SIZE } from './batches';
+import { lockImports } from './import-lock';
+import { type ImportInput, openPracticeFile, rememberMapping } from './mappings';
+import { planPatients } from './patients/plan-patients';
+import type { Planner } from './planner';
+import { planProviders } from './providers/plan-providers';
+import type { ImportRow } from './records';
+import { ImportReport } from './report';
+import { ConcurrentChangeError } from './write-steps';
+
+const MAX_ATTEMPTS = 3;
+
+const PLANNERS: Record<ImportKind, Planner> = {
+  patients: planPatients,
+  providers: planProviders,
+  appointments: planAppointments,
+};
+
+export interface ImportOptions extends ImportInput {
+  dryRun: boolean;
+  /** Keeps the mapped cells in memory, for the report's rejected rows. */
+  keepCells?: boolean;
+  onProgress?: (progress: ImportProgress) => void;
+}
+
+/** Reads to the end first, so that a fault anywhere in the file refuses it before any change. */
+async function readRows(db: Database, scope: PracticeScope, options: ImportOptions) {
+  const file = await openPracticeFile(db, scope, options);
+  const rows: ImportRow[] = [];
+  for await (const row of file.rows) {
+    if (!options.keepCells) row.cells = undefined;
+    rows.push(row);
+    if (rows.length % BATCH_SIZE === 0) {
+      options.onProgress?.({ stage: 'reading', rowCount: rows.length, percent: 0 });
+    }
+  }
+  return rows;
+}
+
+async function importRows(
+  transaction: Database,
+  scope: PracticeScope,
+  rows: ImportRow[],
+  options: ImportOptions,
+): Promise<ImportReport> {
+  const { kind, dryRun, onProgress } = options;
+  const reportProgress = (stage: ImportProgress['stage'], fraction: number) =>
+    onProgress?.({ stage, rowCount: rows.length, percent: Math.floor(100 * fraction) });
+
+  if (!dryRun) await lockImports(transaction, scope.practiceId);
+  const practice = await getPractice(transaction, scope.practiceId);
+  const report = new ImportReport(rows, (count) => reportProgress('matching', count / rows.length));
+  const writeSteps = await PLANNERS[kind]({ transaction, scope, practice }, rows, report);
+  if (dryRun) return report;
+
+  for (const [index, writeStep] of writeSteps.entries()) {
+    await writeStep(transaction);
+    reportProgress('saving', (index + 1) / writeSteps.length);
+  }
+  await rememberMapping(transaction, scope, options);
+  await recordChange(transaction, scope, `import.${kind}`, scope.practiceId);
+  return report;
+}
+
+/** Planning locks no record, so an import that loses a race with a person is planned again. */
+async function retryAfterConflict<Result>(runAttempt: () => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      const isConflict =
+        error instanceof ConcurrentChangeError ||
+        isConstraintViolation(error, 'charts_record_number_unique');
+      if (!isConflict) throw error;
+      if (attempt === MAX_ATTEMPTS) throw new ConcurrentChangeError();
+    }
+  }
+}
+
+/** Imports a file of any format in one transaction, so an interruption leaves nothing behind. */
+export async function runImport(
+  db: Database,
+  scope: PracticeScope,
+  options: ImportOptions,
+): Promise<ImportReport> {
+  const rows = await readRows(db, scope, options);
+  const accessMode = options.dryRun ? 'read only' : 'read write';
+  const report = await retryAfterConflict(() =>
+    db.transaction((transaction) => importRows(transaction, scope, rows, options), { accessMode }),
+  );
+  if (options.kind === 'appointments' && !options.dryRun) {
+    const { practiceId } = scope;
+    await sendHint(db, getPracticeTopic(practiceId), { event: 'appointment', id: practiceId });
+  }
+  return report;
+}

@@ -1,0 +1,59 @@
+import type { AuditAction } from '@portal/domain';
+import { sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { getActorValues } from '../../access/audit';
+import { buildBulkInsert, buildVersionedUpdate } from '../../db/bulk';
+import { auditEvents } from '../../db/schema/audit';
+import { ApiError } from '../../http/api-error';
+import { BATCH_SIZE, splitIntoBatches } from './batches';
+import type { ImportContext, WriteStep } from './planner';
+
+export class ConcurrentChangeError extends ApiError {
+  constructor() {
+    super('version_conflict', 'A record changed during the import. Nothing was saved: try again.');
+  }
+}
+
+export function buildInsertSteps<Table extends PgTable, Item>(
+  table: Table,
+  items: Item[],
+  toRow: (item: Item) => Table['$inferInsert'],
+  conflictClause = sql``,
+): WriteStep[] {
+  return splitIntoBatches(items).map(
+    (batch) => (transaction) =>
+      transaction.execute(sql`${buildBulkInsert(table, batch.map(toRow))} ${conflictClause}`),
+  );
+}
+
+/** A step throws a ConcurrentChangeError if a row no longer has the version that was read. */
+export function buildUpdateSteps<Table extends PgTable, Item>(
+  table: Table,
+  primaryKey: keyof Table['$inferInsert'] & string,
+  items: Item[],
+  toRow: (item: Item) => Partial<Table['$inferInsert']> & { version: number },
+): WriteStep[] {
+  return splitIntoBatches(items).map((batch) => async (transaction) => {
+    const update = buildVersionedUpdate(table, primaryKey, batch.map(toRow));
+    const { rowCount } = await transaction.execute(update);
+    if (rowCount !== batch.length) throw new ConcurrentChangeError();
+  });
+}
+
+export function buildAuditSteps<Item>(
+  scope: ImportContext['scope'],
+  items: Item[],
+  toEvent: (item: Item) => { action: AuditAction; subjectId: string; chartId?: string },
+): WriteStep[] {
+  const common = { ...getActorValues(scope), practiceId: scope.practiceId };
+  return buildInsertSteps(auditEvents, items, (item) => ({ ...common, ...toEvent(item) }));
+}
+
+/**
+ * A connection caches the plan of a foreign key check. One made while `table` was small scans the
+ * whole table for each referencing row, so a large insert has to invalidate it.
+ */
+export function buildAnalyzeSteps(table: PgTable, insertedCount: number): WriteStep[] {
+  if (insertedCount < BATCH_SIZE) return [];
+  return [(transaction) => transaction.execute(sql`analyze ${table} (practice_id, id)`)];
+}

@@ -1,0 +1,10 @@
+import * as v from 'valibot';
+
+export const ImportProgressSchema = v.object({
+  stage: v.picklist(['reading', 'matching', 'saving']),
+  /** The number of rows read so far. */
+  rowCount: v.number(),
+  /** Of the stage. It is 0 while reading, because the number of rows is not yet known. */
+  percent: v.number(),
+});
+export type ImportProgress = v.InferOutput<typeof ImportProgressSchema>;
