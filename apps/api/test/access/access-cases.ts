@@ -13,6 +13,7 @@ import {
 } from '../support/factories';
 import { buildStaffMember, buildUpdate } from '../support/practices';
 import { ACCOUNT_CASES } from './account-cases';
+import { BULK_INVITE_CASES } from './bulk-invite-cases';
 import {
   buildChartRequest,
   buildDayCancellationRequest,
@@ -127,6 +128,7 @@ export const ACCESS_CASES = {
   ...defineSessionCases('/staff/auth', ({ manager }) => manager.session.user),
   ...TWO_STEP_CASES,
   ...IMPORT_CASES,
+  ...BULK_INVITE_CASES,
 
   // Patients
   'GET /patients': defineAccountCase(),
@@ -175,6 +177,7 @@ export const ACCESS_CASES = {
   'PATCH /notification-prefs': defineAccountCase(() => ({ body: { alerts: false } })),
 
   // Home
+  'GET /data-export': definePatientCase(buildPatientQuery),
   'GET /record-views': definePatientCase(buildPatientQuery),
   'GET /grants': definePatientCase(buildOwnRecordRequest),
   'DELETE /grants/{id}': defineOwnRecordItemCase(buildOwnRecordRequest),

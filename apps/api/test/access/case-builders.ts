@@ -77,20 +77,30 @@ export const buildChartRequest = ({ patientId }) => ({ params: { id: patientId }
 export const buildThreadRequest = ({ threadId }) => ({ params: { id: threadId } });
 
 /** Returns a builder for a request on a new visit, after the patient's `priorAction` on it. */
-export function defineVisitRequest({
-  startsInMs = DAY_MS,
-  priorAction,
-  priorStaffAction,
-  body,
-} = {}) {
+export function defineVisitRequest({ startsInMs = DAY_MS, priorAction, body } = {}) {
   return async ({ clinic, account, patientId }) => {
     const { id } = await bookVisit(clinic, patientId, startsInMs, {
       reason: MARKER,
       allowOverlap: true,
     });
     if (priorAction) await account.post(`/appointments/${id}/${priorAction}`);
-    if (priorStaffAction) await clinic.staff.post(`/staff/appointments/${id}/${priorStaffAction}`);
     return { params: { id }, body };
+  };
+}
+
+/** The visit has its own provider, so that reopening it overlaps no other case's visit. */
+export function defineClosedVisitRequest(closingAction) {
+  return async ({ clinic, patientId }) => {
+    const provider = await clinic.staff.post('/staff/providers', {
+      name: 'Dr. Lee',
+      specialty: 'ENT',
+    });
+    const { id } = await bookVisit(clinic, patientId, 0, {
+      providerId: provider.id,
+      reason: MARKER,
+    });
+    await clinic.staff.post(`/staff/appointments/${id}/${closingAction}`);
+    return { params: { id } };
   };
 }
 
