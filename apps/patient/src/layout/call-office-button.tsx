@@ -11,6 +11,8 @@ interface CallOfficeButtonProps extends Pick<ButtonProps, 'variant'> {
 
 export function CallOfficeButton({ practice, variant = 'secondary' }: CallOfficeButtonProps) {
   const { t } = useTranslation();
+  // A practice from the imported directory may have no usable number.
+  if (practice.phone === '') return null;
   const digits = spellOutCharacters(practice.phone);
   return (
     <Button

@@ -20,9 +20,14 @@ export const practices = pgTable(
     requireTwoStep: boolean().notNull().default(true),
     officeHours: text().notNull().default(''),
     replyTime: text().notNull().default(''),
+    /** Street and city, from `toAddressKeys`. */
+    buildingKey: id(),
+    /** Postal code, street and unit. Set only while the directory import manages the practice. */
+    locationKey: id().unique('practices_location_key_unique'),
     version: integer().notNull().default(1),
   },
   (table) => [
+    index('practices_by_building').on(table.buildingKey),
     check('practices_name_length', hasLengthBetween(table.name, 1, MAX_NAME_LENGTH)),
     check('practices_country', sql`${table.country} ~ '^[A-Z]{2}$'`),
     check('practices_checkin_window', sql`${table.checkinWindowMinutes} > 0`),

@@ -1,6 +1,15 @@
 import { MAX_NAME_LENGTH } from '@portal/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, text, unique, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 import { hasLengthBetween, id, isOneOf } from '../columns';
 import { createPracticeIdColumn } from './practices';
 
@@ -33,12 +42,26 @@ export const providers = pgTable(
     unique('providers_in_practice').on(table.practiceId, table.id),
     index('providers_by_name').on(table.sortName, table.id),
     index('providers_by_specialty').on(table.specialtyKey, table.sortName, table.id),
-    index('providers_search').using('gin', table.searchText.op('gin_trgm_ops'), sql`(array[specialty_key])`),
-    index('providers_subscribed_by_name').on(table.sortName, table.id).where(sql`subscribed`),
-    index('providers_subscribed_by_specialty').on(table.specialtyKey, table.sortName, table.id).where(sql`subscribed`),
-    uniqueIndex('providers_directory_by_npi').on(table.npi).where(sql`source = 'directory'`),
-    index('providers_own_by_npi').on(table.npi).where(sql`source <> 'directory'`),
-    index('providers_own_by_practice').on(table.practiceId).where(sql`source <> 'directory'`),
+    index('providers_search').using(
+      'gin',
+      table.searchText.op('gin_trgm_ops'),
+      sql`(array[specialty_key])`,
+    ),
+    index('providers_subscribed_by_name')
+      .on(table.sortName, table.id)
+      .where(sql`subscribed`),
+    index('providers_subscribed_by_specialty')
+      .on(table.specialtyKey, table.sortName, table.id)
+      .where(sql`subscribed`),
+    uniqueIndex('providers_directory_by_npi')
+      .on(table.npi)
+      .where(sql`source = 'directory'`),
+    index('providers_own_by_npi')
+      .on(table.npi)
+      .where(sql`source <> 'directory'`),
+    index('providers_own_by_practice')
+      .on(table.practiceId)
+      .where(sql`source <> 'directory'`),
     check('providers_source', isOneOf(table.source, PROVIDER_SOURCES)),
     check('providers_name_length', hasLengthBetween(table.name, 1, MAX_NAME_LENGTH)),
   ],

@@ -8,6 +8,7 @@ import { createId } from '../../db/ids';
 import { practices } from '../../db/schema/practices';
 import { getOnlyRow } from '../../db/statements';
 import { InvalidInputError } from '../../http/api-error';
+import { toAddressKeys } from './address-keys';
 
 /** The fields of a practice that patients see. */
 export const practiceColumns = {
@@ -42,9 +43,10 @@ export async function addPractice(
   now: Date,
 ): Promise<{ id: string }> {
   const phone = parsePhone(practice.phone, practice.country);
+  const { buildingKey } = toAddressKeys(practice);
   const id = createId('practice');
   await db.transaction(async (transaction) => {
-    await transaction.insert(practices).values({ ...practice, id, phone });
+    await transaction.insert(practices).values({ ...practice, id, phone, buildingKey });
     const scope = await authorizeOperator(transaction, id, now);
     await recordChange(transaction, scope, 'practice.create', id);
   });

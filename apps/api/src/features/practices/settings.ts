@@ -8,6 +8,7 @@ import { getOnlyRow } from '../../db/statements';
 import { assertVersion } from '../../http/version-check';
 import { rescheduleCheckInReminders } from '../notifications/check-in-reminders';
 import { updateChildGrantEnds } from '../patients/child-grant-ends';
+import { toAddressKeys } from './address-keys';
 import { parsePhone, practiceColumns } from './practices';
 
 function selectSettings(db: Database, { practiceId }: PracticeScope) {
@@ -39,9 +40,10 @@ export function updateSettings(
     const previous = await lockPractice(transaction, scope);
     assertVersion(previous, { expectedVersion });
     const phone = parsePhone(settings.phone, previous.country);
+    const { buildingKey } = toAddressKeys(settings);
     await transaction
       .update(practices)
-      .set({ ...settings, phone, version: previous.version + 1 })
+      .set({ ...settings, phone, buildingKey, version: previous.version + 1 })
       .where(eq(practices.id, scope.practiceId));
 
     const hasChanged = (field: keyof typeof settings) => settings[field] !== previous[field];

@@ -7,7 +7,8 @@ import {
 } from '@portal/domain';
 import { accountAccess } from '../../access/patient-access';
 import { defineRoute, IdParamsSchema } from '../../http/route';
-import { getProvider, listSpecialties, searchProviders } from './queries';
+import { getProvider, listSpecialties } from './queries';
+import { searchProviders } from './search-providers';
 
 export const patientProviderRoutes = [
   defineRoute({

@@ -1,59 +1,34 @@
-import type { Page, PageQuery, ProviderSearch, StaffProvider } from '@portal/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import type { Page, PageQuery, StaffProvider } from '@portal/domain';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { defineKeyset } from '../../db/keyset';
 import { practices } from '../../db/schema/practices';
 import { providers } from '../../db/schema/providers';
 import { bind, defineStatement } from '../../db/statements';
-import { containsEveryWord, foldText } from '../../db/text-search';
 import { ApiError } from '../../http/api-error';
 import { practiceColumns } from '../practices/practices';
+import { isDuplicateEntry } from './duplicate-entries';
 
-const isActive = eq(providers.active, true);
-const isSubscribed = sql<boolean>`(${providers.active} and ${providers.subscribed} and ${practices.subscribed})`;
+export const isListed = sql`(${providers.active} and not ${isDuplicateEntry})`;
+export const isSubscribed = sql<boolean>`(${providers.active} and ${providers.subscribed} and ${practices.subscribed})`;
 
-const byName = defineKeyset('asc', [providers.sortName, 'text'], [providers.id, 'text']);
-
-function selectProviders(db: Database) {
-  return db
-    .select({
-      id: providers.id,
-      name: providers.name,
-      specialty: providers.specialty,
-      practiceId: providers.practiceId,
-      subscribed: isSubscribed,
-      subscriptionEnabled: providers.subscribed,
-      active: providers.active,
-      version: providers.version,
-      practice: practiceColumns,
-      position: byName.position,
-    })
-    .from(providers)
-    .innerJoin(practices, eq(practices.id, providers.practiceId));
-}
-
-export function searchProviders(
-  db: Database,
-  search: ProviderSearch & { includeInactive?: boolean },
-): Promise<Page<StaffProvider>> {
-  const query = selectProviders(db)
-    .where(
-      and(
-        containsEveryWord(providers.searchText, search.q),
-        search.specialty ? eq(providers.specialtyKey, foldText(search.specialty)) : undefined,
-        search.subscribed ? isSubscribed : undefined,
-        search.practiceId ? eq(providers.practiceId, search.practiceId) : undefined,
-        search.includeInactive ? undefined : isActive,
-        byName.isAfterCursor,
-      ),
-    )
-    .orderBy(...byName.orderBy)
-    .limit(byName.limit);
-  return byName.readPage(search, (page) => query.execute(page));
-}
+export const providerColumns = {
+  id: providers.id,
+  name: providers.name,
+  specialty: providers.specialty,
+  practiceId: providers.practiceId,
+  subscribed: isSubscribed,
+  subscriptionEnabled: providers.subscribed,
+  active: providers.active,
+  version: providers.version,
+  practice: practiceColumns,
+};
 
 const selectProviderById = defineStatement((db) =>
-  selectProviders(db)
+  db
+    .select(providerColumns)
+    .from(providers)
+    .innerJoin(practices, eq(practices.id, providers.practiceId))
     .where(eq(providers.id, bind('providerId')))
     .prepare('select_provider'),
 );
@@ -64,19 +39,35 @@ export async function getProvider(db: Database, providerId: string): Promise<Sta
   return provider;
 }
 
-const bySpecialty = defineKeyset('asc', [providers.specialtyKey, 'text']);
+const bySpecialty = defineKeyset('asc', [sql`specialty_key`, 'text']);
+
+function selectFirstSpecialty(condition: SQL): SQL {
+  return sql`(
+    select specialty_key, specialty
+    from ${providers} join ${practices} on ${practices.id} = ${providers.practiceId}
+    where ${condition} and ${isListed}
+    order by specialty_key limit 1)`;
+}
+
+/** Takes one index lookup per specialty, where DISTINCT would read every provider. */
+const selectSpecialties = defineStatement((db) =>
+  db
+    .select({ name: sql<string>`specialty`, position: bySpecialty.position })
+    .from(
+      sql`(
+        with recursive previous as (
+          select *, 1 as row_count from ${selectFirstSpecialty(bySpecialty.isAfterCursor)} as first
+          union all
+          select next.*, row_count + 1
+          from previous,
+            lateral ${selectFirstSpecialty(sql`specialty_key > previous.specialty_key`)} as next
+          where row_count < ${bind('limit')})
+        select * from previous) as specialties`,
+    )
+    .orderBy(...bySpecialty.orderBy)
+    .prepare('select_specialties'),
+);
 
 export function listSpecialties(db: Database, query: PageQuery): Promise<Page<{ name: string }>> {
-  return bySpecialty.readPage(query, (page) =>
-    db
-      .selectDistinctOn([providers.specialtyKey], {
-        name: providers.specialty,
-        position: bySpecialty.position,
-      })
-      .from(providers)
-      .where(and(isActive, bySpecialty.isAfterCursor))
-      .orderBy(...bySpecialty.orderBy)
-      .limit(bySpecialty.limit)
-      .execute(page),
-  );
+  return bySpecialty.readPage(query, (page) => selectSpecialties(db).execute(page));
 }

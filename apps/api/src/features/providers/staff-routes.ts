@@ -8,7 +8,7 @@ import {
 import { requireStaff } from '../../access/staff-access';
 import { defineRoute, IdParamsSchema } from '../../http/route';
 import { addProvider } from './add-provider';
-import { searchProviders } from './queries';
+import { searchProviders } from './search-providers';
 import { updateProvider } from './update-provider';
 
 export const staffProviderRoutes = [

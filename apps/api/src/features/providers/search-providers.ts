@@ -1,0 +1,149 @@
+import type { Page, ProviderSearch, StaffProvider } from '@portal/domain';
+import { and, eq, getTableColumns, type SQL, sql, Subquery } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { defineKeyset } from '../../db/keyset';
+import { practices } from '../../db/schema/practices';
+import { providers } from '../../db/schema/providers';
+import { bind, defineStatementVariants } from '../../db/statements';
+import { buildWordPatterns, foldText } from '../../db/text-search';
+import { isListed, isSubscribed, providerColumns } from './queries';
+
+type Search = ProviderSearch & { includeInactive?: boolean };
+
+/**
+ * - `scan` reads providers in name order until the page is full.
+ * - `boundedScan` does the same but stops early, so it can fill the page only for common words.
+ * - `trigramIndex` fetches and sorts every match, which is fast only for rare words.
+ */
+type Strategy = 'scan' | 'boundedScan' | 'trigramIndex';
+
+interface Filters {
+  hasSpecialty: boolean;
+  hasPractice: boolean;
+  subscribed: boolean;
+  includeInactive: boolean;
+}
+
+interface SearchVariant extends Filters {
+  strategy: Strategy;
+}
+
+/** The index cannot serve LIKE ALL, so the first patterns are also separate conditions. */
+const INDEXED_PATTERN_NUMBERS = [1, 2, 3, 4];
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+const byName = defineKeyset('asc', [providers.sortName, 'text'], [providers.id, 'text']);
+const nameOrder = sql.join(byName.orderBy, sql`, `);
+
+// As subqueries, these are folded once instead of once per row, and do not influence the plan.
+const patternArray = sql`(${bind('patterns')}::text[])`;
+const foldedPatterns = sql`array(select fold_text(unnest(${patternArray})))`;
+const specialtyKey = sql`(select ${foldText(bind('specialty'))})`;
+
+/** Balances the scan's cost against that of the index for a word that the scan barely misses. */
+const maxScannedRows = sql`(
+  select 2 * sqrt(greatest(reltuples, 0) * ${bind('limit')})
+  from pg_class where oid = 'providers'::regclass)`;
+
+/** Unlike LIMIT ALL, this makes the planner optimize for the first rows instead of sorting all. */
+const noLimit = sql`(select null::bigint)`;
+
+function buildTrigramCondition({ hasSpecialty }: Filters): SQL | undefined {
+  const patterns = INDEXED_PATTERN_NUMBERS.map(
+    (number) => sql`(select coalesce(fold_text(${patternArray}[${number}]), '%'))`,
+  );
+  return and(
+    ...patterns.map((pattern) => sql`${providers.searchText} like ${pattern}`),
+    hasSpecialty ? sql`array[${providers.specialtyKey}] @> array[${specialtyKey}]` : undefined,
+  );
+}
+
+function buildScanCondition(filters: Filters): SQL | undefined {
+  return and(
+    filters.hasSpecialty ? eq(providers.specialtyKey, specialtyKey) : undefined,
+    filters.hasPractice ? eq(providers.practiceId, bind('practiceId')) : undefined,
+    filters.subscribed ? sql`${providers.subscribed}` : undefined,
+  );
+}
+
+/** A subquery that replaces `providers`, so that only the rows of one page are joined. */
+function selectCandidates(variant: SearchVariant) {
+  const { strategy } = variant;
+  const condition =
+    strategy === 'trigramIndex' ? buildTrigramCondition(variant) : buildScanCondition(variant);
+  const query = sql`
+    select * from ${providers} where ${and(condition, byName.isAfterCursor)}
+    order by ${nameOrder}
+    limit ${strategy === 'boundedScan' ? maxScannedRows : noLimit}`;
+  return new Subquery(query, getTableColumns(providers), 'providers');
+}
+
+/** Its LIMIT forces a nested loop, which keeps the candidates' order and stops at a full page. */
+function selectPractice(db: Database) {
+  return db
+    .select()
+    .from(practices)
+    .where(eq(practices.id, providers.practiceId))
+    .limit(1)
+    .as('practices');
+}
+
+const selectPage = defineStatementVariants('search_providers', (db, variant: SearchVariant, name) =>
+  db
+    .select({ ...providerColumns, position: byName.position })
+    .from(selectCandidates(variant))
+    .crossJoinLateral(selectPractice(db))
+    .where(
+      and(
+        sql`${providers.searchText} like all(${foldedPatterns})`,
+        variant.subscribed ? isSubscribed : undefined,
+        variant.includeInactive ? undefined : isListed,
+      ),
+    )
+    .orderBy(...byName.orderBy)
+    .limit(byName.limit)
+    .prepare(name),
+);
+
+/** Returns no row if a bounded scan reaches the end of the directory. */
+const selectFirstUnscanned = defineStatementVariants(
+  'select_unscanned',
+  (db, filters: Filters, name) =>
+    db
+      .select({ id: sql`id` })
+      .from(
+        sql`(
+        select id from ${providers} where ${and(buildScanCondition(filters), byName.isAfterCursor)}
+        order by ${nameOrder} offset ${maxScannedRows} limit 1) as unscanned`,
+      )
+      .prepare(name),
+);
+
+export function searchProviders(db: Database, search: Search): Promise<Page<StaffProvider>> {
+  const { q, specialty, subscribed, practiceId, includeInactive = false } = search;
+  const patterns = buildWordPatterns(q);
+  const hasPractice = practiceId !== undefined;
+  const filters = { hasSpecialty: specialty !== '', hasPractice, subscribed, includeInactive };
+
+  return byName.readPage(search, async (page) => {
+    const runQuery = (strategy: Strategy) =>
+      selectPage(db, { ...filters, strategy }).execute({
+        ...page,
+        patterns,
+        specialty,
+        practiceId,
+      });
+
+    if (patterns.length === 0 || subscribed || hasPractice) return runQuery('scan');
+    // Text without a trigram would make the index return every row.
+    if (!LETTER_OR_DIGIT.test(q)) return [];
+    const rows = await runQuery('boundedScan');
+    if (rows.length > search.limit) return rows;
+    if (search.cursor) {
+      // The last page of a common word is not full either.
+      const [unscanned] = await selectFirstUnscanned(db, filters).execute({ ...page, specialty });
+      if (!unscanned) return rows;
+    }
+    return runQuery('trigramIndex');
+  });
+}
