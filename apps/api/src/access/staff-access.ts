@@ -95,18 +95,33 @@ export const staffProfileAccess: AccessPolicy<PracticeScope> = {
   authorize: (db, caller) => authorizeStaff(db, caller, KEY_ROLES, { allowsUnenrolled: true }),
 };
 
-/** The caller's own credentials, also before a required two-step enrollment. A key has none. */
-export const staffSessionAccess: AccessPolicy<StaffSessionScope> = {
-  audience: 'staff',
-  async authorize(db, caller) {
-    const scope = await authorizeStaff(db, caller, STAFF_ROLES, { allowsUnenrolled: true });
-    if (caller.type !== 'session') {
-      await recordStaffRefusal(db, scope, { action: 'refusal.role', operation: caller.operation });
-      throw new ApiError('role_not_permitted', 'The token is a practice key; expected a session.');
-    }
-    return sealScope({ ...scope, sessionId: caller.sessionId });
-  },
-};
+function requireStaffSession(options: {
+  allowsUnenrolled: boolean;
+}): AccessPolicy<StaffSessionScope> {
+  return {
+    audience: 'staff',
+    async authorize(db, caller) {
+      const scope = await authorizeStaff(db, caller, STAFF_ROLES, options);
+      if (caller.type !== 'session') {
+        await recordStaffRefusal(db, scope, {
+          action: 'refusal.role',
+          operation: caller.operation,
+        });
+        throw new ApiError(
+          'role_not_permitted',
+          'The token is a practice key; expected a session.',
+        );
+      }
+      return sealScope({ ...scope, sessionId: caller.sessionId });
+    },
+  };
+}
+
+/** The caller's own staff account, which a practice key does not have. */
+export const staffSessionAccess = requireStaffSession({ allowsUnenrolled: false });
+
+/** Only for the steps of a first sign-in: choosing a password and enrolling in two-step. */
+export const staffEnrollmentAccess = requireStaffSession({ allowsUnenrolled: true });
 
 /** For a chart that a query restricted to `scope.practiceId` has returned or inserted. */
 export function narrowToChart(scope: PracticeScope, chartId: string): ChartScope {

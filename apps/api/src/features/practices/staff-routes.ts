@@ -1,6 +1,6 @@
 import { PasswordChangeSchema, StaffProfileSchema } from '@portal/domain';
 import * as v from 'valibot';
-import { requireStaff, staffProfileAccess, staffSessionAccess } from '../../access/staff-access';
+import { requireStaff, staffProfileAccess, staffEnrollmentAccess } from '../../access/staff-access';
 import { defineRoute } from '../../http/route';
 import { defineSocketRoute } from '../../live/socket-route';
 import { getPracticeTopic } from '../../live/topics';
@@ -29,7 +29,7 @@ export const staffPracticeRoutes = [
     method: 'POST',
     path: '/staff/me/password',
     summary: 'Change your own password and end your other sessions',
-    access: staffSessionAccess,
+    access: staffEnrollmentAccess,
     body: PasswordChangeSchema,
     handle: (services, { scope, body }) => changePassword(services, scope, body),
   }),

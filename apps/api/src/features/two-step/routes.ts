@@ -8,7 +8,7 @@ import {
 } from '@portal/domain';
 import { accountAccess } from '../../access/patient-access';
 import type { AccessPolicy } from '../../access/policy';
-import { requireStaff, staffSessionAccess } from '../../access/staff-access';
+import { requireStaff, staffEnrollmentAccess } from '../../access/staff-access';
 import { defineRoute, IdParamsSchema, type Route } from '../../http/route';
 import {
   disableTwoStep,
@@ -74,7 +74,7 @@ export const patientTwoStepRoutes = [
 ];
 
 export const staffTwoStepRoutes = [
-  ...defineEnrollmentRoutes('/staff/two-step', staffSessionAccess),
+  ...defineEnrollmentRoutes('/staff/two-step', staffEnrollmentAccess),
   defineRoute({
     method: 'POST',
     path: '/staff/members/{id}/reset-two-step',
