@@ -119,6 +119,8 @@ async function sendFailingRequests({ api, account }) {
     await account.send('POST', messagesPath, { id: 'message', body: MARKER }),
   ];
   expect(responses.map(({ status }) => status)).toEqual([404, 400, 400, 500]);
+  // The process writes its log asynchronously.
+  await vi.waitUntil(() => api.getOutput().includes('"status":500'), MINUTE_MS);
 }
 
 test('a visit leaves no marked value in logs, metrics, pushes, mail or jobs', async ({
