@@ -6,6 +6,8 @@ import { staffAppointmentRoutes } from './features/appointments/staff-routes';
 import { patientAuditRoutes } from './features/audit/patient-routes';
 import { staffAuditRoutes } from './features/audit/staff-routes';
 import { patientAuthRoutes, staffAuthRoutes } from './features/auth/routes';
+import { staffBulkInviteRoutes } from './features/bulk-invites/staff-routes';
+import { patientDataExportRoutes } from './features/data-export/patient-routes';
 import { patientDiscountCardRoutes } from './features/discount-card/patient-routes';
 import { staffDiscountCardRoutes } from './features/discount-card/staff-routes';
 import { patientDocumentRoutes } from './features/documents/patient-routes';
@@ -43,6 +45,7 @@ export const routes = [
   ...patientNotificationRoutes,
   ...patientGuardianshipRoutes,
   ...patientAuditRoutes,
+  ...patientDataExportRoutes,
 
   ...staffAuthRoutes,
   ...staffAccountRoutes,
@@ -59,6 +62,7 @@ export const routes = [
   ...managerPracticeRoutes,
   ...staffAuditRoutes,
   ...staffImportRoutes,
+  ...staffBulkInviteRoutes,
 
   ...systemRoutes,
 ];

@@ -113,3 +113,21 @@ export function selectChart(scope: PatientScope, practiceId?: string): ChartScop
   if (!chart) throw createNotFoundError('practiceId');
   return chart;
 }
+
+const selectHeldChartIds = defineStatement((db) =>
+  db
+    .select({ chartId: grants.chartId })
+    .from(grants)
+    .where(and(eq(grants.accountId, bind('accountId')), isGrantActive(bind('now'))))
+    .prepare('select_held_chart_ids'),
+);
+
+/** For a response that outlasts its access check. Throws if a grant has been revoked since. */
+export async function assertChartsStillHeld(
+  db: Database,
+  { actor, now, chartIds }: PatientScope,
+): Promise<void> {
+  const rows = await selectHeldChartIds(db).execute({ accountId: actor.id, now });
+  const heldChartIds = new Set(rows.map(({ chartId }) => chartId));
+  if (!chartIds.every((chartId) => heldChartIds.has(chartId))) throw createPatientDeniedError();
+}

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@portal/domain';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { RateLimitError } from './api-error';
 
-type LimitedAction = 'message' | 'appointmentRequest' | 'refresh';
+type LimitedAction = 'message' | 'appointmentRequest' | 'refresh' | 'dataExport';
 
 export interface FloodLimiter {
   /** Throws a RateLimitError when `key` has exceeded the rate of `action`. */
@@ -15,6 +15,7 @@ export function createFloodLimiter(): FloodLimiter {
   const limiters: Record<LimitedAction, RateLimiterMemory> = {
     message: new RateLimiterMemory({ points: 1000, duration: 60 }),
     appointmentRequest: new RateLimiterMemory({ points: 300, duration: 15 * 60 }),
+    dataExport: new RateLimiterMemory({ points: 20, duration: 15 * 60 }),
     refresh: new RateLimiterMemory({ points: 120, duration: 60 }),
   };
   return {

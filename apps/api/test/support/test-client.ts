@@ -11,7 +11,7 @@ export function createTestClient(server, { token, clientAddress } = {}) {
       remoteAddress: clientAddress,
       headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
     });
-    const isJson = /json/.test(response.headers['content-type'] ?? '');
+    const isJson = /^application\/(problem\+)?json/.test(response.headers['content-type'] ?? '');
     return {
       status: response.statusCode,
       headers: response.headers,

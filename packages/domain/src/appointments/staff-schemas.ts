@@ -77,6 +77,7 @@ export type Reopening = v.InferOutput<typeof ReopeningSchema>;
 
 export const AppointmentCountsSchema = v.object({
   openRequests: v.number(),
+  likelyMoves: v.number(),
   waitingPatients: v.pipe(v.number(), v.description("Today's arrivals who are not called in yet.")),
 });
 export type AppointmentCounts = v.InferOutput<typeof AppointmentCountsSchema>;

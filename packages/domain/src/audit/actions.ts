@@ -9,7 +9,9 @@ export const AUDIT_ACTION_WORDING = {
   'account.resetPassword': 'Reset their forgotten password',
   'account.signIn': 'Signed in',
   'account.signInFailed': 'A sign-in to this account failed',
+  'account.signOut': 'Signed out',
   'account.signOutDevices': 'Signed out other devices',
+  'account.tokenReused': 'Was signed out because their session was used from two places',
   'account.useRecoveryCode': 'Used a recovery code',
   'account.verifyEmail': 'Verified their e-mail address',
 

@@ -22,7 +22,7 @@ export function isAdult(terms: AgeTerms, now: Date): boolean {
   return now >= new Date(getBirthdayInstant(terms, ADULT_AGE));
 }
 
-export function getDefaultRelationship(terms: GuardianshipTerms, now: Date): Relationship {
+export function getDefaultRelationship(terms: AgeTerms, now: Date): Relationship {
   return isAdult(terms, now) ? 'self' : 'child';
 }
 

@@ -19,14 +19,22 @@ const selectNewestCard = defineStatement((db) =>
     .prepare('select_newest_discount_card'),
 );
 
+export async function findDiscountCard(
+  db: Database,
+  scope: PatientScope | ChartScope,
+): Promise<DiscountCard | undefined> {
+  const chartIds = 'chartIds' in scope ? scope.chartIds : [scope.chartId];
+  const [card] = await selectNewestCard(db).execute({ chartIds });
+  return card && { ...card, patientId: scope.patientId };
+}
+
 export async function getDiscountCard(
   db: Database,
   scope: PatientScope | ChartScope,
 ): Promise<DiscountCard> {
-  const chartIds = 'chartIds' in scope ? scope.chartIds : [scope.chartId];
-  const [card] = await selectNewestCard(db).execute({ chartIds });
+  const card = await findDiscountCard(db, scope);
   if (!card) throw new ApiError('not_found', 'The patient has no discount card.');
-  return { ...card, patientId: scope.patientId };
+  return card;
 }
 
 /** `expectedIssuedAt` is null to expect no card, and undefined to accept any. */

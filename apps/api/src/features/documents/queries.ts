@@ -106,14 +106,23 @@ export async function getDocument(
   return document;
 }
 
+export async function findDocumentFile(
+  db: Database,
+  scope: ChartScope,
+  documentId: string,
+): Promise<Download | undefined> {
+  const [file] = await selectFile(db).execute(getItemParameters(scope, documentId));
+  return file && createFileDownload(db, file);
+}
+
 export async function getDocumentFile(
   db: Database,
   scope: ChartScope,
   documentId: string,
 ): Promise<Download> {
-  const [file] = await selectFile(db).execute(getItemParameters(scope, documentId));
+  const file = await findDocumentFile(db, scope, documentId);
   if (!file) throw createNotFoundError('id');
-  return createFileDownload(db, file);
+  return file;
 }
 
 /** A repeat keeps the first `readAt`. */

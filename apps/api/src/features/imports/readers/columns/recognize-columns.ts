@@ -3,28 +3,10 @@ import {
   type ImportField,
   type ImportKind,
   type ImportMapping,
+  listUnmetRequirements,
 } from '@portal/domain';
 import { toKeyword } from '../values/text';
 import { HEADER_NAMES } from './header-names';
-
-/** For each description, the fields of at least one alternative must all be mapped. */
-const REQUIRED_FIELDS: Record<ImportKind, Record<string, ImportField[][]>> = {
-  patients: {
-    'the name': [['firstName', 'lastName'], ['fullName']],
-    'the date of birth': [['dateOfBirth']],
-  },
-  providers: { 'the name': [['name'], ['firstName', 'lastName']] },
-  appointments: {
-    'the patient': [
-      ['recordNumber'],
-      ['patientSourceId'],
-      ['fullName', 'dateOfBirth'],
-      ['firstName', 'lastName', 'dateOfBirth'],
-    ],
-    'the provider': [['providerName'], ['npi'], ['providerSourceId']],
-    'the date and time': [['startsAt'], ['date', 'time']],
-  },
-};
 
 /** As in "DOB (MM/DD/YYYY)" or "Deceased (Y/N)". */
 const FORMAT_HINT = /\(([mdy/.-]+|hh:mm|y\/n|required|optional)\)/i;
@@ -43,10 +25,10 @@ export function recognizeColumns(kind: ImportKind, columns: string[]): ImportMap
 
 /** Describes each requirement that `mapping` does not meet, with the fields that would meet it. */
 export function listMissingColumns(kind: ImportKind, mapping: ImportMapping): string[] {
-  return Object.entries(REQUIRED_FIELDS[kind]).flatMap(([description, alternatives]) => {
-    if (alternatives.some((fields) => fields.every((field) => mapping[field]))) return [];
-    return `${description} (${alternatives.map((fields) => fields.join(' + ')).join(', or ')})`;
-  });
+  return listUnmetRequirements(kind, mapping).map(
+    ({ description, alternatives }) =>
+      `${description} (${alternatives.map((fields) => fields.join(' + ')).join(', or ')})`,
+  );
 }
 
 function detectKind(columns: string[]): ImportKind | undefined {

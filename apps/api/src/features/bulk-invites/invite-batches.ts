@@ -1,0 +1,78 @@
+import { type BulkInviteFilter, getDefaultRelationship, type InviteBatch } from '@portal/domain';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { getChangeAuditValues } from '../../access/audit';
+import { assertSubscribed } from '../../access/license';
+import type { PracticeScope } from '../../access/scopes';
+import { narrowToChart } from '../../access/staff-access';
+import { buildBulkInsert } from '../../db/bulk';
+import type { Database } from '../../db/database';
+import { auditEvents } from '../../db/schema/audit';
+import { invites } from '../../db/schema/patients';
+import { generateInvite, type InviteServices } from '../patients/issue-invite';
+import { countCandidates, listCandidates, selectCandidates } from './candidates';
+
+/** Makes a concurrent batch wait, so that it sees the codes of this one. */
+async function lockBatches(transaction: Database, { practiceId }: PracticeScope): Promise<void> {
+  const lockKey = `bulk invites ${practiceId}`;
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+}
+
+/** Returns the only copy of each code. A patient who holds a valid code gets no other. */
+export function issueInviteBatch(
+  services: InviteServices,
+  scope: PracticeScope,
+  filter: BulkInviteFilter,
+): Promise<InviteBatch> {
+  assertSubscribed(scope);
+  return services.db.transaction(async (transaction) => {
+    await lockBatches(transaction, scope);
+    const candidates = selectCandidates(transaction, scope, filter);
+    const eligibleCharts = await listCandidates(transaction, candidates, 'eligible');
+    if (eligibleCharts.length === 0) return { slips: [], remainingCount: 0 };
+
+    const slips = eligibleCharts.map((chart) => {
+      const chartScope = narrowToChart(scope, chart.id);
+      const relationship = getDefaultRelationship(
+        { ...chart, timeZone: scope.timeZone },
+        scope.now,
+      );
+      const { invite, row } = generateInvite(services, chartScope, relationship);
+      const auditRow = getChangeAuditValues(chartScope, 'invite.create', row.id);
+      return { chart, invite, row, auditRow };
+    });
+    await transaction.insert(invites).values(slips.map(({ row }) => row));
+    await transaction.insert(auditEvents).values(slips.map(({ auditRow }) => auditRow));
+
+    const { eligibleCount } = await countCandidates(transaction, candidates);
+    return {
+      slips: slips.map(({ chart, invite }) => ({ chart, invite })),
+      remainingCount: eligibleCount,
+    };
+  });
+}
+
+/** Deletes the unused codes of the invited candidates, so that the next batch includes them. */
+export function voidCandidateInvites(
+  db: Database,
+  scope: PracticeScope,
+  filter: BulkInviteFilter,
+): Promise<void> {
+  return db.transaction(async (transaction) => {
+    await lockBatches(transaction, scope);
+    const candidates = selectCandidates(transaction, scope, filter);
+    const invitedChartIds = transaction
+      .select({ chartId: candidates.chartId })
+      .from(candidates)
+      .where(eq(candidates.group, 'invited'));
+    const deletedInvites = await transaction
+      .delete(invites)
+      .where(and(inArray(invites.chartId, invitedChartIds), isNull(invites.usedAt)))
+      .returning({ chartId: invites.chartId });
+    if (deletedInvites.length === 0) return;
+
+    const auditRows = [...new Set(deletedInvites.map(({ chartId }) => chartId))].map((chartId) =>
+      getChangeAuditValues(narrowToChart(scope, chartId), 'invite.revoke', chartId),
+    );
+    await transaction.execute(buildBulkInsert(auditEvents, auditRows));
+  });
+}
