@@ -10,6 +10,7 @@ import {
 } from '../../../apps/api/test/support/factories';
 import { expectAccessibleScreen } from '../../support/accessibility';
 import { test } from '../../support/fixtures';
+import { countPrintedPages } from '../../support/printing';
 
 async function issueSlip(desk, chart) {
   await desk.signIn({ path: `patients/${chart.id}` });
@@ -18,11 +19,6 @@ async function issueSlip(desk, chart) {
   const slip = desk.page.getByRole('article', { name: 'Invite slip' });
   await slip.waitFor();
   return slip;
-}
-
-async function countPrintedPages(page) {
-  const pdf = await page.pdf();
-  return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
 }
 
 test('the QR code opens Create account with the code filled in', async ({ desk, app, clinic }) => {

@@ -4,6 +4,7 @@ import {
   Calendar,
   Clock,
   ClipboardCheck,
+  FileUp,
   type LucideIcon,
   ScrollText,
   Settings,
@@ -71,6 +72,13 @@ export const PAGES: ConsolePage[] = [
     label: 'Broadcasts',
     icon: Bell,
     loadComponent: async () => (await import('../features/alerts/broadcasts-page')).BroadcastsPage,
+  },
+  {
+    path: 'import',
+    label: 'Import',
+    icon: FileUp,
+    loadComponent: async () => (await import('../features/imports/import-page')).ImportPage,
+    requiredRole: 'manager',
   },
   {
     path: 'practice',

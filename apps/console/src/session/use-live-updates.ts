@@ -23,7 +23,10 @@ export function useLiveUpdates(): { isConnected: boolean } {
       url: `${apiUrl}/staff/live`,
       tokenSource,
       verifyAccess: () => fetchProfile(api),
-      onEvent: ({ event }) => void invalidatePrefix([event]),
+      onEvent({ event, id, progress }) {
+        if (progress) queryClient.setQueryData([event, id], progress);
+        else void invalidatePrefix([event]);
+      },
       onConnectionChange(isConnected) {
         setHasSocketClosed(!isConnected);
         if (isConnected) void invalidatePrefix([]);

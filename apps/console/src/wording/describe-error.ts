@@ -42,9 +42,18 @@ const PROBLEM_MESSAGES: Partial<Record<string, string>> = {
   wrong_status: 'A colleague or the patient has already changed this, so nothing was done.',
 } satisfies Partial<Record<ProblemCode, string>>;
 
+/** The `detail` of these problems is written for staff, and names the cause and the fix. */
+const DETAILED_CODES: string[] = [
+  'invalid_import_file',
+  'missing_import_column',
+] satisfies ProblemCode[];
+
 export function describeError(error: unknown): string {
   if (error instanceof UnreachableError) {
     return 'Can’t reach the server. Check the connection, then try again.';
+  }
+  if (error instanceof ProblemError && DETAILED_CODES.includes(error.problem.code)) {
+    return error.problem.detail;
   }
   const message = error instanceof ProblemError ? PROBLEM_MESSAGES[error.problem.code] : undefined;
   return message ?? 'Something went wrong on our side. Try again in a moment.';

@@ -66,7 +66,8 @@ function useAppointmentCounts() {
 }
 
 export function useOpenRequestCount() {
-  return useAppointmentCounts().data?.openRequests;
+  const counts = useAppointmentCounts().data;
+  return counts && counts.openRequests + counts.likelyMoves;
 }
 
 export function useWaitingPatientCount() {

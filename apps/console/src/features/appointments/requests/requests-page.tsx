@@ -1,5 +1,6 @@
 import { PagedContent } from '../../../layout/paged-content';
 import { Page } from '../../../ui/page';
+import { LikelyMovesSection } from '../../imports/likely-moves-section';
 import { BookVisitButton } from '../book-visit-button';
 import { useOpenRequests } from '../queries';
 import { RequestTable } from './request-table';
@@ -13,6 +14,7 @@ export function RequestsPage() {
   const query = useOpenRequests();
   return (
     <Page title="Requests" actions={<BookVisitButton />}>
+      <LikelyMovesSection />
       <PagedContent query={query} empty={EMPTY_STATE}>
         {(requests) => <RequestTable requests={requests} />}
       </PagedContent>
