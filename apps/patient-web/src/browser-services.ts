@@ -2,6 +2,7 @@ import { createInactivityTimer, createPatientAuthClient } from '@portal/api-clie
 import type { AppServices } from '@portal/patient/src/ports/app-services';
 import { browserCryptography } from './cryptography';
 import { browserDocumentViewer } from './document-viewer';
+import { browserFileSaver } from './file-saver';
 import { browserIncomingLinks } from './incoming-links';
 import { browserNetworkMonitor } from './network-monitor';
 import { tabStore } from './tab-store';
@@ -18,6 +19,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     cryptography: browserCryptography,
     networkMonitor: browserNetworkMonitor,
     documentViewer: browserDocumentViewer,
+    fileSaver: browserFileSaver,
     unloadWarning: browserUnloadWarning,
     inactivityTimer: createInactivityTimer(window, 'last-activity'),
   };

@@ -6,6 +6,7 @@ import { phoneAppSwitcher } from './app-switcher';
 import { phoneBiometrics } from './biometrics';
 import { phoneCryptography } from './cryptography';
 import { phoneDocumentViewer } from './document-viewer';
+import { phoneFileSaver } from './file-saver';
 import { phoneIncomingLinks } from './incoming-links';
 import { phoneNetworkMonitor } from './network-monitor';
 import { keychainSecretStore } from './secret-store';
@@ -23,6 +24,7 @@ export function createPhoneServices(): AppServices {
     cryptography: phoneCryptography,
     networkMonitor: phoneNetworkMonitor,
     documentViewer: phoneDocumentViewer,
+    fileSaver: phoneFileSaver,
     biometrics: phoneBiometrics,
     appSwitcher: phoneAppSwitcher,
   };

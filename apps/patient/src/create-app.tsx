@@ -24,6 +24,7 @@ export function createApp(services: AppServices, appStore = createStore()): Comp
   return function App() {
     useEffect(() => {
       connectQueryManagers(services.networkMonitor);
+      services.fileSaver.removeTemporaryFiles?.();
       void sessionManager.restoreSession();
       return sessionRevoker.start();
     }, []);

@@ -33,6 +33,7 @@ const PATHS: Record<ScreenName, string> = {
   DiscountCard: 'discount-card',
   RecordViews: 'record-views',
   RecordAccess: 'record-access',
+  DataExport: 'data-export',
 };
 
 export function createLinkingOptions({

@@ -15,6 +15,7 @@ import { RescheduleScreen } from '../features/appointments/request/reschedule-sc
 import { RecordViewsScreen } from '../features/audit/record-views-screen';
 import { CreateAccountScreen } from '../features/auth/create-account-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
+import { DataExportScreen } from '../features/data-export/data-export-screen';
 import { DiscountCardScreen } from '../features/discount-card/discount-card-screen';
 import { DocumentScreen } from '../features/documents/document-screen';
 import { DocumentsScreen } from '../features/documents/documents-screen';
@@ -76,6 +77,7 @@ function renderPatientScreens(account: Account) {
       <Stack.Screen name="DiscountCard" component={DiscountCardScreen} />
       <Stack.Screen name="RecordViews" component={RecordViewsScreen} />
       <Stack.Screen name="RecordAccess" component={RecordAccessScreen} />
+      <Stack.Screen name="DataExport" component={DataExportScreen} />
     </Stack.Group>
   );
 }

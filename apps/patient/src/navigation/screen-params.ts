@@ -33,6 +33,7 @@ interface ParamsByScreen {
   DiscountCard: undefined;
   RecordViews: undefined;
   RecordAccess: undefined;
+  DataExport: undefined;
 }
 
 export type ScreenName = keyof ParamsByScreen;

@@ -4,6 +4,7 @@ import type { Auth } from './auth';
 import type { Biometrics } from './biometrics';
 import type { Cryptography } from './cryptography';
 import type { DocumentViewer } from './document-viewer';
+import type { FileSaver } from './file-saver';
 import type { IncomingLinks } from './incoming-links';
 import type { KeyValueStore } from './key-value-store';
 import type { NetworkMonitor } from './network-monitor';
@@ -27,6 +28,7 @@ export interface AppServices {
   cryptography: Cryptography;
   networkMonitor: NetworkMonitor;
   documentViewer: DocumentViewer;
+  fileSaver: FileSaver;
   biometrics?: Biometrics;
   appSwitcher?: AppSwitcher;
   unloadWarning?: UnloadWarning;

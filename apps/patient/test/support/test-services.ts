@@ -64,6 +64,7 @@ export function createTestServices(overrides = {}) {
     keyValueStore: createMemoryStore(),
     cryptography: nodeCryptography,
     networkMonitor: createNetworkMonitor(),
+    fileSaver: { target: 'shareSheet' },
     ...overrides,
   };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,12 @@ export function PrivacyLinks() {
           onPress={() => navigation.navigate('RecordAccess')}
         />
       )}
+      <Button
+        variant="plain"
+        icon={Download}
+        label={t('dataExport.title')}
+        onPress={() => navigation.navigate('DataExport')}
+      />
     </Column>
   );
 }

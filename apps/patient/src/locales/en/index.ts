@@ -6,6 +6,7 @@ export * from './audit';
 export * from './auth';
 export * from './check-in';
 export * from './common';
+export * from './data-export';
 export * from './discount-card';
 export * from './documents';
 export * from './guardianship';
