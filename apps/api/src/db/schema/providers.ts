@@ -56,12 +56,14 @@ export const providers = pgTable(
     uniqueIndex('providers_directory_by_npi')
       .on(table.npi)
       .where(sql`source = 'directory'`),
+    // IS NOT NULL restricts each index to lookups by its key. Otherwise the planner, which expects
+    // almost no rows outside the directory, scans one of them whole instead of using the other.
     index('providers_own_by_npi')
       .on(table.npi)
-      .where(sql`source <> 'directory'`),
+      .where(sql`source <> 'directory' and npi is not null`),
     index('providers_own_by_practice')
       .on(table.practiceId)
-      .where(sql`source <> 'directory'`),
+      .where(sql`source <> 'directory' and practice_id is not null`),
     check('providers_source', isOneOf(table.source, PROVIDER_SOURCES)),
     check('providers_name_length', hasLengthBetween(table.name, 1, MAX_NAME_LENGTH)),
   ],

@@ -24,7 +24,8 @@ export function readState(getCell: CellReader): string {
 /** Drops the +4, and restores the leading zeros that a spreadsheet removes. */
 function toFiveDigitZip(postalCode: string): string {
   const digits = removeNumberFormatting(postalCode).replace(/\D/g, '');
-  return digits && digits.padStart(digits.length > 5 ? 9 : 5, '0').slice(0, 5);
+  if (digits === '') return '';
+  return digits.padStart(digits.length > 5 ? 9 : 5, '0').slice(0, 5);
 }
 
 /** Returns '' for an unusable number. */

@@ -52,7 +52,7 @@ export function createRowParser(firstLines: Line[]): RowParser {
   }
   const rowPattern = buildRowPattern(headers, delimiter);
   const groupNumbers = new Map(headers.filter(Boolean).map((header, index) => [header, index + 1]));
-  const malformedRowReason = `The row does not have the header's ${headers.length} columns. It is truncated, or has a stray delimiter or quotation mark.`;
+  const malformedRowReason = `The row does not have the header's ${headers.length} columns. It is truncated, or has a stray delimiter, quotation mark or line break.`;
 
   return {
     isDataRow: ({ row, text }) =>
