@@ -16,6 +16,8 @@ import { createRecordTable, findRecord, saveRecord } from './records';
 import { refreshSchedule } from './schedule';
 import { refreshSpareInvites, type SpareInvite } from './spare-invites';
 
+type DemoOptions = Pick<ServiceOptions, 'databaseUrl' | 'appSecret' | 'clock' | 'logger'>;
+
 /**
  * Each stage runs to completion once per database, in this order. An interrupted stage runs again
  * from its start, so a stage must be idempotent.
@@ -48,7 +50,7 @@ async function runPendingStages(context: DemoContext): Promise<void> {
 
 async function loadThroughPrivateApi(
   db: Database,
-  { databaseUrl, appSecret, clock, logger }: ServiceOptions,
+  { databaseUrl, appSecret, clock, logger }: DemoOptions,
 ): Promise<DemoClinic> {
   let timeOverride: Date | undefined;
   const server = await createServer({
@@ -80,7 +82,7 @@ async function loadThroughPrivateApi(
 }
 
 /** Adds what a migrated development database lacks, and brings visits and codes up to date. */
-export async function loadDemoClinic(options: ServiceOptions): Promise<DemoClinic> {
+export async function loadDemoClinic(options: DemoOptions): Promise<DemoClinic> {
   try {
     return await runWithClient(options.databaseUrl, async (client) => {
       // Serializes concurrent loads. Closing the connection releases the lock.

@@ -3,7 +3,7 @@ import { GUARDIAN } from './accounts';
 import { type DemoPractice, HUDSON_ALLERGY, RIVERSIDE } from './practices';
 
 /** `recordNumber` identifies the chart within its practice. */
-export interface DemoChart extends NewChart {
+export interface DemoChart extends Omit<NewChart, 'allowDuplicate'> {
   practice: DemoPractice;
 }
 

@@ -8,7 +8,7 @@ export async function receiveMails(api, email) {
   return api.sentMails.filter(({ to }) => to === email);
 }
 
-export function extractCode(mail) {
+function extractCode(mail) {
   return /^\w{4}-\w{4}$/m.exec(mail.text)[0];
 }
 
