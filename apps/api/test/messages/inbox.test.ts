@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@portal/domain';
 import { describe, expect } from 'vitest';
 import {
+  bookVisit,
   createAccount,
   createChart,
   revokeAccess,
@@ -40,6 +41,28 @@ describe('lists', () => {
     await sendStaffMessage(clinic.staff, await createOpenThread(clinic, 'Hello'), 'Hello');
 
     expect((await clinic.staff.get('/staff/threads?filter=open')).items).toEqual([]);
+  });
+
+  test('an open thread previews the question after Call in', async ({ clinic, account }) => {
+    const { id } = await bookVisit(clinic, account.patientId, 10 * MINUTE_MS);
+    await account.post(`/appointments/${id}/checkin`);
+    await sendPatientMessage(account, 'Can I get a refill?');
+
+    await clinic.staff.post(`/staff/appointments/${id}/call`);
+
+    const { items } = await clinic.staff.get('/staff/threads?filter=open');
+    expect(items).toMatchObject([{ lastMessage: { body: 'Can I get a refill?' } }]);
+  });
+
+  test('an answered thread previews the reply', async ({ clinic, account }) => {
+    await sendPatientMessage(account, 'Can I get a refill?');
+
+    await sendStaffMessage(clinic.staff, account.threadId, 'Yes');
+
+    expect((await getThread(clinic, account)).lastMessage).toEqual({
+      sender: 'staff',
+      body: 'Yes',
+    });
   });
 
   test('the nonempty filter omits threads without a message', async ({ clinic, account }) => {

@@ -13,19 +13,26 @@ import { recordPageReads } from '../../access/staff-access';
 import type { Database } from '../../db/database';
 import { defineKeyset } from '../../db/keyset';
 import { accounts } from '../../db/schema/auth';
-import { threads } from '../../db/schema/messages';
+import { messages, threads } from '../../db/schema/messages';
 import { charts, grants } from '../../db/schema/patients';
 import { getOnlyRow } from '../../db/statements';
 import { chartColumns } from '../patients/charts';
-import {
-  countUnread,
-  isLastMessage,
-  lastMessages,
-  mostRecentFirst,
-  threadColumns,
-} from './thread-queries';
+import { countUnread, lastMessages, mostRecentFirst, threadColumns } from './thread-queries';
 
 export const isThreadOpen = isNotNull(threads.awaitingReplySince);
+
+const lastPatientSequence = sql`(
+  select max(${messages.sequence}) from ${messages}
+  where ${messages.threadId} = ${threads.id} and ${messages.sender} = 'patient')`;
+
+/** In an open thread, an automatic or retracted message must not hide what awaits a reply. */
+const isPreviewedMessage = and(
+  eq(lastMessages.threadId, threads.id),
+  eq(
+    lastMessages.sequence,
+    sql`case when ${isThreadOpen} then ${lastPatientSequence} else ${threads.lastSequence} end`,
+  ),
+);
 
 const mostUrgentFirst = defineKeyset(
   'asc',
@@ -60,7 +67,7 @@ function readThreadPage(
       })
       .from(threads)
       .innerJoin(charts, eq(charts.id, threads.chartId))
-      .leftJoin(lastMessages, isLastMessage)
+      .leftJoin(lastMessages, isPreviewedMessage)
       .where(
         and(
           eq(threads.practiceId, scope.practiceId),

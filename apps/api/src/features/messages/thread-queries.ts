@@ -13,7 +13,7 @@ import { practiceColumns } from '../practices/practices';
 
 export const lastMessages = alias(messages, 'last_messages');
 
-export const isLastMessage = and(
+const isLastMessage = and(
   eq(lastMessages.threadId, threads.id),
   eq(lastMessages.sequence, threads.lastSequence),
 );
