@@ -7,6 +7,12 @@ import { parseInput } from './validation';
 
 export const IdParamsSchema = v.object({ id: IdSchema });
 export const PatientIdSchema = v.object({ patientId: IdSchema });
+export const IdempotencyHeadersSchema = v.object({ 'idempotency-key': v.optional(IdSchema) });
+
+export interface ClientInfo {
+  clientAddress: string;
+  userAgent: string;
+}
 
 export interface RequestParts<Params, Query, Headers, Body> {
   params: Params;
@@ -64,20 +70,15 @@ interface RouteDefinition<
   handle: (
     services: Services,
     request: NoInfer<
-      RequestParts<Params, Query, Headers, RequestBody<Body, Upload>> & {
-        scope: Scope;
-        clientAddress: string;
-        userAgent: string;
-      }
+      RequestParts<Params, Query, Headers, RequestBody<Body, Upload>> &
+        ClientInfo & { scope: Scope }
     >,
   ) => Promise<NoInfer<Result>>;
 }
 
-export interface RawRequest extends RequestParts<unknown, unknown, unknown, unknown> {
+export interface RawRequest extends RequestParts<unknown, unknown, unknown, unknown>, ClientInfo {
   isUpload: boolean;
   credential: Credential;
-  clientAddress: string;
-  userAgent: string;
 }
 
 export interface Route extends RouteDescription<
@@ -112,7 +113,8 @@ export function defineRoute<Params, Query, Headers, Body, Upload, Scope, Result 
     audience: access.audience,
     status: description.status ?? (description.response ? 200 : 204),
     async execute(services, { credential, clientAddress, userAgent, isUpload, ...raw }) {
-      const bodySchema = isUpload ? description.upload?.schema : description.body;
+      const bodySchema =
+        isUpload || !description.body ? description.upload?.schema : description.body;
       const parts = {
         params: parsePart(description.params, raw.params),
         query: parsePart(description.query, raw.query),

@@ -47,7 +47,7 @@ export const appointments = pgTable(
     cancelCause: text({ enum: CANCEL_CAUSES }),
     cancelReason: text(),
     staffNote: text(),
-    /** Hash of the patient's request form. Null for a visit that staff booked. */
+    /** Hash of the request or booking form. Null for an imported visit. */
     requestHash: text(),
     idempotencyKey: text(),
     version: integer().notNull().default(1),

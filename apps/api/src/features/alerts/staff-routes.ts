@@ -1,15 +1,13 @@
 import {
   createPageSchema,
-  IdSchema,
   NewBroadcastSchema,
   PageQuerySchema,
   RecipientCountSchema,
   StaffBroadcastSchema,
 } from '@portal/domain';
-import * as v from 'valibot';
 import { requireStaff } from '../../access/staff-access';
 import { MAX_LONG_TEXT_BODY_BYTES } from '../../http/json-body';
-import { defineRoute, IdParamsSchema } from '../../http/route';
+import { defineRoute, IdempotencyHeadersSchema, IdParamsSchema } from '../../http/route';
 import { publishBroadcast } from './publish-broadcast';
 import { retractBroadcast } from './retract-broadcast';
 import { countRecipients, listStaffBroadcasts } from './staff-queries';
@@ -40,7 +38,7 @@ export const staffAlertRoutes = [
     description:
       'Repeating an `Idempotency-Key`, or an identical alert within an hour, returns the stored one.',
     access: requireStaff(),
-    headers: v.object({ 'idempotency-key': v.optional(IdSchema) }),
+    headers: IdempotencyHeadersSchema,
     body: NewBroadcastSchema,
     maxBodyBytes: MAX_LONG_TEXT_BODY_BYTES,
     response: StaffBroadcastSchema,

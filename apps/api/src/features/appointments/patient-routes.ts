@@ -4,13 +4,11 @@ import {
   AppointmentSchema,
   CancelRequestSchema,
   createPageSchema,
-  IdSchema,
   RescheduleRequestSchema,
 } from '@portal/domain';
-import * as v from 'valibot';
 import { requirePatient, requirePatientItem } from '../../access/patient-access';
 import { appointments } from '../../db/schema/appointments';
-import { defineRoute, IdParamsSchema } from '../../http/route';
+import { defineRoute, IdempotencyHeadersSchema, IdParamsSchema } from '../../http/route';
 import {
   checkInPatient,
   requestCancellation,
@@ -46,7 +44,7 @@ export const patientAppointmentRoutes = [
     description:
       'Repeating an `Idempotency-Key`, or a request that is still unanswered, returns the stored one.',
     access: requirePatient('body'),
-    headers: v.object({ 'idempotency-key': v.optional(IdSchema) }),
+    headers: IdempotencyHeadersSchema,
     body: AppointmentRequestSchema,
     response: AppointmentSchema,
     status: 201,

@@ -3,35 +3,17 @@ import { and, desc, eq } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import { selectChart } from '../../access/patient-access';
 import type { ChartScope, PatientScope } from '../../access/scopes';
-import { hashSha256 } from '../../access/secrets';
 import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
 import { appointments } from '../../db/schema/appointments';
 import { getOnlyRow } from '../../db/statements';
-import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
+import { findIdByIdempotencyKey, identifyRequest, type RequestIdentity } from './idempotency';
 import { getAppointment } from './queries';
 import { assertWindowsNotPast, getRequestableProvider } from './request-form';
 import { publishAppointmentChange } from './transition';
 
-type RequestRow = Omit<AppointmentRequest, 'patientId'> & {
-  requestHash: string;
-  idempotencyKey: string | undefined;
-};
-
-async function findIdByIdempotencyKey(db: Database, { chartId }: ChartScope, row: RequestRow) {
-  if (row.idempotencyKey === undefined) return undefined;
-  const [stored] = await db
-    .select({ id: appointments.id, requestHash: appointments.requestHash })
-    .from(appointments)
-    .where(
-      and(eq(appointments.chartId, chartId), eq(appointments.idempotencyKey, row.idempotencyKey)),
-    );
-  if (stored && stored.requestHash !== row.requestHash) {
-    throw new ApiError('idempotency_key_reused', 'Idempotency-Key was used with another body.');
-  }
-  return stored?.id;
-}
+type RequestRow = Omit<AppointmentRequest, 'patientId'> & RequestIdentity;
 
 async function getIdOfIdenticalRequest(db: Database, { chartId }: ChartScope, row: RequestRow) {
   const rows = await db
@@ -82,7 +64,7 @@ export async function requestAppointment(
   const chart = selectChart(scope, provider.practiceId);
 
   const form = { providerId, reason, visitType, preferredWindows };
-  const row = { ...form, requestHash: hashSha256(JSON.stringify(form)), idempotencyKey };
+  const row = { ...form, ...identifyRequest(form, idempotencyKey) };
   // A replay is looked up first, because its windows may have passed since the first attempt.
   const id =
     (await findIdByIdempotencyKey(db, chart, row)) ?? (await insertRequest(db, chart, row));

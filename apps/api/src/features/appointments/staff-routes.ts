@@ -12,7 +12,7 @@ import {
 } from '@portal/domain';
 import { requireStaff, requireStaffItem, staffChartInBody } from '../../access/staff-access';
 import { appointments } from '../../db/schema/appointments';
-import { defineRoute, IdParamsSchema } from '../../http/route';
+import { defineRoute, IdempotencyHeadersSchema, IdParamsSchema } from '../../http/route';
 import { bookAppointment } from './book-appointment';
 import { cancelProviderDay } from './cancel-day';
 import { getAppointmentCounts } from './counts';
@@ -84,11 +84,14 @@ export const staffAppointmentRoutes = [
     method: 'POST',
     path: '/staff/appointments',
     summary: 'Book a confirmed visit',
+    description: 'Repeating an `Idempotency-Key` returns the stored visit.',
     access: staffChartInBody,
+    headers: IdempotencyHeadersSchema,
     body: BookingSchema,
     response: StaffAppointmentSchema,
     status: 201,
-    handle: (services, { scope, body }) => bookAppointment(services, scope, body),
+    handle: (services, { scope, body, headers }) =>
+      bookAppointment(services, scope, body, headers['idempotency-key']),
   }),
   defineRoute({
     ...practiceAppointment,

@@ -1,18 +1,16 @@
 import {
   createPageSchema,
-  IdSchema,
   MAX_PDF_BYTES,
   NewDocumentSchema,
   PdfUploadSchema,
   StaffDocumentQuerySchema,
   StaffDocumentSchema,
 } from '@portal/domain';
-import * as v from 'valibot';
 import { requireStaff, requireStaffItem, staffChartInBody } from '../../access/staff-access';
 import { documents } from '../../db/schema/documents';
 import { DownloadSchema } from '../../http/download';
 import { MAX_LONG_TEXT_BODY_BYTES } from '../../http/json-body';
-import { defineRoute, IdParamsSchema } from '../../http/route';
+import { defineRoute, IdempotencyHeadersSchema, IdParamsSchema } from '../../http/route';
 import { retractDocument } from './retract-document';
 import { RETRY_WINDOW_MINUTES, sendDocument } from './send-document';
 import { getStaffDocumentFile, listStaffDocuments } from './staff-queries';
@@ -35,7 +33,7 @@ export const staffDocumentRoutes = [
     summary: 'Send a note or link as JSON, or a PDF as a multipart upload',
     description: `Repeating an \`Idempotency-Key\` returns the stored document. Without a key, so does repeating the same content within ${RETRY_WINDOW_MINUTES} minutes.`,
     access: staffChartInBody,
-    headers: v.object({ 'idempotency-key': v.optional(IdSchema) }),
+    headers: IdempotencyHeadersSchema,
     body: NewDocumentSchema,
     maxBodyBytes: MAX_LONG_TEXT_BODY_BYTES,
     upload: { schema: PdfUploadSchema, maxFileBytes: MAX_PDF_BYTES },

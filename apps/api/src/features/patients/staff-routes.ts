@@ -7,16 +7,14 @@ import {
   DemographicsSchema,
   DemographicsUpdateSchema,
   GrantSchema,
-  IdSchema,
   InviteSchema,
   NewChartSchema,
   NewInviteSchema,
   PageQuerySchema,
 } from '@portal/domain';
-import * as v from 'valibot';
 import { requireStaff, requireStaffItem, staffChartInPath } from '../../access/staff-access';
 import { grants } from '../../db/schema/patients';
-import { defineRoute, IdParamsSchema } from '../../http/route';
+import { defineRoute, IdempotencyHeadersSchema, IdParamsSchema } from '../../http/route';
 import { getDemographics } from '../preregistration/demographics';
 import { addChart } from './add-chart';
 import { getChart } from './charts';
@@ -53,7 +51,7 @@ export const staffPatientRoutes = [
     summary: 'Add a patient',
     description: 'Repeating an `Idempotency-Key` returns the stored patient.',
     access: requireStaff(),
-    headers: v.object({ 'idempotency-key': v.optional(IdSchema) }),
+    headers: IdempotencyHeadersSchema,
     body: NewChartSchema,
     response: ChartSchema,
     status: 201,

@@ -1,6 +1,7 @@
 import { Modal, NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
 import { assertSuccess, hasProblemCode } from '@portal/api-client';
 import { BookingSchema, type Chart, DEFAULT_VISIT_MINUTES, VISIT_TYPES } from '@portal/domain';
+import { nanoid } from 'nanoid';
 import { useState } from 'react';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
@@ -23,6 +24,7 @@ interface BookVisitDialogProps {
 export function BookVisitDialog({ patient, providerId = '', date, onClose }: BookVisitDialogProps) {
   const { api } = useStaff();
   const [selectedPatient, setSelectedPatient] = useState(patient ?? null);
+  const [idempotencyKey] = useState(() => nanoid());
   const form = useSchemaForm({
     schema: BookingSchema,
     initialValues: {
@@ -34,7 +36,13 @@ export function BookVisitDialog({ patient, providerId = '', date, onClose }: Boo
       durationMinutes: DEFAULT_VISIT_MINUTES,
       allowOverlap: false,
     },
-    submit: (body) => assertSuccess(api.POST('/staff/appointments', { body })),
+    submit: (body) =>
+      assertSuccess(
+        api.POST('/staff/appointments', {
+          params: { header: { 'idempotency-key': idempotencyKey } },
+          body,
+        }),
+      ),
     invalidates: [APPOINTMENT_QUERY_KEY],
     successMessage: 'Visit booked',
     onSuccess: onClose,
