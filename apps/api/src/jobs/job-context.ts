@@ -9,6 +9,7 @@ export interface JobContext {
   logger: Logger;
   mailer: Mailer;
   pushSender: PushSender;
+  patientAppUrl: string;
   /** The same in every attempt. */
   jobId: string;
   /** The start of the attempt. */

@@ -22,6 +22,7 @@ export interface WorkerOptions {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  patientAppUrl: string;
   createPushSender: (db: Database) => PushSender;
   jobEvents?: WorkerEvents;
   jobTimings?: JobTimings;
@@ -34,6 +35,7 @@ export function startWorkers({
   clock,
   logger,
   mailer,
+  patientAppUrl,
   createPushSender,
   jobEvents,
   jobTimings = DEFAULT_JOB_TIMINGS,
@@ -47,7 +49,8 @@ export function startWorkers({
     workerConnectionCount,
   );
   const db = createDatabase(pool);
-  const tasks = createTasks({ db, clock, logger, mailer, pushSender: createPushSender(db) });
+  const pushSender = createPushSender(db);
+  const tasks = createTasks({ db, clock, logger, mailer, pushSender, patientAppUrl });
   const abortController = new AbortController();
   const { signal } = abortController;
 
@@ -76,9 +79,15 @@ export function startWorkers({
     }
   }
 
-  // Separate pools, so that a broadcast never occupies the workers that "your turn" needs.
-  const { send_chart_notice, send_chart_notice_mail, send_account_mail, ...bulkTasks } = tasks;
-  const mailTasks = { send_chart_notice_mail, send_account_mail };
+  // Separate pools, so that a broadcast never occupies the workers of "your turn" or a reset code.
+  const {
+    send_chart_notice,
+    send_chart_notice_mail,
+    send_account_mail,
+    send_email_code,
+    ...bulkTasks
+  } = tasks;
+  const mailTasks = { send_chart_notice_mail, send_account_mail, send_email_code };
   const loops = Promise.all([
     repeatUntilStopped(() => runWorkerPool({ send_chart_notice }, NOTICE_CONCURRENCY)),
     repeatUntilStopped(() => runWorkerPool(mailTasks, MAIL_CONCURRENCY)),

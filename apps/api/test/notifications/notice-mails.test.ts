@@ -32,7 +32,7 @@ const test = baseTest.extend({
 });
 
 describe('recipients', () => {
-  test('a reminder is mailed with the text of its push', async ({
+  test('a reminder is mailed with the text of its push and a link to the app', async ({
     api,
     clinic,
     account,
@@ -45,7 +45,7 @@ describe('recipients', () => {
       {
         to: account.email,
         subject: 'Appointment reminder',
-        text: 'A visit is coming up. Open the app for the time and place.',
+        text: 'A visit is coming up. Open the app for the time and place.\n\nhttps://portal.example/app/',
       },
     ]);
   });

@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { MINUTE_MS, SECOND_MS } from '@portal/domain';
 import { expect, onTestFinished } from 'vitest';
+import { createLocalMailer } from '../../../../dev/mailer';
 import { createLocalPushSender } from '../../../../dev/push-sender';
 import { scheduleDueJobs } from '../../src/jobs/scheduler';
 import { startWorkers } from '../../src/jobs/start-workers';
@@ -37,30 +38,42 @@ test('the retry delay is capped at 30 seconds', async ({ api, clinic, account })
   expect(jobs).toEqual([{ is_capped: true }]);
 });
 
-test('"your turn" is sent while a broadcast blocks its workers', async ({
-  api,
-  clinic,
-  account,
-}) => {
-  const titles = new Set();
-  const localSender = createLocalPushSender(({ title }) => titles.add(title));
+/** Returns once a broadcast occupies every bulk worker. */
+async function startBlockedWorkers(clinic, account) {
+  const pushTitles = new Set();
+  const mailSubjects = [];
+  const localSender = createLocalPushSender(({ title }) => pushTitles.add(title));
   const bulkEvents = new EventEmitter();
   async function sendPushes(pushes, priority) {
     if (priority === 'bulk') await once(bulkEvents, 'unblock');
     return localSender.sendPushes(pushes);
   }
-  await insertDevices(api, account, 2000);
-  const visit = await bookVisit(clinic, account.patientId, 10 * MINUTE_MS);
-  await account.post(`/appointments/${visit.id}/checkin`, {});
+  await insertDevices(clinic.api, account, 2000);
   await publishTestBroadcast(clinic, 'urgent');
   const { stopWorkers } = startWorkers({
-    ...api,
+    ...clinic.api,
+    mailer: createLocalMailer(({ subject }) => mailSubjects.push(subject)),
     createPushSender: () => ({ ...localSender, sendPushes }),
   });
   onTestFinished(() => Promise.all([stopWorkers(), bulkEvents.emit('unblock')]));
   await expect.poll(() => bulkEvents.listenerCount('unblock'), POLL_OPTIONS).toBe(4);
+  return { pushTitles, mailSubjects };
+}
+
+test('"your turn" is sent while a broadcast blocks its workers', async ({ clinic, account }) => {
+  const visit = await bookVisit(clinic, account.patientId, 10 * MINUTE_MS);
+  await account.post(`/appointments/${visit.id}/checkin`, {});
+  const { pushTitles } = await startBlockedWorkers(clinic, account);
 
   await clinic.staff.post(`/staff/appointments/${visit.id}/call`, {});
 
-  await expect.poll(() => [...titles], POLL_OPTIONS).toEqual(["It's your turn"]);
+  await expect.poll(() => [...pushTitles], POLL_OPTIONS).toEqual(["It's your turn"]);
+});
+
+test('a code is mailed while a broadcast blocks its workers', async ({ clinic, account }) => {
+  const { mailSubjects } = await startBlockedWorkers(clinic, account);
+
+  await account.post('/account/email/send-code');
+
+  await expect.poll(() => mailSubjects, POLL_OPTIONS).toEqual(['Confirm your e-mail address']);
 });

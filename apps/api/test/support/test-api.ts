@@ -32,11 +32,11 @@ function printUnexpectedErrors(server) {
   });
 }
 
-async function startInstance({ databaseUrl, clock, logger, configureServer }) {
+async function startInstance({ databaseUrl, patientAppUrl, clock, logger, configureServer }) {
   const server = await createServer({
     databaseUrl,
     appSecret: TEST_APP_SECRET,
-    patientAppUrl: 'https://portal.example/app/',
+    patientAppUrl,
     clock,
     logger,
     allowedOrigins: [],
@@ -56,7 +56,13 @@ export async function startTestApi({ prepareDatabase, configureServer } = {}) {
   const pool = createPool(database.url, () => undefined);
   const logLines = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
-  const shared = { databaseUrl: database.url, clock: createTestClock(), logger, logLines };
+  const shared = {
+    databaseUrl: database.url,
+    patientAppUrl: 'https://portal.example/app/',
+    clock: createTestClock(),
+    logger,
+    logLines,
+  };
   const instances = [await startInstance({ ...shared, configureServer })];
 
   return {

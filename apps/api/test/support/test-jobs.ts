@@ -8,7 +8,7 @@ import { createTasks } from '../../src/jobs/tasks';
 import { createWorkerOptions } from '../../src/jobs/worker-options';
 
 /** Runs the product's scheduler and tasks on request. Nothing runs in the background. */
-export function createTestJobs({ pool, clock, logger }) {
+export function createTestJobs({ pool, clock, logger, patientAppUrl }) {
   const db = createDatabase(pool);
   const sentPushes = [];
   const recordingSender = createLocalPushSender((push) => sentPushes.push(push));
@@ -24,7 +24,7 @@ export function createTestJobs({ pool, clock, logger }) {
     await runOnce({
       ...createWorkerOptions(logger, 1),
       pgPool: pool,
-      taskList: createTasks({ db, clock, logger, mailer, pushSender }),
+      taskList: createTasks({ db, clock, logger, mailer, pushSender, patientAppUrl }),
       events: new EventEmitter().on('job:error', ({ error }) => errors.push(error.cause)),
     });
     if (errors.length > 0) throw errors[0];

@@ -114,12 +114,12 @@ export function enqueueBroadcastMails(
 }
 
 export async function sendBroadcastMail(
-  { db, mailer, now }: JobContext,
+  { db, mailer, patientAppUrl, now }: JobContext,
   { broadcastId, accountId }: v.InferOutput<typeof BroadcastMailSchema>,
 ): Promise<void> {
   const { kind, grantFilter, expiresAt, retractedAt } = await loadBroadcastNotice(db, broadcastId);
   if (retractedAt !== null || (expiresAt !== null && new Date(expiresAt) <= now)) return;
   const filter = and(grantFilter, eq(grants.accountId, accountId));
   const [recipient] = await selectMailRecipients(db, kind, now, filter);
-  if (recipient) await mailer.sendMail(buildNoticeMail(kind, recipient.email));
+  if (recipient) await mailer.sendMail(buildNoticeMail(kind, recipient.email, patientAppUrl));
 }

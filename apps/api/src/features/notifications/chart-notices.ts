@@ -47,13 +47,13 @@ export async function sendChartNoticeMail(
   context: JobContext,
   mail: ChartNoticeMail,
 ): Promise<void> {
-  const { db, mailer, now } = context;
+  const { db, mailer, patientAppUrl, now } = context;
   const { notice, accountId } = mail;
   const expiresAt = await findNoticeExpiry(db, notice, now);
   if (expiresAt === undefined || new Date(expiresAt) <= now) return;
   const filter = and(getGrantFilter(notice), eq(grants.accountId, accountId));
   const [recipient] = await selectMailRecipients(db, notice.kind, now, filter);
   if (recipient && (await claimMailAttempt(context, mail))) {
-    await mailer.sendMail(buildNoticeMail(notice.kind, recipient.email));
+    await mailer.sendMail(buildNoticeMail(notice.kind, recipient.email, patientAppUrl));
   }
 }

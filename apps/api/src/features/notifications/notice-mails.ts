@@ -39,7 +39,8 @@ export async function enqueueNoticeMails(
   });
 }
 
-export function buildNoticeMail(kind: NoticeKind, email: string): Mail {
+/** The link is the same for everyone, so it identifies no patient or item. */
+export function buildNoticeMail(kind: NoticeKind, email: string, patientAppUrl: string): Mail {
   const { title, body } = NOTICE_WORDING[kind];
-  return { to: email, subject: title, text: body };
+  return { to: email, subject: title, text: `${body}\n\n${patientAppUrl}` };
 }
