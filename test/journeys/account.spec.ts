@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/domain';
+import { DAY_MS, MINUTE_MS } from '@portal/domain';
 import {
   bookVisit,
   createAccount,
@@ -75,7 +75,7 @@ test('Home shows the next visit and unread messages', async ({ app, page, clinic
 
 test('a reload after the access token expired stays signed in', async ({ app, api, account }) => {
   await app.signIn(account);
-  api.clock.advanceBy(HOUR_MS);
+  api.clock.advanceBy(20 * MINUTE_MS);
   await app.page.reload();
   await expect(app.getText('No upcoming appointments')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@portal/domain';
+import { MINUTE_MS, SECOND_MS } from '@portal/domain';
 import {
   bookVisit,
   createAccount,
@@ -80,7 +80,7 @@ test('an open thread stays live after its token expires', async ({ app, api, cli
   await account.post(`/appointments/${visit.id}/checkin`, {});
   await openLiveThread(app, account);
 
-  api.clock.advanceBy(HOUR_MS);
+  api.clock.advanceBy(20 * MINUTE_MS);
   await sendStaffMessage(clinic.staff, account.threadId, 'Sorry for the wait.');
   await expect(app.getText('Sorry for the wait.')).toBeInViewport(LIVE_DEADLINE);
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { HOUR_MS } from '@portal/domain';
+import { MINUTE_MS } from '@portal/domain';
 import { publishAlert } from '../../../apps/api/test/support/alerts';
 import { buildStaffMember } from '../../../apps/api/test/support/practices';
 import { expectAccessibleScreen } from '../../support/accessibility';
@@ -24,7 +24,7 @@ test('a first password must be changed before any page opens', async ({ desk, cl
 
 test('a session survives a reload with an expired token, until sign-out', async ({ desk, api }) => {
   await desk.signIn({ path: 'broadcasts' });
-  api.clock.advanceBy(2 * HOUR_MS);
+  api.clock.advanceBy(20 * MINUTE_MS);
   await desk.page.reload();
   await expect(desk.getText('No broadcasts yet')).toBeVisible();
 

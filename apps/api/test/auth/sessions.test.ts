@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@portal/domain';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { sendRefreshToken } from '../support/auth-requests';
-import { createStaffMember, signInAgain } from '../support/factories';
+import { createStaffMember, PASSWORD, signInAgain } from '../support/factories';
 import { test } from '../support/fixtures';
 import { countStatuses, expectProblem, runConcurrently } from '../support/responses';
 
@@ -148,4 +148,69 @@ test('a revocation token with a wrong signature ends nothing', async ({ api, acc
   await sendRevocation(api, `${sessionId}.${'A'.repeat(signature.length)}`);
 
   expect(await getAccessStatus(api, account.session)).toBe(200);
+});
+
+describe('a browser session', () => {
+  function signInFromBrowser(api, { email }, pathPrefix = '') {
+    const headers = { 'user-agent': 'Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Firefox/140.0' };
+    return api
+      .createClient()
+      .post(`${pathPrefix}/auth/login`, { email, password: PASSWORD }, headers);
+  }
+
+  test('of a patient ends after an hour without a refresh', async ({ api, account }) => {
+    const session = await signInFromBrowser(api, account);
+    api.clock.advanceBy(HOUR_MS);
+
+    expectProblem(await sendRefresh(api, session), 401, 'unauthenticated');
+  });
+
+  test('of a staff member ends after an hour without a refresh', async ({ api, clinic }) => {
+    const session = await signInFromBrowser(api, await createStaffMember(clinic), '/staff');
+    api.clock.advanceBy(HOUR_MS);
+
+    expectProblem(await sendStaffRefresh(api, session), 401, 'unauthenticated');
+  });
+
+  test('in regular use ends after 12 hours', async ({ api, account }) => {
+    let session = await signInFromBrowser(api, account);
+    for (let hour = 0; hour < 12; hour += 1) {
+      api.clock.advanceBy(HOUR_MS - 1);
+      session = await refreshSession(api, session);
+    }
+    api.clock.advanceBy(12);
+
+    expectProblem(await sendRefresh(api, session), 401, 'unauthenticated');
+  });
+});
+
+describe('the audit trail', () => {
+  async function listAccountActions(api, { session }) {
+    const rows = await api.queryRows('select action from audit_events where subject_id = $1', [
+      session.user.id,
+    ]);
+    return rows.map(({ action }) => action);
+  }
+
+  test('records a repeated sign-out once', async ({ api, account }) => {
+    await runConcurrently(2, () => sendRefreshToken(api, '/auth/logout', account.session));
+
+    expect(await listAccountActions(api, account)).toEqual(['account.signOut']);
+  });
+
+  test('records the reuse of a refresh token', async ({ api, account }) => {
+    await refreshSession(api, await refreshSession(api, account.session));
+
+    await sendRefresh(api, account.session);
+
+    expect(await listAccountActions(api, account)).toEqual(['account.tokenReused']);
+  });
+
+  test('does not record an expired refresh token as reuse', async ({ api, account }) => {
+    api.clock.advanceBy(30 * DAY_MS);
+
+    await sendRefresh(api, account.session);
+
+    expect(await listAccountActions(api, account)).toEqual([]);
+  });
 });

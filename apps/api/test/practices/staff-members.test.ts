@@ -1,11 +1,12 @@
+import { DAY_MS } from '@portal/domain';
 import { describe, expect } from 'vitest';
+import { NEW_PASSWORD, requestPasswordReset, verifyEmail } from '../support/account';
 import { createStaffMember, PASSWORD } from '../support/factories';
 import { test as baseTest } from '../support/fixtures';
 import { buildStaffMember, buildUpdate } from '../support/practices';
 import { countStatuses, expectProblem, runConcurrently } from '../support/responses';
+import { createVerifiedMailbox } from '../support/test-mailboxes';
 import { openSocket } from '../support/test-socket';
-
-const NEW_PASSWORD = 'copper meadow violin';
 
 const test = baseTest.extend({
   member: async ({ clinic }, provide) => provide(await createStaffMember(clinic)),
@@ -48,6 +49,21 @@ test('a first password gives a working token, and is flagged until it changes', 
   await changePassword(client, password);
 
   expect((await client.get('/staff/me')).mustChangePassword).toBe(false);
+});
+
+test('a first password expires after 7 days', async ({ api, clinic }) => {
+  const { email, password } = await clinic.staff.post('/staff/members', buildStaffMember());
+  api.clock.advanceBy(7 * DAY_MS);
+
+  expectProblem(await signIn(api, email, password), 401, 'invalid_credentials');
+});
+
+test('a chosen password does not expire', async ({ api, clinic }) => {
+  const { email, password } = await clinic.staff.post('/staff/members', buildStaffMember());
+  await changePassword(await createSessionClient(api, email, password), password);
+  api.clock.advanceBy(7 * DAY_MS);
+
+  expect((await signIn(api, email, NEW_PASSWORD)).status).toBe(200);
 });
 
 test('the desk role is refused on every manager route', async ({ clinic, member }) => {
@@ -143,6 +159,33 @@ describe('a password reset', () => {
 
     const client = await createSessionClient(api, member.email, body.password);
     expect((await client.get('/staff/me')).mustChangePassword).toBe(true);
+  });
+
+  test('returns a password that expires after 7 days', async ({ api, clinic, member }) => {
+    const { body } = await resetPassword(clinic.staff, member);
+    api.clock.advanceBy(7 * DAY_MS);
+
+    expectProblem(await signIn(api, member.email, body.password), 401, 'invalid_credentials');
+  });
+
+  test('voids a mailed reset code', async ({ api, clinic, member }) => {
+    await verifyEmail(api, member, '/staff');
+    const mailedReset = await requestPasswordReset(api, member.email, '/staff');
+
+    await resetPassword(clinic.staff, member);
+
+    const response = await api
+      .createClient()
+      .send('POST', '/staff/auth/password-reset', mailedReset);
+    expectProblem(response, 422, 'invalid_email_code');
+  });
+
+  test('notifies the member', async ({ api, clinic, member }) => {
+    const mailbox = await createVerifiedMailbox(api, member);
+
+    await resetPassword(clinic.staff, member);
+
+    expect(await mailbox.receiveSubjects()).toEqual(['Your portal password was changed']);
   });
 
   test('does not overwrite a concurrent reset', async ({ clinic, member }) => {

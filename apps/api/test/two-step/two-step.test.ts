@@ -6,6 +6,7 @@ import { sendSignIn } from '../support/auth-requests';
 import { signInAgain } from '../support/factories';
 import { test as baseTest } from '../support/fixtures';
 import { countStatuses, expectProblem, runConcurrently } from '../support/responses';
+import { createVerifiedMailbox } from '../support/test-mailboxes';
 import {
   enrollTwoStep,
   generateCode,
@@ -244,4 +245,34 @@ test('attempts and changes are audited', async ({ api, account, enrollment, send
     'account.replaceRecoveryCodes',
     'account.disableTwoStep',
   ]);
+});
+
+describe('a verified address is notified of', () => {
+  test('enrollment', async ({ api, account }) => {
+    const mailbox = await createVerifiedMailbox(api, account);
+
+    await enrollTwoStep(api, account);
+
+    expect(await mailbox.receiveSubjects()).toEqual(['Two-step sign-in was turned on']);
+  });
+
+  test.for([
+    ['/two-step/disable', 'Two-step sign-in was turned off'],
+    ['/two-step/recovery-codes', 'Your portal recovery codes were replaced'],
+  ])('POST %s', async ([path, expectedSubject], { api, account }) => {
+    await enrollTwoStep(api, account);
+    const mailbox = await createVerifiedMailbox(api, account);
+
+    await account.post(path, PASSWORD_BODY);
+
+    expect(await mailbox.receiveSubjects()).toEqual([expectedSubject]);
+  });
+
+  test('the use of a recovery code', async ({ api, account, enrollment, sendCode }) => {
+    const mailbox = await createVerifiedMailbox(api, account);
+
+    await sendCode(enrollment.recoveryCodes[0]);
+
+    expect(await mailbox.receiveSubjects()).toEqual(['A portal recovery code was used']);
+  });
 });

@@ -67,6 +67,8 @@ export const NewStaffMemberSchema = v.object({
 });
 export type NewStaffMember = v.InferOutput<typeof NewStaffMemberSchema>;
 
+export const TEMPORARY_PASSWORD_LIFETIME_DAYS = 7;
+
 const MustChangePasswordSchema = v.pipe(
   v.boolean(),
   v.description('The password is temporary. It works, but the console requires a new one.'),

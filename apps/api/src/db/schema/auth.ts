@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { bigint, check, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 import { id, instant, isOneOf } from '../columns';
 
 const ACCOUNT_KINDS = ['patient', 'staff'] as const;
@@ -38,6 +47,7 @@ export const sessions = pgTable(
       .references(() => accounts.id, { onDelete: 'cascade' }),
     lastUsedTokenHash: text(),
     deviceName: text(),
+    isBrowser: boolean().notNull().default(false),
     refreshedAt: instant(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),

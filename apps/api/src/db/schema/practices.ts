@@ -55,6 +55,8 @@ export const staffMembers = pgTable(
     role: text({ enum: STAFF_ROLES }).notNull(),
     active: boolean().notNull().default(true),
     mustChangePassword: boolean().notNull().default(false),
+    /** Null once the member has chosen a password. */
+    passwordExpiresAt: instant(),
     version: integer().notNull().default(1),
   },
   (table) => [

@@ -16,7 +16,7 @@ import { enqueueAccountMail } from './account-mail';
 import { isOtherSession } from './devices';
 import { deleteEmailCodes } from './email-codes';
 
-/** Stores a password that the owner chose, voids their mailed codes and notifies them. */
+/** Stores a permanent password, voids the account's mailed codes and notifies its owner. */
 export async function storePassword(
   transaction: Database,
   accountId: string,
@@ -25,7 +25,7 @@ export async function storePassword(
   await transaction.update(accounts).set({ passwordHash }).where(eq(accounts.id, accountId));
   await transaction
     .update(staffMembers)
-    .set({ mustChangePassword: false })
+    .set({ mustChangePassword: false, passwordExpiresAt: null })
     .where(eq(staffMembers.accountId, accountId));
   await deleteEmailCodes(transaction, accountId);
   await enqueueAccountMail(transaction, { accountId, kind: 'password_changed' });

@@ -1,8 +1,17 @@
 import { hash, verify } from '@node-rs/argon2';
-import { INVITE_CODE_ALPHABET } from '@portal/domain';
+import {
+  addMilliseconds,
+  DAY_MS,
+  INVITE_CODE_ALPHABET,
+  TEMPORARY_PASSWORD_LIFETIME_DAYS,
+} from '@portal/domain';
 import { customAlphabet } from 'nanoid';
 
 export const createTemporaryPassword = customAlphabet(INVITE_CODE_ALPHABET.toLowerCase(), 16);
+
+export function getTemporaryPasswordExpiry(now: Date): string {
+  return addMilliseconds(now, TEMPORARY_PASSWORD_LIFETIME_DAYS * DAY_MS);
+}
 
 // The library's defaults are argon2id with OWASP's minimum cost: 19 MiB, 2 passes, 1 lane.
 // Keyboards encode accented letters in more than one way, hence the normalization.

@@ -10,7 +10,6 @@ import { publicAccess } from '../../access/policy';
 import type { AccountKind } from '../../db/schema/auth';
 import { defineRoute, type Route } from '../../http/route';
 import { requestSignUpCode } from './claim-email';
-import { nameSessionDevice } from './device-name';
 import { endSession, refreshSession, revokeSession } from './sessions';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
@@ -24,8 +23,8 @@ function defineSessionRoutes(kind: AccountKind, pathPrefix: string): Route[] {
       access: publicAccess,
       body: SignInSchema,
       response: SessionSchema,
-      handle: async (services, { body, clientAddress, userAgent }) =>
-        nameSessionDevice(services, await signIn(services, kind, body, clientAddress), userAgent),
+      handle: (services, { body, clientAddress, userAgent }) =>
+        signIn(services, kind, body, { clientAddress, userAgent }),
     }),
     defineRoute({
       method: 'POST',
@@ -58,8 +57,8 @@ export const patientAuthRoutes = [
     body: SignUpSchema,
     response: SessionSchema,
     status: 201,
-    handle: async (services, { body, clientAddress, userAgent }) =>
-      nameSessionDevice(services, await signUp(services, body, clientAddress), userAgent),
+    handle: (services, { body, clientAddress, userAgent }) =>
+      signUp(services, body, { clientAddress, userAgent }),
   }),
   defineRoute({
     method: 'POST',

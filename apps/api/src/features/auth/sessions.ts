@@ -1,22 +1,32 @@
 import { addMilliseconds, DAY_MS, HOUR_MS, type Session } from '@portal/domain';
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { recordAccountEvent } from '../../access/audit';
 import { createUnauthenticatedError } from '../../access/credentials';
 import { createRandomToken, hashSha256 } from '../../access/secrets';
+import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
 import { type AccountKind, accounts, refreshTokens, sessions } from '../../db/schema/auth';
 import { getAccessTopic } from '../../live/topics';
 import type { Services } from '../../services';
-import { type Account, accountColumns } from './accounts';
+import { type Account, accountColumns, getAccount } from './accounts';
+import { parseUserAgent } from './user-agent';
 
 type SessionServices = Pick<Services, 'db' | 'accessTokens' | 'revocationTokens' | 'clock'>;
+type SignOutServices = Pick<Services, 'db' | 'live' | 'clock'>;
 
-const SESSION_LIFETIMES: Record<AccountKind, { idleMs: number; absoluteMs: number }> = {
+const SESSION_LIFETIMES = {
   patient: { idleMs: 30 * DAY_MS, absoluteMs: 180 * DAY_MS },
   staff: { idleMs: 12 * HOUR_MS, absoluteMs: 12 * HOUR_MS },
+  // A closed tab cannot sign out. One in use refreshes its token about every 15 minutes.
+  browser: { idleMs: HOUR_MS, absoluteMs: 12 * HOUR_MS },
 };
 
-function getSessionExpiry(kind: AccountKind, createdAt: string, now: Date): string {
-  const { idleMs, absoluteMs } = SESSION_LIFETIMES[kind];
+function getSessionExpiry(
+  kind: AccountKind,
+  { createdAt, isBrowser }: { createdAt: string; isBrowser: boolean },
+  now: Date,
+): string {
+  const { idleMs, absoluteMs } = SESSION_LIFETIMES[isBrowser ? 'browser' : kind];
   const idleExpiry = addMilliseconds(now, idleMs);
   const absoluteExpiry = addMilliseconds(createdAt, absoluteMs);
   return idleExpiry < absoluteExpiry ? idleExpiry : absoluteExpiry;
@@ -45,46 +55,70 @@ async function issueTokens(
   };
 }
 
-export async function startSession(services: SessionServices, account: Account): Promise<Session> {
+export async function startSession(
+  services: SessionServices,
+  account: Account,
+  userAgent: string,
+): Promise<Session> {
   const now = services.clock.now();
-  const sessionId = createId('session');
-  await services.db.insert(sessions).values({
-    id: sessionId,
+  const session = {
+    id: createId('session'),
     accountId: account.id,
     createdAt: now.toISOString(),
-    expiresAt: getSessionExpiry(account.kind, now.toISOString(), now),
-  });
-  return issueTokens(services, account, sessionId, null);
+    ...parseUserAgent(userAgent),
+  };
+  const expiresAt = getSessionExpiry(account.kind, session, now);
+  await services.db.insert(sessions).values({ ...session, expiresAt });
+  return issueTokens(services, account, session.id, null);
 }
 
-async function deleteSession({ db, live }: Pick<Services, 'db' | 'live'>, filter: SQL) {
-  const [ended] = await db
-    .delete(sessions)
-    .where(filter)
-    .returning({ accountId: sessions.accountId });
-  if (ended) live.publish(getAccessTopic(ended.accountId));
+/** An expired session has already ended, so it gets no audit row and is left to the cleanup. */
+async function deleteSession(
+  { db, live, clock }: SignOutServices,
+  filter: SQL,
+  action: 'account.signOut' | 'account.tokenReused',
+): Promise<void> {
+  const now = clock.now();
+  const accountId = await db.transaction(async (transaction) => {
+    const [ended] = await transaction
+      .delete(sessions)
+      .where(and(filter, gt(sessions.expiresAt, now.toISOString())))
+      .returning({ accountId: sessions.accountId });
+    if (!ended) return undefined;
+    const { id, kind } = await getAccount(transaction, ended.accountId);
+    await recordAccountEvent(transaction, { actor: { id, kind }, now }, action);
+    return id;
+  });
+  if (accountId) live.publish(getAccessTopic(accountId));
+}
+
+/** A condition on `sessions`. */
+function hasIssuedToken(db: Database, tokenHash: string): SQL {
+  const sessionIds = db
+    .select({ id: refreshTokens.sessionId })
+    .from(refreshTokens)
+    .where(eq(refreshTokens.hash, tokenHash));
+  return inArray(sessions.id, sessionIds);
 }
 
 /** Ends the session that `revocationToken` names. An unknown token is not an error. */
 export async function revokeSession(
-  services: Pick<Services, 'db' | 'live' | 'revocationTokens'>,
+  services: SignOutServices & Pick<Services, 'revocationTokens'>,
   revocationToken: string,
 ): Promise<void> {
   const sessionId = services.revocationTokens.verify(revocationToken);
-  if (sessionId !== undefined) await deleteSession(services, eq(sessions.id, sessionId));
+  if (sessionId === undefined) return;
+  await deleteSession(services, eq(sessions.id, sessionId), 'account.signOut');
 }
 
 /** Ends the session that issued `refreshToken`. An unknown token is not an error. */
-export async function endSession(
-  services: Pick<Services, 'db' | 'live'>,
+export function endSession(
+  services: SignOutServices,
   kind: AccountKind,
   refreshToken: string,
 ): Promise<void> {
-  const sessionIds = services.db
-    .select({ id: refreshTokens.sessionId })
-    .from(refreshTokens)
-    .where(eq(refreshTokens.hash, hashRefreshToken(kind, refreshToken)));
-  await deleteSession(services, inArray(sessions.id, sessionIds));
+  const tokenHash = hashRefreshToken(kind, refreshToken);
+  return deleteSession(services, hasIssuedToken(services.db, tokenHash), 'account.signOut');
 }
 
 /** Returns undefined when the token is unknown, expired or superseded. */
@@ -109,7 +143,7 @@ function rotateRefreshToken(
     if (!isRetry && !isSuccessor) return undefined;
     await services.floodLimiter.countRequest('refresh', session.id);
 
-    const expiresAt = getSessionExpiry(account.kind, session.createdAt, now);
+    const expiresAt = getSessionExpiry(account.kind, session, now);
     await transaction
       .update(sessions)
       .set({ lastUsedTokenHash: tokenHash, refreshedAt: now.toISOString(), expiresAt })
@@ -127,8 +161,9 @@ export async function refreshSession(
   kind: AccountKind,
   refreshToken: string,
 ): Promise<Session> {
-  const session = await rotateRefreshToken(services, hashRefreshToken(kind, refreshToken));
+  const tokenHash = hashRefreshToken(kind, refreshToken);
+  const session = await rotateRefreshToken(services, tokenHash);
   if (session) return session;
-  await endSession(services, kind, refreshToken);
+  await deleteSession(services, hasIssuedToken(services.db, tokenHash), 'account.tokenReused');
   throw createUnauthenticatedError();
 }

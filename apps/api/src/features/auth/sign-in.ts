@@ -1,9 +1,10 @@
 import type { Session, SignIn } from '@portal/domain';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { recordAccountEvent } from '../../access/audit';
 import { type AccountKind, accounts } from '../../db/schema/auth';
 import { staffMembers } from '../../db/schema/practices';
 import { ApiError } from '../../http/api-error';
+import type { ClientInfo } from '../../http/route';
 import type { Services } from '../../services';
 import { consumeSignInCode, verifySignInCode } from '../two-step/sign-in-code';
 import { holdsEmail, lockAccount } from './accounts';
@@ -15,9 +16,13 @@ type SignInServices = Pick<
   'db' | 'clock' | 'accessTokens' | 'revocationTokens' | 'guessLimiter' | 'twoStepCipher'
 >;
 
-const isNotDeactivated = sql`not exists (
-  select from ${staffMembers}
-  where ${staffMembers.accountId} = ${accounts.id} and not ${staffMembers.active})`;
+/** A condition on `accounts`. It excludes deactivated staff and expired temporary passwords. */
+function isSignInAllowed(now: Date): SQL {
+  return sql`not exists (
+    select from ${staffMembers}
+    where ${staffMembers.accountId} = ${accounts.id}
+      and (not ${staffMembers.active} or ${staffMembers.passwordExpiresAt} <= ${now}))`;
+}
 
 function createInvalidCredentialsError(): ApiError {
   return new ApiError('invalid_credentials', 'email or password is incorrect.');
@@ -49,7 +54,8 @@ async function verifyCredentials(
   let failureAudit = Promise.resolve();
   const account = await services.guessLimiter
     .checkGuess(limits, async () => {
-      const match = await findAccountByPassword(services.db, kind, credentials, isNotDeactivated);
+      const filter = isSignInAllowed(services.clock.now());
+      const match = await findAccountByPassword(services.db, kind, credentials, filter);
       if (match) return match;
       // Only an existing account gets an audit row. Writing it during the limiter's own writes
       // keeps that out of the response time. `finally` below reports its error.
@@ -66,7 +72,7 @@ export async function signIn(
   services: SignInServices,
   kind: AccountKind,
   credentials: SignIn,
-  clientAddress: string,
+  { clientAddress, userAgent }: ClientInfo,
 ): Promise<Session> {
   const account = await verifyCredentials(services, kind, credentials, clientAddress);
   const context = { actor: { kind, id: account.id }, now: services.clock.now() };
@@ -78,6 +84,6 @@ export async function signIn(
     if (passwordHash !== account.passwordHash) throw createInvalidCredentialsError();
     await consumeSignInCode(transaction, context, codeMatch);
     await recordAccountEvent(transaction, context, 'account.signIn');
-    return startSession({ ...services, db: transaction }, account);
+    return startSession({ ...services, db: transaction }, account, userAgent);
   });
 }

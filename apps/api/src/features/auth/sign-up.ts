@@ -1,5 +1,6 @@
 import type { Session, SignUp } from '@portal/domain';
 import { isInvalidInviteError } from '../../access/invite-access';
+import type { ClientInfo } from '../../http/route';
 import type { Services } from '../../services';
 import { consumeEmailCode } from '../account/email-codes';
 import { assertInviteValid, findInviteHolder, redeemInvite } from '../patients/redeem-invite';
@@ -15,7 +16,7 @@ export async function signUp(
     'db' | 'clock' | 'accessTokens' | 'revocationTokens' | 'guessLimiter' | 'hashInviteCode'
   >,
   form: SignUp,
-  clientAddress: string,
+  { clientAddress, userAgent }: ClientInfo,
 ): Promise<Session> {
   const { email, password, inviteCode } = form;
   const now = services.clock.now();
@@ -41,6 +42,6 @@ export async function signUp(
       now,
     );
     await redeemInvite(transaction, { accountId: account.id, codeHash, now });
-    return startSession({ ...services, db: transaction }, account);
+    return startSession({ ...services, db: transaction }, account, userAgent);
   });
 }

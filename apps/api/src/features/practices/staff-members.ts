@@ -20,7 +20,11 @@ import { assertVersion } from '../../http/version-check';
 import { getAccessTopic } from '../../live/topics';
 import type { Services } from '../../services';
 import { insertAccount } from '../auth/accounts';
-import { createTemporaryPassword, hashPassword } from '../auth/passwords';
+import {
+  createTemporaryPassword,
+  getTemporaryPasswordExpiry,
+  hashPassword,
+} from '../auth/passwords';
 import { lockPractice } from './settings';
 
 const byName = defineKeyset('asc', [staffMembers.name, 'text'], [staffMembers.accountId, 'text']);
@@ -69,13 +73,14 @@ export async function addStaffMember(
 ): Promise<StaffCredentials> {
   const { practiceId, now } = scope;
   const mustChangePassword = chosenPassword === undefined;
+  const passwordExpiresAt = mustChangePassword ? getTemporaryPasswordExpiry(now) : null;
   const password = chosenPassword ?? createTemporaryPassword();
   const passwordHash = await hashPassword(password);
   return db.transaction(async (transaction) => {
     const { id } = await insertAccount(transaction, { kind: 'staff', email, passwordHash }, now);
     await transaction
       .insert(staffMembers)
-      .values({ accountId: id, practiceId, name, role, mustChangePassword });
+      .values({ accountId: id, practiceId, name, role, mustChangePassword, passwordExpiresAt });
     await recordChange(transaction, scope, 'staff.create', id);
     return { id, email, password };
   });

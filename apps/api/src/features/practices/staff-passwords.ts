@@ -3,13 +3,18 @@ import { and, eq } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import type { PracticeScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
-import { accounts, sessions } from '../../db/schema/auth';
+import { sessions } from '../../db/schema/auth';
 import { staffMembers } from '../../db/schema/practices';
 import { ApiError } from '../../http/api-error';
 import { assertVersion } from '../../http/version-check';
 import { getAccessTopic } from '../../live/topics';
 import type { Services } from '../../services';
-import { createTemporaryPassword, hashPassword } from '../auth/passwords';
+import { storePassword } from '../account/change-password';
+import {
+  createTemporaryPassword,
+  getTemporaryPasswordExpiry,
+  hashPassword,
+} from '../auth/passwords';
 import { lockStaffMember } from './staff-members';
 
 export async function hasTemporaryPassword(
@@ -39,10 +44,14 @@ export async function issueTemporaryPassword(
     if (id === scope.actor.id) {
       throw new ApiError('role_not_permitted', 'id names the caller; use POST /staff/me/password.');
     }
-    await transaction.update(accounts).set({ passwordHash }).where(eq(accounts.id, id));
+    await storePassword(transaction, id, passwordHash);
     await transaction
       .update(staffMembers)
-      .set({ mustChangePassword: true, version: member.version + 1 })
+      .set({
+        mustChangePassword: true,
+        passwordExpiresAt: getTemporaryPasswordExpiry(scope.now),
+        version: member.version + 1,
+      })
       .where(eq(staffMembers.accountId, id));
     await transaction.delete(sessions).where(eq(sessions.accountId, id));
     await recordChange(transaction, scope, 'staff.resetPassword', id);

@@ -4,7 +4,7 @@ import type {
   TwoStepPassword,
   TwoStepSetup,
 } from '@portal/domain';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { recordAccountEvent } from '../../access/audit';
 import { createUnauthenticatedError } from '../../access/credentials';
 import type { AccountScope, StaffSessionScope } from '../../access/scopes';
@@ -15,6 +15,7 @@ import { ApiError } from '../../http/api-error';
 import { getAccessTopic } from '../../live/topics';
 import type { Services } from '../../services';
 import { enqueueAccountMail } from '../account/account-mail';
+import { isOtherSession } from '../account/devices';
 import { getAccount, lockAccount } from '../auth/accounts';
 import { assertCurrentPassword } from '../auth/current-password';
 import { getTwoStepStatus } from './queries';
@@ -34,13 +35,11 @@ function createNotEnabledError(): ApiError {
 }
 
 /** Locks the account first, so that a concurrent sign-in or password change commits before. */
-async function endOtherSessions(transaction: Database, { actor, sessionId }: SessionScope) {
-  await lockAccount(transaction, actor.id);
-  const ownSessionCount = await transaction.$count(sessions, eq(sessions.id, sessionId));
+async function endOtherSessions(transaction: Database, scope: SessionScope) {
+  await lockAccount(transaction, scope.actor.id);
+  const ownSessionCount = await transaction.$count(sessions, eq(sessions.id, scope.sessionId));
   if (ownSessionCount === 0) throw createUnauthenticatedError();
-  await transaction
-    .delete(sessions)
-    .where(and(eq(sessions.accountId, actor.id), ne(sessions.id, sessionId)));
+  await transaction.delete(sessions).where(isOtherSession(scope));
 }
 
 /** Stores nothing, so an abandoned setup cannot lock the account. */

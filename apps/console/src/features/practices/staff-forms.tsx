@@ -7,6 +7,7 @@ import {
   StaffCredentialsSchema,
   type StaffMember,
   StaffMemberUpdateSchema,
+  TEMPORARY_PASSWORD_LIFETIME_DAYS,
   VersionCheckSchema,
 } from '@portal/domain';
 import { Form } from '../../forms/form';
@@ -23,7 +24,7 @@ function TemporaryPassword({ credentials }: { credentials: StaffCredentials }) {
     <OneTimeSecret
       label="Temporary password"
       secret={credentials.password}
-      instructions={`They sign in as ${credentials.email} with this password, then choose their own.`}
+      instructions={`They sign in as ${credentials.email} with this password within ${TEMPORARY_PASSWORD_LIFETIME_DAYS} days, then choose their own.`}
     />
   );
 }

@@ -1,8 +1,4 @@
-import type { Session } from '@portal/domain';
 import Bowser from 'bowser';
-import { eq } from 'drizzle-orm';
-import { sessions } from '../../db/schema/auth';
-import type { Services } from '../../services';
 
 const MAX_USER_AGENT_LENGTH = 300;
 
@@ -18,16 +14,7 @@ function findDeviceName(userAgent: string): string | undefined {
   return browserName && os.name ? `${browserName} on ${os.name}` : browserName;
 }
 
-/** Stores a readable name for the device that has just started `session`. */
-export async function nameSessionDevice(
-  { db, revocationTokens }: Pick<Services, 'db' | 'revocationTokens'>,
-  session: Session,
-  userAgent: string,
-): Promise<Session> {
-  const sessionId = revocationTokens.verify(session.revocation_token);
-  const deviceName = findDeviceName(userAgent);
-  if (sessionId && deviceName) {
-    await db.update(sessions).set({ deviceName }).where(eq(sessions.id, sessionId));
-  }
-  return session;
+export function parseUserAgent(userAgent: string) {
+  // Every browser sends this prefix, including those that Bowser cannot name.
+  return { deviceName: findDeviceName(userAgent), isBrowser: userAgent.startsWith('Mozilla/') };
 }
