@@ -100,17 +100,19 @@ export function buildSourceValueSteps<Values>(
   kind: ImportKind,
   records: TrackedRecord<Values>[],
 ): WriteStep[] {
-  return buildInsertSteps(
-    importedRecords,
-    records.filter((record) => record.hasSourceChanged),
-    ({ id, sourceId, imported }) => ({
-      subjectId: id,
-      practiceId,
-      kind,
-      sourceId,
-      sourceValues: imported,
-    }),
-    sql`on conflict (subject_id) do update
-      set source_id = excluded.source_id, source_values = excluded.source_values`,
-  );
+  const toRow = ({ id, sourceId, imported }: TrackedRecord<Values>) => ({
+    subjectId: id,
+    practiceId,
+    kind,
+    sourceId,
+    sourceValues: imported,
+  });
+  const replaceValues = sql`on conflict (subject_id) do update
+    set source_id = excluded.source_id, source_values = excluded.source_values`;
+  const newRecords = records.filter(({ isNew }) => isNew);
+  const changedRecords = records.filter((record) => !record.isNew && record.hasSourceChanged);
+  return [
+    ...buildInsertSteps(importedRecords, newRecords, toRow),
+    ...buildInsertSteps(importedRecords, changedRecords, toRow, replaceValues),
+  ];
 }

@@ -19,7 +19,9 @@ async function listCandidateIds(
   references: PatientReference[],
 ): Promise<string[]> {
   const birthDates = buildTextSet([...new Set(references.map(({ dateOfBirth }) => dateOfBirth))]);
-  const numbers = buildTextSet(references.map(({ recordNumber }) => recordNumber));
+  const numbers = buildTextSet(
+    references.map(({ recordNumber, sourceId }) => recordNumber ?? sourceId),
+  );
   const sourceIds = buildTextSet(references.map(({ sourceId }) => sourceId));
   const matchesChart = or(
     sql`${charts.dateOfBirth} in (select value::date from ${birthDates})`,

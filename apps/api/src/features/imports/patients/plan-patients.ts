@@ -56,9 +56,10 @@ function createChart(record: PatientRecord): TrackedChart {
 
 function toChartValues(record: PatientRecord, chart: TrackedChart): Partial<ChartValues> {
   const { firstName, lastName, dateOfBirth, deceased } = record;
+  const numberKey = getNumberKey(record.recordNumber);
   // Another spelling of a known number is no change, so 7 never replaces 007.
   const knownSpelling = [chart.current.recordNumber, chart.imported?.recordNumber].find(
-    (known) => known && getNumberKey(known) === getNumberKey(record.recordNumber),
+    (known) => known && getNumberKey(known) === numberKey,
   );
   const recordNumber = knownSpelling ?? record.recordNumber;
   return { firstName, lastName, dateOfBirth, deceased, recordNumber, ...record.demographics };

@@ -88,12 +88,15 @@ function buildChangeSteps(scope: Scope, changedCharts: TrackedChart[]): WriteSte
 
 /** Updates come last, so that their row locks are held briefly. */
 export function buildChartSteps({ scope }: ImportContext, allCharts: TrackedChart[]): WriteStep[] {
-  const savedCharts = allCharts.filter(({ isNew, current }) => !(isNew && current.deceased));
-  const newCharts = savedCharts.filter(({ isNew }) => isNew);
-  const changedCharts = savedCharts.filter(({ isNew, changes }) => !isNew && changes);
+  // In id order, inserts into the six indexes on the chart's id touch few pages.
+  const newCharts = allCharts
+    .filter(({ isNew, current }) => isNew && !current.deceased)
+    .sort((first, second) => (first.id < second.id ? -1 : 1));
+  const storedCharts = allCharts.filter(({ isNew }) => !isNew);
+  const changedCharts = storedCharts.filter(({ changes }) => changes);
   return [
     ...buildCreationSteps(scope, newCharts),
-    ...buildSourceValueSteps(scope.practiceId, 'patients', savedCharts),
+    ...buildSourceValueSteps(scope.practiceId, 'patients', [...newCharts, ...storedCharts]),
     ...buildChangeSteps(scope, changedCharts),
   ];
 }
