@@ -6,13 +6,11 @@ import { dropImportFile } from '../../support/imports';
 
 const buildSchedule = (time) => ['MRN,Seen with,Start', `R1,Dr. Amara Osei,2027-02-01 ${time}`];
 
-async function applyImport(desk) {
-  await desk.pressButton('Preview');
-  await desk.pressButton('Import');
-  await expect(desk.getText('Import complete')).toBeFocused();
-}
-
-test('a second schedule reuses the mapping and asks about a move', async ({ desk, clinic }) => {
+test('a second schedule reuses the mapping and asks about a move', async ({
+  api,
+  desk,
+  clinic,
+}) => {
   await createChart(clinic, { recordNumber: 'R1' });
   await desk.signIn({ path: 'import', role: 'manager' });
 
@@ -26,14 +24,26 @@ test('a second schedule reuses the mapping and asks about a move', async ({ desk
     await dropImportFile(desk, 'Schedule', buildSchedule('13:00'));
     await expect(desk.getButton('Preview')).toBeDisabled();
     await desk.getField('Provider’s name').selectOption('Seen with');
-    await applyImport(desk);
+    await desk.pressButton('Preview');
+  });
+
+  await test.step('a running import shows its progress', async () => {
+    await api.db.transaction(async (transaction) => {
+      // The import stores its mapping last, so this lock delays only its commit.
+      await transaction.execute('lock table import_mappings in exclusive mode');
+      await desk.pressButton('Import');
+      await expect(desk.getText('Saving 1 row…')).toBeVisible();
+      await expectAccessibleScreen(desk.page, 'import-progress');
+    });
+    await expect(desk.getText('Import complete')).toBeFocused();
   });
 
   await test.step('the mapping is remembered', async () => {
     await desk.pressButton('Import another file');
     await dropImportFile(desk, 'Schedule', buildSchedule('15:00'));
     await expect(desk.getField('Provider’s name')).toHaveValue('Seen with');
-    await applyImport(desk);
+    await desk.pressButton('Preview');
+    await desk.pressButton('Import');
     await expectAccessibleScreen(desk.page, 'import-complete');
   });
 

@@ -1,5 +1,5 @@
 import { type BulkInviteFilter, getDefaultRelationship, type InviteBatch } from '@portal/domain';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { getChangeAuditValues } from '../../access/audit';
 import { assertSubscribed } from '../../access/license';
 import type { PracticeScope } from '../../access/scopes';
@@ -8,6 +8,7 @@ import { buildBulkInsert } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import { auditEvents } from '../../db/schema/audit';
 import { invites } from '../../db/schema/patients';
+import { isAnyOf } from '../../db/statements';
 import { generateInvite, type InviteServices } from '../patients/issue-invite';
 import { countCandidates, listCandidates, selectCandidates } from './candidates';
 
@@ -60,13 +61,14 @@ export function voidCandidateInvites(
   return db.transaction(async (transaction) => {
     await lockBatches(transaction, scope);
     const candidates = selectCandidates(transaction, scope, filter);
-    const invitedChartIds = transaction
+    const invitedCharts = await transaction
       .select({ chartId: candidates.chartId })
       .from(candidates)
       .where(eq(candidates.group, 'invited'));
+    const chartIds = sql`${sql.param(invitedCharts.map(({ chartId }) => chartId))}`;
     const deletedInvites = await transaction
       .delete(invites)
-      .where(and(inArray(invites.chartId, invitedChartIds), isNull(invites.usedAt)))
+      .where(and(isAnyOf(invites.chartId, chartIds), isNull(invites.usedAt)))
       .returning({ chartId: invites.chartId });
     if (deletedInvites.length === 0) return;
 

@@ -1,6 +1,5 @@
 import {
   IMPORT_FIELDS,
-  type ImportField,
   type ImportKind,
   type ImportMapping,
   listUnmetRequirements,
