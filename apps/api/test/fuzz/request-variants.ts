@@ -60,7 +60,14 @@ export function createVariantArbitrary({ parameters, bodySchema, uploadSchema },
       edits: createEditsArbitrary(parameters, uploadSchema, knownIds),
       uploadFields: createValidValueArbitrary(uploadSchema, 'body', knownIds),
     });
-    variants.push({ weight: 16, arbitrary: upload });
+    const fileInsertion = fc.record({
+      offset: fc.nat(),
+      content: fc.oneof(brokenValueArbitrary.map(encodeValue), fc.uint8Array()),
+    });
+    variants.push(
+      { weight: 12, arbitrary: upload },
+      { weight: 12, arbitrary: fc.record({ edits: fc.constant([]), fileInsertion }) },
+    );
   }
   return fc.oneof(...variants);
 }
@@ -81,11 +88,23 @@ function encodePathParameters(params) {
   return Object.fromEntries(entries.map(([name, text]) => [name, text.replace(/^\.\.?$/, '...')]));
 }
 
-export function applyVariant(validRequest, { edits, rawBody, uploadFields }) {
-  let request = validRequest;
-  if (uploadFields) {
-    request = { ...request, body: { ...uploadFields, patientId: request.body?.patientId } };
-  }
+function insertIntoFile(file, { offset, content }) {
+  const index = offset % file.size;
+  return new Blob([file.slice(0, index), content, file.slice(index)]);
+}
+
+/** Returns the fields of a multipart body, or undefined if the request is no upload. */
+function findFormFields(validBody, { uploadFields, fileInsertion }) {
+  if (uploadFields) return { ...uploadFields, patientId: validBody?.patientId };
+  if (!(validBody instanceof FormData)) return undefined;
+  const fields = Object.fromEntries(validBody);
+  return fileInsertion ? { ...fields, file: insertIntoFile(fields.file, fileInsertion) } : fields;
+}
+
+export function applyVariant(validRequest, variant) {
+  const { edits, rawBody } = variant;
+  const formFields = findFormFields(validRequest.body, variant);
+  let request = { ...validRequest, body: formFields ?? validRequest.body };
   // Deepest first, because an edit of a parent may leave no object to hold its child.
   for (const { path, value } of edits.toSorted(
     (first, second) => second.path.length - first.path.length,
@@ -105,7 +124,7 @@ export function applyVariant(validRequest, { edits, rawBody, uploadFields }) {
     body,
   });
   if (rawBody) return addBody(rawBody.mediaType, Buffer.from(rawBody.content));
-  if (uploadFields) return { ...parts, body: buildForm(encodeFields(request.body)) };
+  if (formFields) return { ...parts, body: buildForm(encodeFields(request.body)) };
   return request.body === undefined
     ? parts
     : addBody('application/json', JSON.stringify(request.body));
