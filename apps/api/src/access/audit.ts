@@ -81,22 +81,30 @@ export function getReadAuditValues(context: ActorContext) {
 }
 
 /**
- * A CTE that records one read per actor, chart and quarter hour. `readCharts` selects
- * `practice_id` and `chart_id`. NOT EXISTS keeps a repeated read from writing anything, and
- * ORDER BY keeps concurrent inserts from deadlocking.
+ * A CTE that records one read per actor, chart and quarter hour. `reads` selects the columns of
+ * `read` below. NOT EXISTS keeps a repeated read from writing anything, its OFFSET keeps it an
+ * index lookup, and ORDER BY keeps concurrent inserts from deadlocking.
  */
-export function buildReadAudit(db: Database, readCharts: SQL) {
+export function buildBatchReadAudit(db: Database, reads: SQL) {
+  const columns = sql`occurred_at, actor_kind, actor_id, read_period, practice_id, chart_id`;
   return db.$with('read_audit', {}).as(sql`
-    insert into ${auditEvents}
-      (occurred_at, actor_kind, actor_id, action, practice_id, chart_id, read_period)
-    select ${bind('occurredAt')}::timestamptz, ${bind('actorKind')}::text, ${bind('actorId')}::text,
-      'chart.read', chart.practice_id, chart.chart_id, ${bind('readPeriod')}::timestamptz
-    from (${readCharts}) as chart (practice_id, chart_id)
+    insert into ${auditEvents} (action, ${columns})
+    select 'chart.read', read.* from (${reads}) as read (${columns})
     where not exists (
       select from ${auditEvents}
-      where ${auditEvents.chartId} = chart.chart_id
-        and ${auditEvents.actorId} = ${bind('actorId')}
-        and ${auditEvents.readPeriod} = ${bind('readPeriod')})
-    order by chart.chart_id
+      where ${auditEvents.chartId} = read.chart_id
+        and ${auditEvents.actorId} = read.actor_id
+        and ${auditEvents.readPeriod} = read.read_period
+      offset 0)
+    order by read.chart_id, read.actor_id, read.read_period
     on conflict do nothing`);
+}
+
+/** The reads of one actor. `readCharts` selects `practice_id` and `chart_id`. */
+export function buildReadAudit(db: Database, readCharts: SQL) {
+  const reads = sql`
+    select ${bind('occurredAt')}::timestamptz, ${bind('actorKind')}::text, ${bind('actorId')}::text,
+      ${bind('readPeriod')}::timestamptz, chart.*
+    from (${readCharts}) as chart`;
+  return buildBatchReadAudit(db, reads);
 }

@@ -1,12 +1,11 @@
 import { and, eq, getTableName, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { sessions } from '../db/schema/auth';
 import { grants } from '../db/schema/patients';
 import { bind, defineStatement } from '../db/statements';
 import { ApiError } from '../http/api-error';
 import { isGrantActive } from './active-grant';
 import { createUnauthenticatedError } from './credentials';
-import { defineChartLoader, isSessionCurrent } from './held-charts';
+import { defineChartLoader, TARGET_ID } from './held-charts';
 import {
   type AccessPolicy,
   type ChartItemTable,
@@ -18,23 +17,19 @@ import type { AccountScope, ActorContext, ChartScope, FamilyScope, PatientScope 
 import { sealScope } from './seal';
 
 /** The app removes the patient from the device when it receives this error. */
-function createPatientDeniedError(): ApiError {
+export function createPatientDeniedError(): ApiError {
   return new ApiError('patient_access_denied', 'The account has no access to this patient.');
 }
 
-const selectSession = defineStatement((db) =>
-  db.select({ id: sessions.id }).from(sessions).where(isSessionCurrent).prepare('select_session'),
-);
+const checkSession = defineChartLoader('authorize_account', sql`false`);
 
 /** Any signed-in patient account. For routes that touch no chart. */
 export const accountAccess: AccessPolicy<AccountScope> = {
   audience: 'patient',
   async authorize(db, caller) {
     if (caller.type !== 'session') throw createUnauthenticatedError();
-    const { accountId, sessionId, now } = caller;
-    const [session] = await selectSession(db).execute({ sessionId, now });
-    if (!session) throw createUnauthenticatedError();
-    return sealScope({ actor: { kind: 'patient', id: accountId }, sessionId, now });
+    const { actor, now } = await checkSession(db, caller);
+    return sealScope({ actor, now, sessionId: caller.sessionId });
   },
 };
 
@@ -46,10 +41,7 @@ export const familyAccess: AccessPolicy<FamilyScope> = {
   authorize: (db, caller) => loadFamilyCharts(db, caller),
 };
 
-const loadPatientCharts = defineChartLoader(
-  'authorize_patient',
-  eq(grants.patientId, bind('targetId')),
-);
+const loadPatientCharts = defineChartLoader('authorize_patient', eq(grants.patientId, TARGET_ID));
 
 /** The patient whom `patientId` names in the given part of the request. */
 export function requirePatient<Part extends 'params' | 'query' | 'body'>(
@@ -89,7 +81,7 @@ async function hasLostPatient(db: Database, { actor, now }: ActorContext, chartI
 export function requirePatientItem(table: ChartItemTable): AccessPolicy<ChartScope, ItemRequest> {
   const loadItemChart = defineChartLoader(
     `authorize_patient_${getTableName(table)}`,
-    eq(grants.chartId, selectItemChartId(table, bind('targetId'))),
+    eq(grants.chartId, selectItemChartId(table, TARGET_ID)),
   );
   return {
     audience: 'patient',

@@ -41,7 +41,7 @@ const selectStaffMember = defineStatement((db) =>
     .innerJoin(staffMembers, eq(staffMembers.accountId, sessions.accountId))
     .innerJoin(practices, eq(practices.id, staffMembers.practiceId))
     .leftJoin(twoStepCredentials, eq(twoStepCredentials.accountId, sessions.accountId))
-    .where(and(isSessionCurrent, eq(staffMembers.active, true)))
+    .where(and(isSessionCurrent(bind('sessionId'), bind('now')), eq(staffMembers.active, true)))
     .prepare('authorize_staff_member'),
 );
 

@@ -17,7 +17,8 @@ export function createClientConfig(databaseUrl: string): pg.ClientConfig {
     keepAlive: true,
     // The system default of 2 hours would leave a dead LISTEN connection unnoticed for that long.
     keepAliveInitialDelayMillis: 10_000,
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    // The default random_page_cost assumes spinning disks, and prefers scans to index lookups.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c random_page_cost=1.1',
   };
 }
 

@@ -41,8 +41,12 @@ export function bind(name: string): SQL {
   return sql`${sql.placeholder(name)}`;
 }
 
-export function isAnyOf(value: SQLWrapper, arrayParameter: SQL): SQL {
-  return sql`${value} = any(${arrayParameter})`;
+/**
+ * The subquery hides the array's length from the planner. A plan for a known length always looks
+ * cheaper than the statement's reusable plan, so PostgreSQL would plan every execution anew.
+ */
+export function isAnyOf(value: SQLWrapper, textArray: SQL): SQL {
+  return sql`${value} = any((select ${textArray}::text[])::text[])`;
 }
 
 /** For queries whose row is guaranteed by a foreign key, a scope or a RETURNING clause. */

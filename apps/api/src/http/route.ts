@@ -108,11 +108,13 @@ export function defineRoute<Params, Query, Headers, Body, Upload, Scope, Result 
   handle,
   ...description
 }: RouteDefinition<Params, Query, Headers, Body, Upload, Result, Scope>): Route {
+  const operation = `${description.method} ${description.path}`;
   return {
     ...description,
     audience: access.audience,
     status: description.status ?? (description.response ? 200 : 204),
-    async execute(services, { credential, clientAddress, userAgent, isUpload, ...raw }) {
+    async execute(services, raw) {
+      const { credential, clientAddress, userAgent, isUpload } = raw;
       const bodySchema =
         isUpload || !description.body ? description.upload?.schema : description.body;
       const parts = {
@@ -122,10 +124,9 @@ export function defineRoute<Params, Query, Headers, Body, Upload, Scope, Result 
         // TypeScript cannot resolve a conditional type of type parameters.
         body: parsePart<unknown>(bodySchema, raw.body) as RequestBody<Body, Upload>,
       };
-      const operation = `${description.method} ${description.path}`;
-      const caller = { ...credential, now: services.clock.now(), operation };
+      const caller = { now: services.clock.now(), operation, ...credential };
       const scope = await access.authorize(services.db, caller, parts);
-      return handle(services, { ...parts, scope, clientAddress, userAgent });
+      return handle(services, { scope, clientAddress, userAgent, ...parts });
     },
   };
 }

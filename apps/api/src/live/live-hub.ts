@@ -11,6 +11,7 @@ import type { Topic } from './topics';
 const CHANNEL = 'live_hints';
 /** PostgreSQL refuses a NOTIFY payload of 8,000 bytes or more. */
 const MAX_PAYLOAD_BYTES = 7900;
+const NOTIFY_INTERVAL_MS = 10;
 const NOTIFY_RETRY_DELAY_MS = 250;
 /** Bounds memory while NOTIFY fails and writes still succeed. */
 const MAX_QUEUED_HINTS = 100_000;
@@ -97,9 +98,14 @@ export async function startLiveHub({ databaseUrl, pool, logger }: HubOptions): P
     } while (!isStopping);
   }
 
-  /** One NOTIFY runs at a time, so hints that queue up meanwhile share the next one. */
+  /** The first hint leaves at once. Those that follow within the interval share a NOTIFY. */
   async function flushHints(): Promise<void> {
-    while (queuedHints.length > 0) await sendBatch(takeBatch());
+    while (queuedHints.length > 0) {
+      const payloads = [];
+      while (queuedHints.length > 0) payloads.push(takeBatch());
+      for (const payload of payloads) await sendBatch(payload);
+      await sleep(NOTIFY_INTERVAL_MS);
+    }
     activeFlush = undefined;
   }
 

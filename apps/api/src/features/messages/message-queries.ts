@@ -7,6 +7,7 @@ import {
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 import type { ActorContext, ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
+import { buildJsonObject } from '../../db/json';
 import { defineKeyset } from '../../db/keyset';
 import { messages, threadReads, threads } from '../../db/schema/messages';
 import { bind, defineStatement, getOnlyRow } from '../../db/statements';
@@ -32,6 +33,9 @@ const patientReadSequence = sql`(
   select max(${threadReads.readSequence}) from ${threadReads}
   where ${threadReads.threadId} = ${bind('threadId')} and ${isVisibleAccount(threadReads.accountId)})`;
 
+const threadRetractions = sql<number[] | null>`(
+  select nullif(${retractedSequences}, '{}') from ${threads} where ${isScopedThread})`;
+
 const isFromPatient = sql`${messages.sender} = 'patient'`;
 
 function selectMessages(db: Database, filter: SQL | undefined) {
@@ -40,24 +44,28 @@ function selectMessages(db: Database, filter: SQL | undefined) {
   const scopedThreadId = db.select({ id: threads.id }).from(threads).where(isScopedThread);
   return db
     .select({
-      id: messages.id,
-      threadId: messages.threadId,
-      sequence: messages.sequence,
-      sender: messages.sender,
-      senderAccountId: sql<string | null>`
+      message: buildJsonObject({
+        id: messages.id,
+        threadId: messages.threadId,
+        sequence: messages.sequence,
+        sender: messages.sender,
+        senderAccountId: sql<string | null>`
         case when ${isFromPatient} and ${isVisibleAccount(messages.actorId)}
         then ${messages.actorId} end`,
-      staffName: messages.staffName,
-      kind: sql<Message['kind']>`
+        staffName: messages.staffName,
+        kind: sql<Message['kind']>`
         case when ${messages.retractedAt} is null then ${messages.kind} else 'retracted' end`,
-      body: sql<string>`
+        body: sql<string>`
         case when ${messages.retractedAt} is null or ${bind('isStaff')}
         then ${messages.body} else ${RETRACTED_MESSAGE_BODY} end`,
-      sentAt: messages.sentAt,
-      state: sql<Message['state']>`
+        sentAt: messages.sentAt,
+        state: sql<Message['state']>`
         case when ${messages.sequence} <= ${recipientReadSequence} then 'read' else 'sent' end`,
-      possibleEmergency: messages.possibleEmergency,
+        possibleEmergency: messages.possibleEmergency,
+      }),
       position: newestFirst.position,
+      // The same in every row, which is cheaper than a second query.
+      retractedSequences: threadRetractions,
     })
     .from(messages)
     .where(and(eq(messages.threadId, scopedThreadId), filter));
@@ -77,7 +85,7 @@ const selectMessagePage = defineStatement((db) =>
 
 const selectRetractions = defineStatement((db) =>
   db
-    .select({ retractedSequences })
+    .select({ retractedSequences: threadRetractions })
     .from(threads)
     .where(isScopedThread)
     .prepare('select_retractions'),
@@ -90,16 +98,15 @@ export async function listMessages(
   query: MessageListQuery,
 ): Promise<MessagePage> {
   const viewer = getViewerParameters(scope, threadId);
-  const [messagePage, retractionRows] = await Promise.all([
-    newestFirst.readPage(query, (page) =>
-      selectMessagePage(db).execute({ ...page, ...viewer, afterSequence: query.afterSequence }),
-    ),
-    selectRetractions(db).execute(viewer),
-  ]);
-  const retractions = getOnlyRow(retractionRows);
-  return retractions.retractedSequences.length > 0
-    ? { ...messagePage, ...retractions }
-    : messagePage;
+  const { items, nextCursor } = await newestFirst.readPage(query, (page) =>
+    selectMessagePage(db).execute({ ...page, ...viewer, afterSequence: query.afterSequence }),
+  );
+  const thread = items[0] ?? getOnlyRow(await selectRetractions(db).execute(viewer));
+  return {
+    items: items.map((row) => row.message),
+    nextCursor,
+    retractedSequences: thread.retractedSequences ?? undefined,
+  };
 }
 
 /** Finds a message that the scope's own actor sent. */
@@ -109,9 +116,9 @@ export async function findOwnMessage(
   threadId: string,
   messageId: string,
 ): Promise<Message | undefined> {
-  const [message] = await selectMessages(
+  const [row] = await selectMessages(
     db,
     and(eq(messages.id, messageId), eq(messages.actorId, scope.actor.id)),
   ).execute(getViewerParameters(scope, threadId));
-  return message;
+  return row?.message;
 }

@@ -1,6 +1,7 @@
 import type { Page, ProviderSearch, StaffProvider } from '@portal/domain';
 import { and, eq, getTableColumns, type SQL, sql, Subquery } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { buildJsonObject } from '../../db/json';
 import { defineKeyset } from '../../db/keyset';
 import { practices } from '../../db/schema/practices';
 import { providers } from '../../db/schema/providers';
@@ -90,7 +91,7 @@ function selectPractice(db: Database) {
 
 const selectPage = defineStatementVariants('search_providers', (db, variant: SearchVariant, name) =>
   db
-    .select({ ...providerColumns, position: byName.position })
+    .select({ provider: buildJsonObject(providerColumns), position: byName.position })
     .from(selectCandidates(variant))
     .crossJoinLateral(selectPractice(db))
     .where(
@@ -119,13 +120,13 @@ const selectFirstUnscanned = defineStatementVariants(
       .prepare(name),
 );
 
-export function searchProviders(db: Database, search: Search): Promise<Page<StaffProvider>> {
+export async function searchProviders(db: Database, search: Search): Promise<Page<StaffProvider>> {
   const { q, specialty, subscribed, practiceId, includeInactive = false } = search;
   const patterns = buildWordPatterns(q);
   const hasPractice = practiceId !== undefined;
   const filters = { hasSpecialty: specialty !== '', hasPractice, subscribed, includeInactive };
 
-  return byName.readPage(search, async (page) => {
+  const { items, nextCursor } = await byName.readPage(search, async (page) => {
     const runQuery = (strategy: Strategy) =>
       selectPage(db, { ...filters, strategy }).execute({
         ...page,
@@ -146,4 +147,5 @@ export function searchProviders(db: Database, search: Search): Promise<Page<Staf
     }
     return runQuery('trigramIndex');
   });
+  return { items: items.map((row) => row.provider), nextCursor };
 }
