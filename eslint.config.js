@@ -7,6 +7,24 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['**/test/**'];
 const HERMES_FILES = ['apps/patient/{src,phone}/**', 'packages/*/src/**'];
 
+const HERMES_INTL_RESTRICTION = {
+  selector:
+    'MemberExpression[object.name="Intl"]:not([property.name=/^(DateTimeFormat|NumberFormat|Collator)$/])',
+  message: 'Hermes implements only Intl.DateTimeFormat, NumberFormat and Collator.',
+};
+
+const TEXT_ATTRIBUTE =
+  'JSXAttribute[name.name=/^(aria-label|label|title|message|placeholder|hint|caption|alt)$|(Label|Title|Message)$|^accessibilityHint$/]';
+const TEXT_EXPRESSION = `:matches(JSXElement, JSXFragment, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`;
+const WORDS =
+  ':matches(Literal[value=/[A-Za-z]{2}/], TemplateLiteral:has(> TemplateElement[value.cooked=/[A-Za-z]{2}/]))';
+const LITERAL_TEXT_RESTRICTIONS = [
+  'JSXText[value=/[A-Za-z]/]',
+  `${TEXT_ATTRIBUTE} > ${WORDS}`,
+  `${TEXT_EXPRESSION} > ${WORDS}`,
+  `${TEXT_EXPRESSION} > :matches(ConditionalExpression, LogicalExpression) > ${WORDS}`,
+].map((selector) => ({ selector, message: 'Move this text to the catalogs in src/locales.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '**/*.generated.*', 'test-results/']),
   js.configs.recommended,
@@ -35,14 +53,7 @@ export default defineConfig(
     name: 'hermes',
     files: HERMES_FILES,
     rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector:
-            'MemberExpression[object.name="Intl"]:not([property.name=/^(DateTimeFormat|NumberFormat|Collator)$/])',
-          message: 'Hermes implements only Intl.DateTimeFormat, NumberFormat and Collator.',
-        },
-      ],
+      'no-restricted-syntax': ['error', HERMES_INTL_RESTRICTION],
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'An entry point chooses implementations.' },
@@ -58,6 +69,14 @@ export default defineConfig(
           message: 'Import lucide-react-native/icons/<name>: Metro bundles the whole index.',
         },
       ],
+    },
+  },
+  {
+    name: 'translatable text',
+    files: ['apps/patient/{src,phone}/**/*.tsx'],
+    // A rule's options replace earlier ones, so the Hermes restriction is repeated.
+    rules: {
+      'no-restricted-syntax': ['error', HERMES_INTL_RESTRICTION, ...LITERAL_TEXT_RESTRICTIONS],
     },
   },
   {

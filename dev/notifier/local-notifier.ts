@@ -1,4 +1,5 @@
 import { ProblemError, UnreachableError } from '@portal/api-client';
+import { DEFAULT_LANGUAGE, type Language } from '@portal/domain';
 import { ITEM_QUERIES } from '@portal/patient/src/features/appointments/cache';
 import { PREFS_QUERY_KEY } from '@portal/patient/src/features/notifications/queries';
 import type { Notifier } from '@portal/patient/src/ports/notifier';
@@ -16,14 +17,18 @@ import { fetchSnapshot, type Snapshot } from './snapshot';
 const TRIGGER_QUERY_KEYS = [PATIENTS_QUERY_KEY, PREFS_QUERY_KEY, ITEM_QUERIES.queryKey];
 
 /** Syncs whenever the app polls the API. Returns the function that stops. */
-function watchAccount(account: Account, center: NotificationCenter): () => void {
+function watchAccount(
+  account: Account,
+  center: NotificationCenter,
+  getLanguage: () => Language,
+): () => void {
   let cachedSnapshot: Snapshot | undefined;
   let lastSync = Promise.resolve();
   let isSyncQueued = false;
   let isStopped = false;
 
   async function syncNotifications(): Promise<void> {
-    const snapshot = await fetchSnapshot(account.api);
+    const snapshot = await fetchSnapshot(account.api, getLanguage());
     if (isStopped) return;
     const notifications = listNewNotifications(cachedSnapshot, snapshot);
     cachedSnapshot = snapshot;
@@ -61,17 +66,23 @@ export function createLocalNotifier(
   center: NotificationCenter,
 ): Notifier {
   const pushToken = `local-${nanoid()}`;
+  let currentLanguage: Language = DEFAULT_LANGUAGE;
   let stopWatching: (() => void) | undefined;
 
   appStore.sub(sessionStateAtom, () => {
     const session = appStore.get(sessionStateAtom);
     stopWatching?.();
     stopWatching =
-      session.status === 'signedIn' ? watchAccount(session.account, center) : undefined;
+      session.status === 'signedIn'
+        ? watchAccount(session.account, center, () => currentLanguage)
+        : undefined;
   });
 
   return {
-    register: async () => ((await center.requestPermission()) ? { pushToken } : null),
+    async register(language) {
+      currentLanguage = language;
+      return (await center.requestPermission(language)) ? { pushToken } : null;
+    },
     onReceive: center.onReceive,
     dismissAll: center.dismissAll,
   };

@@ -4,7 +4,6 @@ import {
   NOTICE_ROUTING,
   NOTICE_WORDING,
   type NoticeKind,
-  type NotificationPrefs,
 } from '@portal/domain';
 import type { LocalNotification, ScheduledNotification } from './notification-center';
 import type { PatientSnapshot, Snapshot } from './snapshot';
@@ -21,12 +20,12 @@ interface Notice {
 function buildNotifications(
   { kind, id }: Notice,
   patientId: string,
-  prefs: NotificationPrefs,
+  { language, prefs }: Snapshot,
 ): LocalNotification[] {
   const { type, category } = NOTICE_ROUTING[kind];
   if (category !== null && !prefs[category]) return [];
   const data = { type, id, patientId };
-  return [{ ...NOTICE_WORDING[kind], data, channelId: category ?? 'urgent' }];
+  return [{ ...NOTICE_WORDING[language][kind], data, channelId: category ?? 'urgent' }];
 }
 
 function findById<Item extends { id: string }>(items: Item[], id: string): Item | undefined {
@@ -80,7 +79,7 @@ export function listNewNotifications(
     const baseline = previous?.patients.find(({ patientId }) => patientId === patient.patientId);
     if (!baseline) return [];
     return listNewNotices(baseline, patient).flatMap((notice) =>
-      buildNotifications(notice, patient.patientId, current.prefs),
+      buildNotifications(notice, patient.patientId, current),
     );
   });
 }
@@ -95,7 +94,7 @@ export function listScheduledReminders(snapshot: Snapshot, now: Date): Scheduled
     .flatMap(({ appointment: { id, patientId }, reminder }) => {
       const notice: Notice = { kind: `${reminder.kind}_reminder`, id };
       const delayMs = Date.parse(reminder.sendAt) - now.getTime();
-      const notifications = buildNotifications(notice, patientId, snapshot.prefs);
+      const notifications = buildNotifications(notice, patientId, snapshot);
       return notifications.map((notification) => ({ ...notification, delayMs }));
     })
     .filter(({ delayMs }) => delayMs > 0)

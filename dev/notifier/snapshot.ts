@@ -4,6 +4,7 @@ import {
   BroadcastSchema,
   createPageSchema,
   DocumentSchema,
+  type Language,
   MAX_PAGE_SIZE,
   PatientSchema,
   ThreadSchema,
@@ -31,12 +32,12 @@ async function fetchPatientSnapshot(api: ApiClient, patientId: string) {
 }
 
 /** Fetches the toggles and the first page of each list, for every patient of the account. */
-export async function fetchSnapshot(api: ApiClient) {
+export async function fetchSnapshot(api: ApiClient, language: Language) {
   const options = { params: { query: { limit: MAX_PAGE_SIZE } } };
   const [prefs, { items }] = await Promise.all([
     fetchNotificationPrefs(api),
     readResponse(createPageSchema(PatientSchema), api.GET('/patients', options)),
   ]);
   const patients = await Promise.all(items.map(({ id }) => fetchPatientSnapshot(api, id)));
-  return { prefs, patients };
+  return { language, prefs, patients };
 }

@@ -136,12 +136,12 @@ test('a visit leaves no marked value in logs, metrics, pushes, mail or jobs', as
   await runVisit(participants);
   await sendFailingRequests(participants);
 
-  const { title: yourTurnTitle } = NOTICE_WORDING.your_turn;
+  const { title: yourTurnTitle } = NOTICE_WORDING.en.your_turn;
   const channels = [
     ['logs', api.getOutput(), 'request failed'],
     ['metrics', await api.readMetrics(), '/appointments/:id/checkin'],
     ['pushes', JSON.stringify(environment.pushService.batches), yourTurnTitle],
-    ['mail', JSON.stringify(api.sentMails), NOTICE_WORDING.message.title],
+    ['mail', JSON.stringify(api.sentMails), NOTICE_WORDING.en.message.title],
     ['jobs', JSON.stringify(await api.queryRows('table job_payloads')), 'your_turn'],
   ];
   const secrets = [

@@ -1,4 +1,4 @@
-import { ANDROID_CHANNEL_IDS } from '@portal/domain';
+import { ANDROID_CHANNEL_IDS, type Language } from '@portal/domain';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createI18n } from '../src/locales/i18n';
@@ -15,8 +15,9 @@ const FOREGROUND_HANDLER: Notifications.NotificationHandler = {
     }),
 };
 
-async function createAndroidChannels(): Promise<void> {
-  const i18n = createI18n();
+/** For a channel that exists, this changes only its name. */
+async function createAndroidChannels(language: Language): Promise<void> {
+  const i18n = createI18n(language);
   for (const channelId of ANDROID_CHANNEL_IDS) {
     await Notifications.setNotificationChannelAsync(channelId, {
       name: i18n.t(`notifications.labels.${channelId}`),
@@ -27,11 +28,12 @@ async function createAndroidChannels(): Promise<void> {
 
 export interface PhoneNotifier extends Notifier {
   /** Resolves to whether notifications are allowed. It needs no push service. */
-  requestPermission: () => Promise<boolean>;
+  requestPermission: (language: Language) => Promise<boolean>;
 }
 
 export function createPhoneNotifier(): PhoneNotifier {
   let hasPrompted = false;
+  let channelLanguage: Language | undefined;
   let lastDeviceToken: unknown;
   let lastTapId: string | undefined;
 
@@ -39,10 +41,13 @@ export function createPhoneNotifier(): PhoneNotifier {
 
   // Android reports "denied" before its first prompt too, so the status cannot decide whether to
   // prompt. Each launch asks once, and the system shows nothing after a final answer.
-  async function requestPermission(): Promise<boolean> {
-    if (hasPrompted) return (await Notifications.getPermissionsAsync()).granted;
+  async function requestPermission(language: Language): Promise<boolean> {
     // Android 13 and later show no prompt until a channel exists.
-    if (Platform.OS === 'android') await createAndroidChannels();
+    if (Platform.OS === 'android' && language !== channelLanguage) {
+      await createAndroidChannels(language);
+      channelLanguage = language;
+    }
+    if (hasPrompted) return (await Notifications.getPermissionsAsync()).granted;
     hasPrompted = true;
     return (await Notifications.requestPermissionsAsync()).granted;
   }
@@ -51,7 +56,7 @@ export function createPhoneNotifier(): PhoneNotifier {
     requestPermission,
 
     async register() {
-      if (!(await requestPermission())) return null;
+      if (!(await requestPermission(language))) return null;
       // The library reads the project id from `extra.eas.projectId` in the app config.
       const { data: pushToken } = await Notifications.getExpoPushTokenAsync();
       return { pushToken, platform: Platform.OS === 'ios' ? 'ios' : 'android' };

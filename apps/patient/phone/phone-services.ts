@@ -4,10 +4,13 @@ import { createURL } from 'expo-linking';
 import type { AppServices } from '../src/ports/app-services';
 import { phoneAppSwitcher } from './app-switcher';
 import { phoneBiometrics } from './biometrics';
+import { createPhoneCalendar } from './calendar';
 import { phoneCryptography } from './cryptography';
+import { phoneDirections } from './directions';
 import { phoneDocumentViewer } from './document-viewer';
 import { phoneFileSaver } from './file-saver';
 import { phoneIncomingLinks } from './incoming-links';
+import { phoneLocalization } from './localization';
 import { phoneNetworkMonitor } from './network-monitor';
 import { keychainSecretStore } from './secret-store';
 
@@ -22,9 +25,12 @@ export function createPhoneServices(): AppServices {
     secretStore: keychainSecretStore,
     keyValueStore: AsyncStorage,
     cryptography: phoneCryptography,
+    localization: phoneLocalization,
     networkMonitor: phoneNetworkMonitor,
     documentViewer: phoneDocumentViewer,
     fileSaver: phoneFileSaver,
+    directions: phoneDirections,
+    calendar: createPhoneCalendar(),
     biometrics: phoneBiometrics,
     appSwitcher: phoneAppSwitcher,
   };

@@ -60,8 +60,17 @@ export function createViewer(container: HTMLDivElement, onViewChange: (view: Pdf
     signal: new AbortController().signal,
   });
 
+  /** Replaces the label that pdf.js gives each page, which it bundles only in English. */
+  function labelPages(pageLabel: string): void {
+    container.querySelectorAll('.page').forEach((page, index) => {
+      page.removeAttribute('data-l10n-id');
+      page.setAttribute('aria-label', `${pageLabel} ${index + 1}`);
+    });
+  }
+
   /** Rejects when the first page cannot be read. */
-  async function showDocument(pdfDocument: PDFDocumentProxy): Promise<void> {
+  async function showDocument(pdfDocument: PDFDocumentProxy, pageLabel: string): Promise<void> {
+    eventBus.on('pagesinit', () => labelPages(pageLabel));
     viewer.setDocument(pdfDocument);
     linkService.setDocument(pdfDocument);
     await viewer.firstPagePromise;

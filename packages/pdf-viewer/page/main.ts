@@ -16,7 +16,7 @@ const worker = new Worker(URL.createObjectURL(workerBlob));
 worker.addEventListener('error', () => sendEvent({ type: 'failed', reason: 'viewerFailed' }));
 GlobalWorkerOptions.workerPort = worker;
 
-async function openFile(base64: string): Promise<void> {
+async function openFile(base64: string, pageLabel: string): Promise<void> {
   try {
     const loadingTask = getDocument({
       data: toByteArray(base64),
@@ -25,7 +25,7 @@ async function openFile(base64: string): Promise<void> {
       // Warnings can quote the file's content.
       verbosity: VerbosityLevel.ERRORS,
     });
-    await viewer.showDocument(await loadingTask.promise);
+    await viewer.showDocument(await loadingTask.promise, pageLabel);
   } catch (error) {
     const needsPassword = error instanceof Error && error.name === 'PasswordException';
     sendEvent({ type: 'failed', reason: needsPassword ? 'passwordProtected' : 'damaged' });
@@ -47,7 +47,7 @@ subscribeToCommands((command) => {
       chunks.push(command.base64);
       break;
     case 'open':
-      void openFile(chunks.splice(0).join(''));
+      void openFile(chunks.splice(0).join(''), command.pageLabel);
       break;
     case 'zoom':
       viewer.zoomBy(command.factor);

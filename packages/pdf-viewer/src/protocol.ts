@@ -12,7 +12,8 @@ export const ViewerCommandSchema = v.pipe(
   v.parseJson(),
   v.variant('type', [
     v.object({ type: v.literal('appendChunk'), base64: v.string() }),
-    v.object({ type: v.literal('open') }),
+    // Screen readers speak `pageLabel` before each page's number.
+    v.object({ type: v.literal('open'), pageLabel: v.string() }),
     v.object({ type: v.literal('zoom'), factor: v.number() }),
   ]),
 );

@@ -50,7 +50,7 @@ export function expectMessagesReceived(threads) {
 
 export function expectRemindersPushed(pushService, visits) {
   const remindedIds = [...pushService.messagesByTicketId.values()]
-    .filter(({ title }) => title === NOTICE_WORDING.appointment_reminder.title)
+    .filter(({ title }) => title === NOTICE_WORDING.en.appointment_reminder.title)
     .map(({ data }) => data.id);
   expect([...new Set(remindedIds)].toSorted()).toEqual(listIds(visits).toSorted());
 }

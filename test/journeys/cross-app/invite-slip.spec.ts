@@ -74,6 +74,22 @@ test('the slip prints alone on one page, with markup as text', async ({ desk, cl
   await expect(desk.page.getByRole('navigation')).toBeHidden();
 });
 
+for (const { option, expectedTitles } of [
+  { option: 'Spanish', expectedTitles: [/^Invitación/] },
+  { option: 'Both', expectedTitles: [/^Patient Portal invite/, /^Invitación/] },
+]) {
+  test(`the slip language ${option} prints on one page`, async ({ desk, clinic }) => {
+    const lastName = 'Fernández de Córdoba y Álvarez de Toledo Montenegro';
+    const slip = await issueSlip(desk, await createChart(clinic, { lastName }));
+
+    await desk.getText(option).click();
+
+    await expect(slip.getByRole('heading')).toHaveText(expectedTitles);
+    await expectAccessibleScreen(desk.page, `invite-slip-${option}`);
+    expect(await countPrintedPages(desk.page)).toBe(1);
+  });
+}
+
 test('several slips print one to a page', async ({ desk, clinic }) => {
   const slip = await issueSlip(desk, await createChart(clinic));
   await desk.page.emulateMedia({ media: 'print' });

@@ -14,6 +14,7 @@ import {
 import { buildStaffMember, buildUpdate } from '../support/practices';
 import { ACCOUNT_CASES } from './account-cases';
 import { BULK_INVITE_CASES } from './bulk-invite-cases';
+import { REPORT_CASES } from './report-cases';
 import {
   buildChartRequest,
   buildDayCancellationRequest,
@@ -39,7 +40,9 @@ import {
   defineClosedVisitRequest,
   defineVisitRequest,
 } from './case-builders';
+import { EARLIER_TIME_CASES } from './earlier-time-cases';
 import { IMPORT_CASES } from './import-cases';
+import { QUEUE_CASES } from './queue-cases';
 import { TWO_STEP_CASES } from './two-step-cases';
 import { MARKED_DEMOGRAPHICS, MARKER } from './victim';
 
@@ -126,9 +129,12 @@ export const ACCESS_CASES = {
     },
   ),
   ...defineSessionCases('/staff/auth', ({ manager }) => manager.session.user),
+  ...QUEUE_CASES,
   ...TWO_STEP_CASES,
   ...IMPORT_CASES,
   ...BULK_INVITE_CASES,
+  ...REPORT_CASES,
+  ...EARLIER_TIME_CASES,
 
   // Patients
   'GET /patients': defineAccountCase(),
@@ -173,6 +179,7 @@ export const ACCESS_CASES = {
     () => ({ body: { pushToken: `ExponentPushToken[${randomUUID()}]`, platform: 'ios' } }),
     NO_PATIENT_DATA,
   ),
+  'PUT /account/language': defineAccountCase(() => ({ body: { language: 'en' } }), NO_PATIENT_DATA),
   'GET /notification-prefs': defineAccountCase(buildEmptyRequest, NO_PATIENT_DATA),
   'PATCH /notification-prefs': defineAccountCase(() => ({ body: { alerts: false } })),
 
@@ -182,6 +189,14 @@ export const ACCESS_CASES = {
   'GET /grants': definePatientCase(buildOwnRecordRequest),
   'DELETE /grants/{id}': defineOwnRecordItemCase(buildOwnRecordRequest),
   'GET /home': definePatientCase(buildPatientQuery),
+
+  // Family
+  'GET /family': defineAccountCase(),
+  'PATCH /demographics/{patientId}': definePatientCase(async ({ account, patientId }) => {
+    const { version } = await account.get(`/demographics/${patientId}`);
+    const insurance = { insurer: 'Empire Care', memberId: `EC-${version}` };
+    return { params: { patientId }, body: { insurance, expectedVersion: version } };
+  }),
 
   // Providers
   'GET /providers': defineAccountCase(buildEmptyRequest, NO_PATIENT_DATA),

@@ -110,7 +110,7 @@ describe('a change in the source', () => {
     expect(await schedule.importRows({ start: MONDAY })).toEqual(buildResult({ updated: 1 }));
 
     expect(await schedule.listVisits()).toMatchObject([{ id: visit.id, startsAt: MONDAY }]);
-    expect(await device.receiveTitles()).toEqual([NOTICE_WORDING.appointment_moved.title]);
+    expect(await device.receiveTitles()).toEqual([NOTICE_WORDING.en.appointment_moved.title]);
   });
 
   test('moves the reminders', async ({ api, schedule, visit }) => {
@@ -130,7 +130,7 @@ describe('a change in the source', () => {
     expect(await schedule.listVisits()).toMatchObject([
       { id: visit.id, status: 'cancelled', cancelCause: 'practice' },
     ]);
-    expect(await device.receiveTitles()).toEqual([NOTICE_WORDING.appointment_cancelled.title]);
+    expect(await device.receiveTitles()).toEqual([NOTICE_WORDING.en.appointment_cancelled.title]);
   });
 
   test('is audited like the action in the console', async ({ clinic, schedule }) => {

@@ -60,6 +60,7 @@ describe('lists', () => {
     await sendStaffMessage(clinic.staff, account.threadId, 'Yes');
 
     expect((await getThread(clinic, account)).lastMessage).toEqual({
+      kind: 'text',
       sender: 'staff',
       body: 'Yes',
     });

@@ -36,7 +36,7 @@ test('a thread shows its last message', async ({ clinic, account }) => {
   const { sentAt } = await sendStaffMessage(clinic.staff, account.threadId, 'Yes, until 5.');
 
   expect(await getThread(account)).toMatchObject({
-    lastMessage: { sender: 'staff', body: 'Yes, until 5.' },
+    lastMessage: { sender: 'staff', kind: 'text', body: 'Yes, until 5.' },
     lastMessageAt: sentAt,
   });
 });

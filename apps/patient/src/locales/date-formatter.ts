@@ -1,4 +1,4 @@
-import { addDays, splitPlainDate, toWallTime } from '@portal/domain';
+import { addDays, DATE_LOCALES, type Language, splitPlainDate, toWallTime } from '@portal/domain';
 import type { TFunction } from 'i18next';
 
 const DATE_STYLES = {
@@ -17,12 +17,12 @@ const DATE_STYLES = {
 const formattersByKey = new Map<string, Intl.DateTimeFormat>();
 
 /** Every method takes the practice's time zone, so that the device's zone never matters. */
-export function createDateFormatter(language: string, t: TFunction, now: Date) {
+export function createDateFormatter(language: Language, t: TFunction, now: Date) {
   function formatInstant(style: keyof typeof DATE_STYLES, instant: string, timeZone: string) {
     const key = `${language} ${style} ${timeZone}`;
     const formatter =
       formattersByKey.get(key) ??
-      new Intl.DateTimeFormat(language, { ...DATE_STYLES[style], timeZone });
+      new Intl.DateTimeFormat(DATE_LOCALES[language], { ...DATE_STYLES[style], timeZone });
     formattersByKey.set(key, formatter);
     // ICU versions disagree on the kind of space before AM and PM.
     return formatter.format(new Date(instant)).replace(/\s/g, ' ');
@@ -36,7 +36,9 @@ export function createDateFormatter(language: string, t: TFunction, now: Date) {
     if (date === addDays(today, 1)) return t('dates.tomorrow');
     if (date === addDays(today, -1)) return t('dates.yesterday');
     const isThisYear = splitPlainDate(date).year === splitPlainDate(today).year;
-    return formatInstant(isThisYear ? style : `${style}WithYear`, instant, timeZone);
+    const day = formatInstant(isThisYear ? style : `${style}WithYear`, instant, timeZone);
+    // Intl writes Spanish weekdays in lowercase, and a day usually starts its line.
+    return day.charAt(0).toUpperCase() + day.slice(1);
   }
 
   return {

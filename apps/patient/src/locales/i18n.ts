@@ -1,20 +1,25 @@
+import type { Language } from '@portal/domain';
 import { createInstance, type i18n } from 'i18next';
-import * as english from './en';
+import { CATALOGS } from './catalogs';
+import { formatSpanishDay, formatSpanishTime } from './spanish-articles';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof english };
+    resources: { translation: typeof CATALOGS.en };
   }
 }
 
-export function createI18n(): i18n {
+export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
-    lng: 'en',
-    resources: { en: { translation: { ...english } } },
+    // Hermes has no Intl.PluralRules. i18next then uses its one/other rule, which fits both languages.
+    lng: language,
+    resources: { en: { translation: CATALOGS.en }, es: { translation: CATALOGS.es } },
     initAsync: false,
     // React escapes text itself.
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.add('spanishDay', formatSpanishDay);
+  instance.services.formatter?.add('spanishTime', formatSpanishTime);
   return instance;
 }

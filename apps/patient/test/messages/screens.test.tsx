@@ -50,7 +50,7 @@ function setLastVisibleRow(index) {
 
 describe('Messages', () => {
   test('a row speaks its practice, unread count, time and last line', async () => {
-    const lastMessage = { sender: 'staff', body: 'Her form\nis ready' };
+    const lastMessage = { sender: 'staff', kind: 'text', body: 'Her form\nis ready' };
     mockThread([], { lastMessage, lastMessageAt: NOW, unreadCount: 2 });
     await renderSignedIn('messages');
     const name = 'Riverside Family Clinic, 2 unread, Today, 9:00 AM EST, Her form is ready';
@@ -214,7 +214,10 @@ describe('unsent messages', () => {
   });
 
   test('a thread first opened offline says that its history is missing', async () => {
-    mockThread([], { lastMessage: { sender: 'staff', body: 'Reply 1' }, lastMessageAt: NOW });
+    mockThread([], {
+      lastMessage: { sender: 'staff', kind: 'text', body: 'Reply 1' },
+      lastMessageAt: NOW,
+    });
     const { networkMonitor } = await renderSignedIn('messages');
     await screen.findByText('Reply 1');
     await act(async () => networkMonitor.setOnline(false));
@@ -296,7 +299,7 @@ describe('live sync', () => {
   test('the thread list removes a retracted reply from a closed thread', async () => {
     const { services } = await openThread([buildMessage(1), buildMessage(2)]);
     await pressControl('Back');
-    const lastMessage = { sender: 'staff', body: 'Reply 2' };
+    const lastMessage = { sender: 'staff', kind: 'text', body: 'Reply 2' };
     mockRoute('get', '/threads', buildPage([{ ...THREAD, lastMessage, retractedSequences: [1] }]));
     await pressControl(/^Messages/);
     await screen.findByText('Reply 2');

@@ -31,11 +31,12 @@ const UNREAD_THREAD = {
   ...THREAD,
   unreadCount: 1,
   lastMessageAt: NOW,
-  lastMessage: { sender: 'staff', body: 'Hello' },
+  lastMessage: { sender: 'staff', kind: 'text', body: 'Hello' },
 };
 
 function buildSnapshot(lists = {}, prefs = {}, patientIds = [MAYA.id]) {
   return {
+    language: 'en',
     prefs: { ...DEFAULT_PREFS, ...prefs },
     patients: patientIds.map((patientId) => ({ patientId, ...EMPTY_LISTS, ...lists })),
   };
@@ -63,6 +64,12 @@ describe('reminders', () => {
   test('follow the toggles', () => {
     const appointment = buildAppointment(100 * HOUR_MS);
     expect(listDelayHours(appointment, { appointments: false })).toEqual([28, 99.5]);
+  });
+
+  test("use the app's language", () => {
+    const snapshot = buildSnapshot({ appointments: [buildAppointment(HOUR_MS)] });
+    const [reminder] = listScheduledReminders({ ...snapshot, language: 'es' }, new Date(NOW));
+    expect(reminder.title).toBe('Ya puede registrar su llegada');
   });
 
   test('are not scheduled for a cancelled visit', () => {

@@ -122,14 +122,23 @@ describe('phone notifier', () => {
       channelCount = Notifications.setNotificationChannelAsync.mock.calls.length;
       return { granted: true };
     });
-    await services.notifier.register();
+    await services.notifier.register('en');
     expect(channelCount).toBe(Platform.select({ android: 7, ios: 0 }));
+  });
+
+  test('Android renames its channels when the language changes', async () => {
+    await services.notifier.register('en');
+    await services.notifier.register('es');
+    const names = Notifications.setNotificationChannelAsync.mock.calls
+      .filter(([channelId]) => channelId === 'messages')
+      .map(([, { name }]) => name);
+    expect(names).toEqual(Platform.select({ android: ['Messages', 'Mensajes'], ios: [] }));
   });
 
   test('a launch prompts only once', async () => {
     device.isPermissionGranted = false;
-    await services.notifier.register();
-    await services.notifier.register();
+    await services.notifier.register('en');
+    await services.notifier.register('en');
     expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 

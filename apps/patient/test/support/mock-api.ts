@@ -36,7 +36,11 @@ function createHandler(method, path, result, receivedRequests = []) {
 export const mockApi = setupServer(
   createHandler('get', '/patients', buildPage([MAYA])),
   createHandler('get', '/account', { email: 'elena@example.com', isEmailVerified: true }),
+  createHandler('put', '/account/language', new HttpResponse(null, { status: 204 })),
   createHandler('get', '/home', EMPTY_HOME),
+  createHandler('get', '/appointments/:id/earlier-times', { isWaiting: false, offers: [] }),
+  createHandler('get', '/queue', { visits: [] }),
+  createHandler('get', '/family', { members: [], visits: [], charts: [] }),
   createHandler('get', '/notification-prefs', DEFAULT_PREFS),
   createHandler('get', '/discount-card/:patientId', createProblemResponse('not_found')),
   ...['/appointments', '/broadcasts', '/documents', '/providers', '/threads'].map((path) =>

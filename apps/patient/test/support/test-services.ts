@@ -63,6 +63,11 @@ export function createTestServices(overrides = {}) {
     secretStore: createMemoryStore(),
     keyValueStore: createMemoryStore(),
     cryptography: nodeCryptography,
+    localization: {
+      getLanguageTags: () => ['en-US'],
+      subscribe: () => () => undefined,
+      preferenceStore: createMemoryStore(),
+    },
     networkMonitor: createNetworkMonitor(),
     fileSaver: { target: 'shareSheet' },
     ...overrides,

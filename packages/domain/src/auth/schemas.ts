@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { EmailSchema } from '../fields/contact';
 import { failWith } from '../fields/field-errors';
 import { createRequiredTextSchema, StorableStringSchema } from '../fields/text';
+import { LanguageSchema } from '../languages/language';
 import { InviteCodeSchema } from '../patients/invite-code';
 import { TwoStepCodeSchema } from '../two-step/code';
 
@@ -40,7 +41,10 @@ export const SignUpSchema = v.object({
 });
 export type SignUp = v.InferOutput<typeof SignUpSchema>;
 
-export const SignUpCodeRequestSchema = v.pick(SignUpSchema, ['email', 'inviteCode']);
+export const SignUpCodeRequestSchema = v.object({
+  ...v.pick(SignUpSchema, ['email', 'inviteCode']).entries,
+  language: v.optional(v.pipe(LanguageSchema, v.description('The language of the mailed code.'))),
+});
 export type SignUpCodeRequest = v.InferOutput<typeof SignUpCodeRequestSchema>;
 
 export const PasswordChangeSchema = v.object({

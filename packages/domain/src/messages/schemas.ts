@@ -66,7 +66,7 @@ export const ThreadBaseSchema = v.object({
   patientId: v.string(),
   practiceId: v.string(),
   lastMessageAt: v.nullable(InstantSchema),
-  lastMessage: v.nullable(v.object({ sender: v.picklist(MESSAGE_SENDERS), body: v.string() })),
+  lastMessage: v.nullable(v.pick(MessageSchema, ['sender', 'kind', 'body'])),
   unreadCount: v.number(),
 });
 

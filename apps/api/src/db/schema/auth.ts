@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE, LANGUAGES } from '@portal/domain';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -23,6 +24,7 @@ export const accounts = pgTable(
     email: text().notNull(),
     emailVerifiedAt: instant(),
     passwordHash: text().notNull(),
+    language: text({ enum: LANGUAGES }).notNull().default(DEFAULT_LANGUAGE),
     createdAt: instant().notNull(),
     /** The row of a deleted account remains, so that the audit trail can still name it. */
     deletedAt: instant(),
@@ -33,6 +35,7 @@ export const accounts = pgTable(
       .on(table.email, table.kind, sql`(${table.emailVerifiedAt} is null)`)
       .where(sql`${table.deletedAt} is null`),
     check('accounts_kind', isOneOf(table.kind, ACCOUNT_KINDS)),
+    check('accounts_language', isOneOf(table.language, LANGUAGES)),
     check('accounts_email_lowercase', sql`${table.email} = lower(${table.email})`),
   ],
 );

@@ -4,11 +4,11 @@ import type { JobContext } from '../../jobs/job-context';
 import { enqueueJobs } from '../../jobs/queue';
 import { getAccount } from '../auth/accounts';
 import { JOB_PRIORITIES } from '../notifications/job-priorities';
-import { ACCOUNT_MAIL_WORDING, type AccountMailKind, buildAccountMail } from './mail-wording';
+import { type AccountMailKind, buildAccountMail, isAccountMailKind } from './mail-wording';
 
 export const AccountMailSchema = v.object({
   accountId: v.string(),
-  kind: v.custom<AccountMailKind>((kind) => Object.hasOwn(ACCOUNT_MAIL_WORDING, String(kind))),
+  kind: v.custom<AccountMailKind>(isAccountMailKind),
   /** A verified address that the account no longer has. */
   formerEmail: v.optional(v.string()),
 });
@@ -24,6 +24,7 @@ export async function sendAccountMail(
   { db, mailer }: JobContext,
   { accountId, kind, formerEmail }: AccountMail,
 ): Promise<void> {
-  const { email, emailVerifiedAt } = await getAccount(db, accountId);
-  if (emailVerifiedAt !== null) await mailer.sendMail(buildAccountMail(formerEmail ?? email, kind));
+  const { email, emailVerifiedAt, language } = await getAccount(db, accountId);
+  if (emailVerifiedAt === null) return;
+  await mailer.sendMail(buildAccountMail(formerEmail ?? email, language, kind));
 }

@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
+  LanguageSchema,
   MINUTE_MS,
 } from '@portal/domain';
 import { and, eq, gt } from 'drizzle-orm';
@@ -16,6 +17,7 @@ import { ApiError } from '../../http/api-error';
 import type { JobContext } from '../../jobs/job-context';
 import { enqueueJobs } from '../../jobs/queue';
 import type { Services } from '../../services';
+import { getAccount } from '../auth/accounts';
 import { hashPassword, verifyPassword } from '../auth/passwords';
 import { JOB_PRIORITIES } from '../notifications/job-priorities';
 import { buildCodeMail } from './mail-wording';
@@ -28,6 +30,8 @@ export const EmailCodeJobSchema = v.object({
   accountId: v.optional(v.string()),
   purpose: v.picklist(CODE_PURPOSES),
   email: v.string(),
+  /** Defaults to the account's language. */
+  language: v.optional(LanguageSchema),
   sendBefore: v.string(),
 });
 type EmailCodeJob = v.InferOutput<typeof EmailCodeJobSchema>;
@@ -48,7 +52,7 @@ export function enqueueEmailCode(db: Database, target: CodeTarget, now: Date): P
 /** The job creates the code, so that only its hash is ever stored. It replaces an earlier code. */
 export async function sendEmailCode(
   { db, mailer, now }: JobContext,
-  { accountId, purpose, email, sendBefore }: EmailCodeJob,
+  { accountId, purpose, email, language, sendBefore }: EmailCodeJob,
 ): Promise<void> {
   if (accountId === undefined || now.toISOString() >= sendBefore) return;
   const code = createCode();
@@ -63,7 +67,8 @@ export async function sendEmailCode(
       target: [emailCodes.accountId, emailCodes.purpose, emailCodes.email],
       set: values,
     });
-  await mailer.sendMail(buildCodeMail(email, purpose, formatInviteCode(code)));
+  const mailLanguage = language ?? (await getAccount(db, accountId)).language;
+  await mailer.sendMail(buildCodeMail(email, mailLanguage, purpose, formatInviteCode(code)));
 }
 
 /** The rate-limited step. It leaves the code usable until `consumeEmailCode` commits. */

@@ -1,4 +1,5 @@
 import {
+  AccountLanguageSchema,
   AccountProfileSchema,
   createPageSchema,
   EmailChangeSchema,
@@ -26,6 +27,7 @@ import {
   requestEmailChange,
   requestEmailVerification,
 } from './email-address';
+import { setAccountLanguage } from './language';
 import { completePasswordReset, requestPasswordReset } from './reset-password';
 
 function defineResetRoutes(kind: AccountKind, pathPrefix: string): Route[] {
@@ -112,6 +114,14 @@ function defineAccountRoutes(access: AccessPolicy<AccountScope>, pathPrefix: str
 export const patientAccountRoutes = [
   ...defineResetRoutes('patient', '/auth'),
   ...defineAccountRoutes(accountAccess, '/account'),
+  defineRoute({
+    method: 'PUT',
+    path: '/account/language',
+    summary: 'Set the language of your pushes and mail',
+    access: accountAccess,
+    body: AccountLanguageSchema,
+    handle: ({ db }, { scope, body }) => setAccountLanguage(db, scope, body.language),
+  }),
   defineRoute({
     method: 'POST',
     path: '/account/password',

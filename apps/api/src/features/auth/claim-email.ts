@@ -1,4 +1,4 @@
-import type { SignUp, SignUpCodeRequest } from '@portal/domain';
+import { DEFAULT_LANGUAGE, type SignUp, type SignUpCodeRequest } from '@portal/domain';
 import type { Services } from '../../services';
 import { enqueueAccountMail } from '../account/account-mail';
 import { enqueueEmailCode, type StoredEmailCode, verifyEmailCode } from '../account/email-codes';
@@ -13,7 +13,7 @@ type ClaimServices = Pick<Services, 'db' | 'clock' | 'guessLimiter' | 'hashInvit
 
 export async function requestSignUpCode(
   services: ClaimServices,
-  { email, inviteCode }: SignUpCodeRequest,
+  { email, inviteCode, language = DEFAULT_LANGUAGE }: SignUpCodeRequest,
   clientAddress: string,
 ): Promise<void> {
   const { db } = services;
@@ -24,7 +24,8 @@ export async function requestSignUpCode(
 
   const { verifiedId, unverifiedId } = await findEmailHolders(db, 'patient', email);
   if (verifiedId === undefined) {
-    await enqueueEmailCode(db, { accountId: unverifiedId, purpose: 'claim_email', email }, now);
+    const target = { accountId: unverifiedId, purpose: 'claim_email', email, language } as const;
+    await enqueueEmailCode(db, target, now);
   } else {
     await enqueueAccountMail(db, { accountId: verifiedId, kind: 'sign_up_repeated' });
   }

@@ -1,4 +1,4 @@
-import type { Message, NewReply } from '@portal/domain';
+import { AUTOMATIC_MESSAGE_WORDING, type Message, type NewReply } from '@portal/domain';
 import { eq } from 'drizzle-orm';
 import { assertSubscribed } from '../../access/license';
 import type { ChartScope } from '../../access/scopes';
@@ -15,7 +15,7 @@ import { appendMessage } from './append-message';
 import { findOwnMessage, getSenderSide } from './message-queries';
 import { assertNoUnseenMessage } from './unseen-messages';
 
-const YOUR_TURN_TEXT = "It's your turn. Please come to the front desk.";
+const YOUR_TURN_TEXT = AUTOMATIC_MESSAGE_WORDING.en.your_turn;
 
 /** Call it after the commit. */
 export function publishMessage(

@@ -24,6 +24,9 @@ export const mostRecentFirst = defineKeyset(
   [threads.id, 'text'],
 );
 
+const previewKind = sql`
+  case when ${lastMessages.retractedAt} is null then ${lastMessages.kind} else 'retracted' end`;
+
 const previewBody = sql`
   case when ${lastMessages.retractedAt} is null
   then ${lastMessages.body} else ${RETRACTED_MESSAGE_BODY} end`;
@@ -34,7 +37,8 @@ export const threadColumns = {
   lastMessageAt: threads.lastMessageAt,
   lastMessage: sql<Thread['lastMessage']>`
     case when ${lastMessages.id} is not null
-    then json_build_object('sender', ${lastMessages.sender}, 'body', ${previewBody}) end`,
+    then json_build_object(
+      'sender', ${lastMessages.sender}, 'kind', ${previewKind}, 'body', ${previewBody}) end`,
 };
 
 /** For the current row of `threads`. */

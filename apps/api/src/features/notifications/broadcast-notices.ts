@@ -121,5 +121,5 @@ export async function sendBroadcastMail(
   if (retractedAt !== null || (expiresAt !== null && new Date(expiresAt) <= now)) return;
   const filter = and(grantFilter, eq(grants.accountId, accountId));
   const [recipient] = await selectMailRecipients(db, kind, now, filter);
-  if (recipient) await mailer.sendMail(buildNoticeMail(kind, recipient.email, patientAppUrl));
+  if (recipient) await mailer.sendMail(buildNoticeMail(kind, recipient, patientAppUrl));
 }

@@ -54,6 +54,6 @@ export async function sendChartNoticeMail(
   const filter = and(getGrantFilter(notice), eq(grants.accountId, accountId));
   const [recipient] = await selectMailRecipients(db, notice.kind, now, filter);
   if (recipient && (await claimMailAttempt(context, mail))) {
-    await mailer.sendMail(buildNoticeMail(notice.kind, recipient.email, patientAppUrl));
+    await mailer.sendMail(buildNoticeMail(notice.kind, recipient, patientAppUrl));
   }
 }

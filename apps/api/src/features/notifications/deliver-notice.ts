@@ -30,9 +30,9 @@ export async function deliverNotice(context: JobContext, delivery: Delivery): Pr
   );
   const recipients = await selectRecipients(db, kind, now, and(recipientFilter, hasNoTicket));
   const { type, category } = NOTICE_ROUTING[kind];
-  const pushes = recipients.map<Push>(({ pushToken, patientId }) => ({
+  const pushes = recipients.map<Push>(({ pushToken, patientId, language }) => ({
     pushToken,
-    ...NOTICE_WORDING[kind],
+    ...NOTICE_WORDING[language][kind],
     data: { type, id, patientId },
     channelId: category ?? 'urgent',
     ttlSeconds,

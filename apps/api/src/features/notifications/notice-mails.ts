@@ -1,4 +1,4 @@
-import { NOTICE_WORDING, type NoticeKind } from '@portal/domain';
+import { type Language, NOTICE_WORDING, type NoticeKind } from '@portal/domain';
 import { and, not, type SQL } from 'drizzle-orm';
 import { noticeMails } from '../../db/schema/notifications';
 import type { JobContext } from '../../jobs/job-context';
@@ -40,7 +40,11 @@ export async function enqueueNoticeMails(
 }
 
 /** The link is the same for everyone, so it identifies no patient or item. */
-export function buildNoticeMail(kind: NoticeKind, email: string, patientAppUrl: string): Mail {
-  const { title, body } = NOTICE_WORDING[kind];
+export function buildNoticeMail(
+  kind: NoticeKind,
+  { email, language }: { email: string; language: Language },
+  patientAppUrl: string,
+): Mail {
+  const { title, body } = NOTICE_WORDING[language][kind];
   return { to: email, subject: title, text: `${body}\n\n${patientAppUrl}` };
 }

@@ -34,9 +34,11 @@ export function selectRecipients(
       sessionId: devices.sessionId,
       pushToken: devices.pushToken,
       patientId: grants.patientId,
+      language: accounts.language,
     })
     .from(grants)
     .innerJoin(practices, eq(practices.id, grants.practiceId))
+    .innerJoin(accounts, eq(accounts.id, grants.accountId))
     .innerJoin(sessions, eq(sessions.accountId, grants.accountId))
     .innerJoin(devices, eq(devices.sessionId, sessions.id))
     .leftJoin(notificationPrefs, eq(notificationPrefs.accountId, grants.accountId))
@@ -52,7 +54,11 @@ export function selectMailRecipients(
   filter: SQL | undefined,
 ) {
   return db
-    .selectDistinct({ accountId: grants.accountId, email: accounts.email })
+    .selectDistinct({
+      accountId: grants.accountId,
+      email: accounts.email,
+      language: accounts.language,
+    })
     .from(grants)
     .innerJoin(practices, eq(practices.id, grants.practiceId))
     .innerJoin(accounts, eq(accounts.id, grants.accountId))

@@ -2,15 +2,20 @@ import { Alert, Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import type { InviteBatch } from '@portal/domain';
 import { Printer } from 'lucide-react';
+import { useState } from 'react';
 import { ignoreRepeatClick } from '../../ui/ignore-repeat-click';
 import { Printout } from '../../ui/printout';
 import { formatCount } from '../../wording/format-count';
 import { InviteSlip } from '../patients/invite-slip';
+import { type SlipLanguage, SlipLanguageControl } from '../patients/slip-language-control';
 
 /** Holds the only copy of the codes, so only Done closes it. */
 export function IssuedSlips({ batch, onClose }: { batch: InviteBatch; onClose: () => void }) {
   useWindowEvent('beforeunload', (event) => event.preventDefault());
-  const slips = batch.slips.map((slip) => <InviteSlip key={slip.chart.id} {...slip} />);
+  const [slipLanguage, setSlipLanguage] = useState<SlipLanguage>('en');
+  const slips = batch.slips.map((slip) => (
+    <InviteSlip key={slip.chart.id} {...slip} slipLanguage={slipLanguage} />
+  ));
   return (
     <Modal
       opened
@@ -21,6 +26,7 @@ export function IssuedSlips({ batch, onClose }: { batch: InviteBatch; onClose: (
       onClose={onClose}
     >
       <Stack>
+        <SlipLanguageControl value={slipLanguage} onChange={setSlipLanguage} />
         {slips[0]}
         <Printout>{slips}</Printout>
         {batch.remainingCount > 0 && (

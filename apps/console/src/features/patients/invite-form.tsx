@@ -11,6 +11,7 @@ import {
   RELATIONSHIPS,
 } from '@portal/domain';
 import { Printer } from 'lucide-react';
+import { useState } from 'react';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useStaff } from '../../session/staff-context';
@@ -20,11 +21,14 @@ import { Printout } from '../../ui/printout';
 import { useDateFormatter } from '../../wording/use-date-formatter';
 import { InviteSlip, type InviteSlipProps } from './invite-slip';
 import { RELATIONSHIP_LABELS } from './relationship-labels';
+import { type SlipLanguage, SlipLanguageControl } from './slip-language-control';
 
-function IssuedInvite(slipProps: InviteSlipProps) {
-  const slip = <InviteSlip {...slipProps} />;
+function IssuedInvite(slipProps: Omit<InviteSlipProps, 'slipLanguage'>) {
+  const [slipLanguage, setSlipLanguage] = useState<SlipLanguage>('en');
+  const slip = <InviteSlip {...slipProps} slipLanguage={slipLanguage} />;
   return (
     <Stack>
+      <SlipLanguageControl value={slipLanguage} onChange={setSlipLanguage} />
       {slip}
       <Printout>{slip}</Printout>
       <Group gap="xs">

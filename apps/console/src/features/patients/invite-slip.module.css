@@ -14,6 +14,10 @@
 
   @media print {
     font-size: 13pt;
+
+    &[data-language='both'] {
+      font-size: 11pt;
+    }
   }
 }
 
@@ -39,6 +43,17 @@
   font-size: 2.4em;
   font-weight: 700;
   letter-spacing: 0.06em;
+}
+
+.translation + .translation {
+  margin-top: 0.5em;
+}
+
+.columns {
+  display: grid;
+  grid-auto-columns: 1fr;
+  grid-auto-flow: column;
+  gap: 1.5em;
 }
 
 .steps {

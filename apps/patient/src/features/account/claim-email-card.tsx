@@ -1,6 +1,7 @@
 import type { SignUp } from '@portal/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../locales/language-context';
 import { useServices } from '../../session/services-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -17,13 +18,14 @@ interface ClaimEmailCardProps {
 /** Continues a sign-up that was refused because another account has its address. */
 export function ClaimEmailCard({ getValues, signUp }: ClaimEmailCardProps) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const { auth } = useServices();
   const [values, setValues] = useState<SignUp>();
   const closeDialog = () => setValues(undefined);
 
   async function sendCode(): Promise<void> {
     const { email, password, inviteCode } = getValues();
-    await auth.requestSignUpCode({ email, inviteCode });
+    await auth.requestSignUpCode({ email, inviteCode, language });
     setValues({ email, password, inviteCode });
   }
 

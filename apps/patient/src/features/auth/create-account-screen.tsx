@@ -9,6 +9,7 @@ import { useServices } from '../../session/services-context';
 import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { ClaimEmailCard } from '../account/claim-email-card';
+import { LanguageSwitch } from '../language/language-switch';
 import { InviteCodeField } from '../patients/invite-code-field';
 import { useInviteLink } from '../patients/invite-link';
 import { AuthErrorNotice } from './auth-error-notice';
@@ -61,6 +62,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
         <Button label={t('auth.createAccount')} isBusy={isSubmitting} onPress={submit} />
         <Button variant="plain" label={t('auth.haveAccount')} onPress={openSignIn} />
         {isEmailTaken && <ClaimEmailCard getValues={() => form.getValues()} signUp={signUp} />}
+        <LanguageSwitch />
       </ScrollContent>
     </Screen>
   );

@@ -2,23 +2,27 @@ import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/stack';
+import { Column, Row, SplitRow } from '../../ui/stack';
 import { Heading, Text } from '../../ui/text';
 import { createThemedStyles, radius, spacing } from '../../ui/theme';
+import { LanguageSwitch } from '../language/language-switch';
 
 export function WelcomeHeading() {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Column gap="xs" style={styles.container}>
-      <Row style={styles.brand}>
-        <View style={styles.logo}>
-          <Icon source={CalendarHeart} color="onFill" size={28} />
-        </View>
-        <Text variant="title" color="primary">
-          {t('common.appName')}
-        </Text>
-      </Row>
+      <SplitRow style={styles.brand}>
+        <Row style={styles.name}>
+          <View style={styles.logo}>
+            <Icon source={CalendarHeart} color="onFill" size={28} />
+          </View>
+          <Text variant="title" color="primary">
+            {t('common.appName')}
+          </Text>
+        </Row>
+        <LanguageSwitch />
+      </SplitRow>
       <Heading level={1} variant="display">
         {t('auth.welcome')}
       </Heading>
@@ -30,5 +34,6 @@ export function WelcomeHeading() {
 const useStyles = createThemedStyles((colors) => ({
   container: { paddingTop: spacing.xxl, paddingBottom: spacing.sm },
   brand: { marginBottom: spacing.xl },
+  name: { flexShrink: 1 },
   logo: { padding: 10, borderRadius: radius.control, backgroundColor: colors.primary },
 }));

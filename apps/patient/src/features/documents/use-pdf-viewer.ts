@@ -7,6 +7,7 @@ import {
 } from '@portal/pdf-viewer';
 import { fromByteArray } from 'base64-js';
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import type { PdfFrameHandle } from '../../ports/document-viewer';
 import { useServices } from '../../session/services-context';
@@ -22,6 +23,7 @@ type ViewerState =
 
 /** The app's side of the viewer protocol. Unmount the frame while `state.status` is `failed`. */
 export function usePdfViewer(bytes: Uint8Array) {
+  const { t } = useTranslation();
   const { openExternally } = useServices().documentViewer;
   const frameRef = useRef<PdfFrameHandle>(null);
   const [state, setState] = useState<ViewerState>({ status: 'starting' });
@@ -35,7 +37,7 @@ export function usePdfViewer(bytes: Uint8Array) {
       const base64 = fromByteArray(bytes.subarray(offset, offset + CHUNK_BYTES));
       sendCommand({ type: 'appendChunk', base64 });
     }
-    sendCommand({ type: 'open' });
+    sendCommand({ type: 'open', pageLabel: t('documents.page') });
   }
 
   function openLink(url: string): void {

@@ -1,7 +1,8 @@
-import type { Message, Practice } from '@portal/domain';
+import { localizeMessageBody, type Message, type Practice } from '@portal/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../locales/language-context';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { getSenderName, isOwnMessage } from './delivered-message';
@@ -24,12 +25,14 @@ interface NewMessageAnnouncerProps {
 /** Speaks the newest incoming message, unless it was already there at the first render. */
 export function NewMessageAnnouncer({ messages, practice }: NewMessageAnnouncerProps) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const [initialSequence] = useState(messages[0]?.sequence ?? 0);
   const incoming = messages.find((message) => !isOwnMessage(message));
   if (!incoming || incoming.sequence <= initialSequence) return null;
 
   const sender = getSenderName(t, incoming, practice);
-  const text = t('messages.newMessageSpoken', { sender, body: incoming.body });
+  const body = localizeMessageBody(incoming, language);
+  const text = t('messages.newMessageSpoken', { sender, body });
   return <Announcement key={incoming.id} text={text} />;
 }
 

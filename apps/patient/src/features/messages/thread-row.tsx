@@ -1,7 +1,8 @@
-import type { Thread } from '@portal/domain';
+import { localizeMessageBody, type Thread } from '@portal/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { UnreadDot } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
@@ -20,12 +21,14 @@ interface ThreadRowProps {
 
 export function ThreadRow({ thread, unsentEntries, onPress }: ThreadRowProps) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const { formatDayAndTime } = useDateFormatter();
   const { practice, lastMessage, lastMessageAt, unreadCount } = thread;
   const isUnread = unreadCount > 0;
 
   const unsentEntry = unsentEntries.find(({ state }) => state === 'failed') ?? unsentEntries.at(-1);
-  const preview = (unsentEntry ?? lastMessage)?.body.replace(/\s+/g, ' ');
+  const lastBody = lastMessage && localizeMessageBody(lastMessage, language);
+  const preview = (unsentEntry?.body ?? lastBody)?.replace(/\s+/g, ' ');
   const time = lastMessageAt && formatDayAndTime(lastMessageAt, practice.timeZone);
   const status = unsentEntry ? t(`messages.state.${unsentEntry.state}`) : time;
   const statusColor = unsentEntry?.state === 'failed' ? 'urgent' : 'muted';

@@ -1,4 +1,5 @@
 import { assertSuccess, getBackoffDelayMs } from '@portal/api-client';
+import type { Language } from '@portal/domain';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { atom } from 'jotai';
 import type { Notifier } from '../../ports/notifier';
@@ -7,14 +8,18 @@ import type { Account } from '../../session/account';
 export const isPermissionDeniedAtom = atom(false);
 
 /** Keeps the device's push token registered for this session. Returns the function that stops. */
-export function startDeviceRegistration(account: Account, notifier: Notifier): () => void {
+export function startDeviceRegistration(
+  account: Account,
+  notifier: Notifier,
+  language: Language,
+): () => void {
   let registeredToken: string | undefined;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   async function registerDevice(): Promise<void> {
-    const registration = await notifier.register();
+    const registration = await notifier.register(language);
     // A late request would take the token from the account that signed in next.
     if (isStopped) return;
     account.atomStore.set(isPermissionDeniedAtom, registration === null);

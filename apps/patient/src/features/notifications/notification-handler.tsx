@@ -3,6 +3,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
 import * as v from 'valibot';
+import { useLanguage } from '../../locales/language-context';
 import type { NotificationEvent, Notifier } from '../../ports/notifier';
 import type { Account } from '../../session/account';
 import { selectedPatientIdAtom } from '../../session/selected-patient';
@@ -48,6 +49,7 @@ function useTapNavigation(account: Account | undefined): (tap: PushData) => void
 
 /** Connects the notifier to the session and to navigation. */
 export function NotificationHandler({ notifier }: { notifier: Notifier }) {
+  const { language } = useLanguage();
   const session = useAtomValue(sessionStateAtom);
   const account = session.status === 'signedIn' ? session.account : undefined;
   // An item that opened behind the lock could be marked as read without being seen.
@@ -63,7 +65,10 @@ export function NotificationHandler({ notifier }: { notifier: Notifier }) {
   });
 
   useEffect(() => notifier.onReceive((event) => handleEvent(event)), [notifier]);
-  useEffect(() => account && startDeviceRegistration(account, notifier), [account, notifier]);
+  useEffect(
+    () => account && startDeviceRegistration(account, notifier, language),
+    [account, notifier, language],
+  );
   useEffect(() => {
     if (session.status === 'signedOut') void notifier.dismissAll();
   }, [session.status, notifier]);

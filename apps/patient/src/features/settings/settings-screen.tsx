@@ -7,6 +7,7 @@ import { AccountLinks } from '../account/account-links';
 import { AccountScreen } from '../account/account-screen';
 import { useAccountProfile } from '../account/queries';
 import { AppLockSettings } from '../app-lock/app-lock-settings';
+import { LanguageSettings } from '../language/language-settings';
 import { NotificationSettings } from '../notifications/notification-settings';
 import { TwoStepSettings } from '../two-step/two-step-settings';
 import { SignOutButton } from './sign-out-button';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
   return (
     <AccountScreen title={t('settings.title')}>
       <ScrollContent>
+        <LanguageSettings />
         <NotificationSettings />
         <AppLockSettings />
         <TwoStepSettings />

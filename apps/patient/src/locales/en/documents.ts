@@ -8,6 +8,7 @@ export const documents = {
   goneTitle: "This document isn't available",
   gone: 'The practice may have removed it.',
   seeAll: 'See all documents',
+  page: 'Page',
   pagePosition: 'Page {{pageNumber}} of {{pageCount}}',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
