@@ -12,6 +12,9 @@ import { patientDiscountCardRoutes } from './features/discount-card/patient-rout
 import { staffDiscountCardRoutes } from './features/discount-card/staff-routes';
 import { patientDocumentRoutes } from './features/documents/patient-routes';
 import { staffDocumentRoutes } from './features/documents/staff-routes';
+import { familyRoutes } from './features/family/patient-routes';
+import { patientEarlierTimeRoutes } from './features/earlier-times/patient-routes';
+import { staffEarlierTimeRoutes } from './features/earlier-times/staff-routes';
 import { patientGuardianshipRoutes } from './features/guardianship/patient-routes';
 import { patientHomeRoutes } from './features/home/patient-routes';
 import { staffImportRoutes } from './features/imports/staff-routes';
@@ -26,6 +29,9 @@ import { patientPreregistrationRoutes } from './features/preregistration/patient
 import { staffPreregistrationRoutes } from './features/preregistration/staff-routes';
 import { patientProviderRoutes } from './features/providers/patient-routes';
 import { staffProviderRoutes } from './features/providers/staff-routes';
+import { patientQueueRoutes, queueSocketRoute } from './features/queue/patient-routes';
+import { staffQueueRoutes } from './features/queue/staff-routes';
+import { staffReportRoutes } from './features/reports/staff-routes';
 import { systemRoutes } from './features/system/routes';
 import { patientTwoStepRoutes, staffTwoStepRoutes } from './features/two-step/routes';
 
@@ -35,8 +41,11 @@ export const routes = [
   ...patientTwoStepRoutes,
   ...patientFamilyRoutes,
   ...patientHomeRoutes,
+  ...familyRoutes,
   ...patientProviderRoutes,
   ...patientAppointmentRoutes,
+  ...patientEarlierTimeRoutes,
+  ...patientQueueRoutes,
   ...patientPreregistrationRoutes,
   ...patientMessageRoutes,
   ...patientDocumentRoutes,
@@ -53,6 +62,8 @@ export const routes = [
   ...staffPatientRoutes,
   ...staffProviderRoutes,
   ...staffAppointmentRoutes,
+  ...staffEarlierTimeRoutes,
+  ...staffQueueRoutes,
   ...staffPreregistrationRoutes,
   ...staffMessageRoutes,
   ...staffDocumentRoutes,
@@ -63,8 +74,9 @@ export const routes = [
   ...staffAuditRoutes,
   ...staffImportRoutes,
   ...staffBulkInviteRoutes,
+  ...staffReportRoutes,
 
   ...systemRoutes,
 ];
 
-export const socketRoutes = [threadSocketRoute, practiceSocketRoute];
+export const socketRoutes = [threadSocketRoute, queueSocketRoute, practiceSocketRoute];

@@ -27,11 +27,13 @@ export const broadcastColumns = {
   expiresAt: broadcasts.expiresAt,
 };
 
-const isRecipientGrant = and(
-  eq(grants.accountId, bind('accountId')),
-  isAnyOf(grants.chartId, bind('chartIds')),
-  isBroadcastVisible,
-);
+function isRecipientGrant(chartIds: SQL) {
+  return and(
+    eq(grants.accountId, bind('accountId')),
+    isAnyOf(grants.chartId, chartIds),
+    isBroadcastVisible,
+  );
+}
 
 const isOwnReadMark = and(
   eq(broadcastReads.broadcastId, broadcasts.id),
@@ -39,18 +41,21 @@ const isOwnReadMark = and(
 );
 
 /** A network-wide broadcast has one row for each of the patient's charts. */
-const fromUnreadBroadcasts = sql`
-  from ${broadcasts} join ${grants} on ${isRecipientGrant}
-  where not exists (select from ${broadcastReads} where ${isOwnReadMark})`;
+function buildUnreadSource(chartIds: SQL): SQL {
+  return sql`
+    from ${broadcasts} join ${grants} on ${isRecipientGrant(chartIds)}
+    where not exists (select from ${broadcastReads} where ${isOwnReadMark})`;
+}
 
-/** Takes the parameters `chartIds`, `accountId` and `now`. */
-export const unreadBroadcastCount = sql<number>`(
-  select count(distinct ${broadcasts.id})::int ${fromUnreadBroadcasts})`;
+/** Takes the parameters `accountId` and `now`. */
+export function countUnreadBroadcasts(chartIds: SQL): SQL<number> {
+  return sql<number>`(select count(distinct ${broadcasts.id})::int ${buildUnreadSource(chartIds)})`;
+}
 
 /** Takes the parameters `chartIds`, `accountId` and `now`. */
 export const newestUnreadUrgentBroadcast = sql`(
   select json_build_object('id', ${broadcasts.id}, 'title', ${broadcasts.title})
-  ${fromUnreadBroadcasts} and ${broadcasts.severity} = 'urgent'
+  ${buildUnreadSource(bind('chartIds'))} and ${broadcasts.severity} = 'urgent'
   order by ${sql.join(newestFirst.orderBy, sql`, `)} limit 1)`;
 
 function selectBroadcasts(db: Database, filter: SQL) {
@@ -63,7 +68,7 @@ function selectBroadcasts(db: Database, filter: SQL) {
       position: newestFirst.position,
     })
     .from(broadcasts)
-    .innerJoin(grants, isRecipientGrant)
+    .innerJoin(grants, isRecipientGrant(bind('chartIds')))
     .leftJoin(broadcastReads, isOwnReadMark)
     .leftJoin(practices, eq(practices.id, broadcasts.practiceId))
     .where(filter)

@@ -8,6 +8,7 @@ import { practices } from '../../db/schema/practices';
 import { providers } from '../../db/schema/providers';
 import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
 import { practiceColumns } from '../practices/practices';
+import { queueColumns } from '../queue/columns';
 
 /** Every field of an Appointment but `patientId`, which depends on the caller. */
 export const appointmentColumns = {
@@ -25,6 +26,7 @@ export const appointmentColumns = {
   preregStatus: appointments.preregStatus,
   checkedInAt: appointments.checkedInAt,
   calledAt: appointments.calledAt,
+  ...queueColumns,
   cancelCause: appointments.cancelCause,
   cancelReason: appointments.cancelReason,
   staffNote: appointments.staffNote,
@@ -34,10 +36,14 @@ export const appointmentColumns = {
   practice: practiceColumns,
 };
 
-/** Takes the parameter `patientId`. */
-export function selectAppointments(db: Database, position = sql<string>`''`) {
+/** By default, takes the parameter `patientId`. */
+export function selectAppointments(
+  db: Database,
+  position = sql<string>`''`,
+  patientId = sql<string>`${bind('patientId')}::text`,
+) {
   return db
-    .select({ ...appointmentColumns, patientId: sql<string>`${bind('patientId')}::text`, position })
+    .select({ ...appointmentColumns, patientId, position })
     .from(appointments)
     .innerJoin(providers, eq(providers.id, appointments.providerId))
     .innerJoin(practices, eq(practices.id, appointments.practiceId));

@@ -1,5 +1,5 @@
 import type { Page, PageQuery, PatientDocument } from '@portal/domain';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../access/policy';
 import type { ChartScope, PatientScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
@@ -28,17 +28,24 @@ export const documentColumns = {
   position: newestFirst.position,
 };
 
-const isVisible = and(isAnyOf(documents.chartId, bind('chartIds')), isNull(documents.retractedAt));
+function isVisibleIn(chartIds: SQL) {
+  return and(isAnyOf(documents.chartId, chartIds), isNull(documents.retractedAt));
+}
+
+const isVisible = isVisibleIn(bind('chartIds'));
 const isRequested = and(eq(documents.id, bind('documentId')), isVisible);
 const isOwnReadMark = and(
   eq(documentReads.documentId, documents.id),
   eq(documentReads.accountId, bind('accountId')),
 );
 
-/** Takes the parameters `chartIds` and `accountId`. */
-export const unreadDocumentCount = sql<number>`(
-  select count(*)::int from ${documents}
-  where ${isVisible} and not exists (select from ${documentReads} where ${isOwnReadMark}))`;
+/** Takes the parameter `accountId`. */
+export function countUnreadDocuments(chartIds: SQL): SQL<number> {
+  return sql<number>`(
+    select count(*)::int from ${documents}
+    where ${isVisibleIn(chartIds)}
+      and not exists (select from ${documentReads} where ${isOwnReadMark}))`;
+}
 
 function selectDocuments(db: Database) {
   return db

@@ -5,9 +5,10 @@ import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
 import { threads } from '../../db/schema/messages';
 import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
-import { newestUnreadUrgentBroadcast, unreadBroadcastCount } from '../alerts/queries';
+import { countUnreadBroadcasts, newestUnreadUrgentBroadcast } from '../alerts/queries';
 import { isUpcoming, selectAppointments } from '../appointments/queries';
-import { unreadDocumentCount } from '../documents/queries';
+import { countUnreadDocuments } from '../documents/queries';
+import { unansweredOffers } from '../earlier-times/queries';
 import { accountUnreadCount } from '../messages/thread-queries';
 
 /** A visit that was missed or has begun must not hide the check-in of the next one. */
@@ -16,10 +17,16 @@ const isBehindPatient = sql`coalesce(
     and (${appointments.status} <> 'checked_in' or ${appointments.calledAt} < ${bind('lateCutoff')}),
   false)`;
 
+export const nextAppointmentFirst = [
+  sql`${appointments.startsAt} is null`,
+  isBehindPatient,
+  appointments.sortAt,
+];
+
 const selectNextAppointment = defineStatement((db) =>
   selectAppointments(db)
     .where(and(isAnyOf(appointments.chartId, bind('chartIds')), isUpcoming))
-    .orderBy(sql`${appointments.startsAt} is null`, isBehindPatient, appointments.sortAt)
+    .orderBy(...nextAppointmentFirst)
     .limit(1)
     .prepare('select_next_appointment'),
 );
@@ -29,10 +36,11 @@ const selectUnreadSummary = defineStatement((db) =>
     .select({
       unread: sql<Home['unread']>`json_build_object(
         'messages', sum(${accountUnreadCount}),
-        'alerts', ${unreadBroadcastCount},
-        'documents', ${unreadDocumentCount})`,
+        'alerts', ${countUnreadBroadcasts(bind('chartIds'))},
+        'documents', ${countUnreadDocuments(bind('chartIds'))})`,
       // Nested, because Drizzle drops table names from top-level fragments in a query without joins.
       urgentAlert: sql<Home['urgentAlert'] | null>`${newestUnreadUrgentBroadcast}`,
+      earlierOffers: sql<Home['earlierOffers'] | null>`${unansweredOffers}`,
     })
     .from(threads)
     .where(isAnyOf(threads.chartId, bind('chartIds')))
@@ -46,6 +54,11 @@ export async function getHome(db: Database, scope: PatientScope): Promise<Home> 
     selectNextAppointment(db).execute({ chartIds, patientId, now, lateCutoff }),
     selectUnreadSummary(db).execute({ chartIds, accountId: actor.id, now }),
   ]);
-  const { unread, urgentAlert } = getOnlyRow(summaryRows);
-  return { nextAppointment, unread, urgentAlert: urgentAlert ?? undefined };
+  const { unread, urgentAlert, earlierOffers } = getOnlyRow(summaryRows);
+  return {
+    nextAppointment,
+    unread,
+    urgentAlert: urgentAlert ?? undefined,
+    earlierOffers: earlierOffers ?? undefined,
+  };
 }

@@ -33,7 +33,7 @@ export async function getDemographics(db: Database, scope: ChartScope): Promise<
   };
 }
 
-type SchemaFactory = (country: string) => v.GenericSchema<unknown, DemographicsInput>;
+export type SchemaFactory = (country: string) => v.GenericSchema<unknown, DemographicsInput>;
 
 /** Validates by the practice's country, stores the values and returns those that changed. */
 export async function saveDemographics(

@@ -6,7 +6,7 @@ import { ownAppointment } from '../appointments/patient-routes';
 import { getDemographics } from './demographics';
 import { correctDemographics, submitPreregistration } from './submit';
 
-const ownDemographics = {
+export const ownDemographics = {
   path: '/demographics/{patientId}',
   description:
     '`practiceId` selects the chart of a patient who has several. The default is the first.',

@@ -6,7 +6,7 @@ import { createId } from '../../db/ids';
 import { preregistrations } from '../../db/schema/preregistration';
 import type { Services } from '../../services';
 import { applyTransition, publishAppointmentChange } from '../appointments/transition';
-import { getDemographics, saveDemographics } from './demographics';
+import { getDemographics, saveDemographics, type SchemaFactory } from './demographics';
 import { hasUnreviewedSubmission, publishPreregistrationChange } from './review';
 
 type SubmitServices = Pick<Services, 'db' | 'live'>;
@@ -49,11 +49,12 @@ export async function correctDemographics(
   { db, live }: SubmitServices,
   scope: ChartScope,
   input: DemographicsUpdate,
+  createSchema?: SchemaFactory,
 ): Promise<Demographics> {
   assertSubscribed(scope);
   const id = createId('preregistration');
   const saved = await db.transaction(async (transaction) => {
-    const changes = await saveDemographics(transaction, scope, input);
+    const changes = await saveDemographics(transaction, scope, input, createSchema);
     if (changes.length > 0) {
       await insertSubmission(transaction, scope, { id, appointmentId: null, changes });
     }
