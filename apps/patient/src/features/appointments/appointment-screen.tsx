@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { CallOfficeButton } from '../../layout/call-office-button';
 import type { ScreenProps } from '../../navigation/screen-params';
+import { AppointmentOffers } from '../earlier-times/earlier-offers';
+import { WaitlistCard } from '../earlier-times/waitlist-card';
+import { DelayNotice } from '../queue/delay-notice';
+import { QueuePosition } from '../queue/queue-position';
+import { VisitShortcuts } from '../family/visit-shortcuts';
 import { AppointmentFacts } from './appointment-facts';
 import { AppointmentFrame } from './appointment-frame';
 import { AppointmentSummary } from './appointment-summary';
@@ -20,11 +25,16 @@ export function AppointmentScreen({ route }: ScreenProps<'Appointment'>) {
       {(appointment) => (
         <>
           <AppointmentSummary appointment={appointment} />
+          <AppointmentOffers appointment={appointment} />
           <StageNotice appointment={appointment} />
+          <QueuePosition appointment={appointment} />
+          <DelayNotice appointment={appointment} />
           <StaffNote appointment={appointment} />
           <RequestedChange appointment={appointment} />
           <VisitActions appointment={appointment} />
+          <VisitShortcuts appointment={appointment} />
           <AppointmentFacts appointment={appointment} />
+          <WaitlistCard appointment={appointment} />
           <ChangeActions appointment={appointment} />
           <CallOfficeButton practice={appointment.practice} variant="plain" />
         </>

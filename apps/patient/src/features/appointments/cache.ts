@@ -1,5 +1,6 @@
-import type { Appointment, AppointmentListQuery, Home, Page } from '@portal/domain';
+import type { Appointment, AppointmentListQuery, Family, Home, Page } from '@portal/domain';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { FAMILY_QUERY_KEY } from '../family/queries';
 
 export type Period = AppointmentListQuery['period'];
 type AppointmentPages = InfiniteData<Page<Appointment>>;
@@ -7,6 +8,11 @@ type AppointmentPages = InfiniteData<Page<Appointment>>;
 export const ITEM_QUERIES = { queryKey: ['appointment'] };
 const LIST_QUERIES = { queryKey: ['appointments'] };
 const HOME_QUERIES = { queryKey: ['home'] };
+export const QUEUE_QUERY = { queryKey: ['queue'] };
+/** The key prefixes of the queries that a change to an appointment outdates. */
+export const APPOINTMENT_QUERY_KEYS = [QUEUE_QUERY, ITEM_QUERIES, LIST_QUERIES, HOME_QUERIES].map(
+  ({ queryKey }) => queryKey,
+);
 
 export function getListKey(patientId: string, period: Period) {
   return [...LIST_QUERIES.queryKey, patientId, period];
@@ -16,7 +22,7 @@ export function getItemKey(appointmentId: string) {
   return [...ITEM_QUERIES.queryKey, appointmentId];
 }
 
-/** Returns the newest copy that any list or Home holds. */
+/** Returns the newest copy that any list, Home or the family's agenda holds. */
 export function findListedAppointment(
   queryClient: QueryClient,
   appointmentId: string,
@@ -27,7 +33,8 @@ export function findListedAppointment(
   const onHome = queryClient
     .getQueriesData<Home>(HOME_QUERIES)
     .flatMap(([, home]) => home?.nextAppointment ?? []);
-  return [...inLists, ...onHome]
+  const inAgenda = queryClient.getQueryData<Family>(FAMILY_QUERY_KEY)?.visits ?? [];
+  return [...inLists, ...onHome, ...inAgenda]
     .filter(({ id }) => id === appointmentId)
     .sort((first, second) => second.version - first.version)[0];
 }
@@ -58,6 +65,10 @@ export async function storeAppointment(queryClient: QueryClient, changed: Appoin
   queryClient.setQueriesData<Home>(HOME_QUERIES, (home) =>
     home?.nextAppointment ? { ...home, nextAppointment: replaceCopy(home.nextAppointment) } : home,
   );
+  queryClient.setQueryData<Family>(
+    FAMILY_QUERY_KEY,
+    (family) => family && { ...family, visits: family.visits.map(replaceCopy) },
+  );
   if (changed.status === 'requested') {
     queryClient.setQueryData<AppointmentPages>(
       getListKey(changed.patientId, 'upcoming'),
@@ -66,4 +77,6 @@ export async function storeAppointment(queryClient: QueryClient, changed: Appoin
   }
   void queryClient.invalidateQueries(LIST_QUERIES);
   void queryClient.invalidateQueries(HOME_QUERIES);
+  void queryClient.invalidateQueries({ queryKey: FAMILY_QUERY_KEY });
+  void queryClient.invalidateQueries(QUEUE_QUERY);
 }

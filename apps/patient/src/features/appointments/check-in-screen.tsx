@@ -5,6 +5,10 @@ import { EmergencyLine } from '../../layout/emergency-line';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { useNow } from '../../session/use-now';
 import { DoubleTapGuard } from '../../ui/double-tap-guard';
+import { DelayNotice } from '../queue/delay-notice';
+import { QueuePosition } from '../queue/queue-position';
+import { FamilyCheckInCard, FamilyCheckInResult } from '../family/family-check-in';
+import { useFamilyCheckIn } from '../family/use-family-check-in';
 import { AppointmentFrame } from './appointment-frame';
 import { AppointmentSummary } from './appointment-summary';
 import { ArrivalButton } from './arrival-button';
@@ -15,12 +19,17 @@ import { getVisitStage } from './visit-stage';
 function CheckInContent({ appointment }: { appointment: Appointment }) {
   const stage = getVisitStage(appointment, useNow());
   const isCheckedIn = stage === 'waiting' || stage === 'called';
+  const familyCheckIn = useFamilyCheckIn(appointment);
   return (
     <>
+      <FamilyCheckInResult checkIn={familyCheckIn} />
       {isCheckedIn && <CheckedInBanner stage={stage} />}
       {stage === 'called' && <StaffNote appointment={appointment} />}
+      <QueuePosition appointment={appointment} />
+      <DelayNotice appointment={appointment} />
       <AppointmentSummary appointment={appointment} />
       {!isCheckedIn && <ArrivalButton appointment={appointment} />}
+      <FamilyCheckInCard checkIn={familyCheckIn} />
       <CallOfficeButton practice={appointment.practice} />
       <DoubleTapGuard />
     </>

@@ -5,6 +5,7 @@ import {
   DemographicsSchema,
   DiscountCardSchema,
   DocumentSchema,
+  FamilySchema,
   HomeSchema,
   MessageSchema,
   NotificationPrefsSchema,
@@ -34,6 +35,7 @@ const POLICIES = new Map<unknown, CachePolicy>([
   ['patients', { priority: patientList, schema: v.array(PatientSchema) }],
 
   ['home', { priority: startup, schema: HomeSchema }],
+  ['family', { priority: startup, schema: FamilySchema }],
   ['appointments', { priority: startup, schema: createFirstPageSchema(AppointmentSchema) }],
   ['threads', { priority: startup, schema: v.array(ThreadSchema) }],
   ['discount-card', { priority: startup, schema: v.nullable(DiscountCardSchema) }],

@@ -8,15 +8,22 @@ import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { radius, spacing } from '../../ui/theme';
+import { AttentionBadge } from '../family/attention-badge';
+import { joinFirstNames } from '../family/join-names';
+import { usePatientsNeedingAttention } from '../family/use-patients-needing-attention';
 import { useSelectedPatient } from './selected-patient-context';
 
 export function PatientChip() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const patient = useSelectedPatient();
+  const flaggedPatients = usePatientsNeedingAttention();
+  const count = flaggedPatients.length;
+  const switchText = t('patients.switchSpoken', { name: getFullName(patient) });
+  const attentionText = t('family.attention', { count, names: joinFirstNames(t, flaggedPatients) });
   return (
     <PressableCard
-      spokenLabel={t('patients.switchSpoken', { name: getFullName(patient) })}
+      spokenLabel={count > 0 ? `${switchText}, ${attentionText}` : switchText}
       onPress={() => navigation.navigate('PatientSwitcher')}
       style={styles.chip}
     >
@@ -25,6 +32,7 @@ export function PatientChip() {
         {patient.firstName}
       </Text>
       <Icon source={ChevronDown} size={20} />
+      {count > 0 && <AttentionBadge patientCount={count} />}
     </PressableCard>
   );
 }

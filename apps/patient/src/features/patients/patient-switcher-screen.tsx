@@ -1,10 +1,15 @@
+import { MINUTE_MS } from '@portal/domain';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { OfflineBar } from '../../layout/offline-bar';
 import { ScreenHeader } from '../../layout/screen-header';
 import type { ScreenProps } from '../../navigation/screen-params';
+import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
+import { FamilyAgenda } from '../family/family-agenda';
+import { findMemberSummary } from '../family/member-summary';
+import { useFamily } from '../family/queries';
 import { GrantEndingNotices } from '../guardianship/grant-ending-notices';
 import { PatientRow } from './patient-row';
 import { useSwitchPatient } from './patient-switching';
@@ -14,6 +19,8 @@ import { useSelectedPatient } from './selected-patient-context';
 export function PatientSwitcherScreen({ navigation }: ScreenProps<'PatientSwitcher'>) {
   const { t } = useTranslation();
   const { data: patients } = usePatients();
+  const { data: family } = useFamily();
+  const now = useNow(MINUTE_MS);
   const selectedId = useSelectedPatient().id;
   const switchPatient = useSwitchPatient();
 
@@ -30,6 +37,7 @@ export function PatientSwitcherScreen({ navigation }: ScreenProps<'PatientSwitch
           <PatientRow
             key={patient.id}
             patient={patient}
+            summary={findMemberSummary(family, patient.id, now)}
             isSelected={patient.id === selectedId}
             onPress={() => choosePatient(patient.id)}
           />
@@ -43,6 +51,7 @@ export function PatientSwitcherScreen({ navigation }: ScreenProps<'PatientSwitch
         {patients?.map((patient) => (
           <GrantEndingNotices key={patient.id} patient={patient} />
         ))}
+        {patients && patients.length > 1 && <FamilyAgenda patients={patients} />}
       </ScrollContent>
     </Screen>
   );

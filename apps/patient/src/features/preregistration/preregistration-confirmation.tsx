@@ -1,4 +1,4 @@
-import { type Appointment, evaluateAction, getFullName } from '@portal/domain';
+import { type Appointment, evaluateAction, getFullName, type SharedDetails } from '@portal/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { AppointmentSummary } from '../appointments/appointment-summary';
+import { SharedDetailsCard } from '../family/shared-details/shared-details-card';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 import { PreregistrationLayout } from './preregistration-layout';
 
@@ -43,10 +44,15 @@ function CheckInNotice({ appointment }: { appointment: Appointment }) {
 
 interface ConfirmationProps {
   appointment: Appointment;
+  changedDetails: SharedDetails;
   onReview: () => void;
 }
 
-export function PreregistrationConfirmation({ appointment, onReview }: ConfirmationProps) {
+export function PreregistrationConfirmation({
+  appointment,
+  changedDetails,
+  onReview,
+}: ConfirmationProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = getFullName(useSelectedPatient());
@@ -59,6 +65,7 @@ export function PreregistrationConfirmation({ appointment, onReview }: Confirmat
         isAnnounced
       />
       <CheckInNotice appointment={appointment} />
+      <SharedDetailsCard details={changedDetails} />
       <AppointmentSummary appointment={appointment} />
       <Button
         variant="secondary"

@@ -1,4 +1,4 @@
-import { type Appointment, evaluateAction } from '@portal/domain';
+import { type Appointment, evaluateAction, type SharedDetails } from '@portal/domain';
 import { memo, useState } from 'react';
 import { QueryFallback } from '../../layout/query-fallback';
 import type { ScreenProps } from '../../navigation/screen-params';
@@ -22,10 +22,25 @@ const OpenPreregistration = memo(function OpenPreregistration(props: { appointme
       appointment.preregStatus === 'not_started' ||
       drafts.find(getDraftKey(appointment), EditsSchema) !== undefined,
   );
+  const [changedDetails, setChangedDetails] = useState<SharedDetails>({});
+
+  function showConfirmation({ address, insurance }: SharedDetails): void {
+    // A second submission keeps the sections that only the first one changed.
+    setChangedDetails((previous) => ({
+      address: address ?? previous.address,
+      insurance: insurance ?? previous.insurance,
+    }));
+    setIsEditing(false);
+  }
+
   return isEditing ? (
-    <PreregistrationForm appointment={appointment} onSubmitted={() => setIsEditing(false)} />
+    <PreregistrationForm appointment={appointment} onSubmitted={showConfirmation} />
   ) : (
-    <PreregistrationConfirmation appointment={appointment} onReview={() => setIsEditing(true)} />
+    <PreregistrationConfirmation
+      appointment={appointment}
+      changedDetails={changedDetails}
+      onReview={() => setIsEditing(true)}
+    />
   );
 });
 

@@ -1,6 +1,6 @@
 import { type ApiClient, readResponse } from '@portal/api-client';
 import { type Demographics, DemographicsSchema } from '@portal/domain';
-import { type QueryClient, useQuery } from '@tanstack/react-query';
+import { type QueryClient, queryOptions, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../session/account-context';
 
 type ChartKey = Pick<Demographics, 'patientId' | 'practiceId'>;
@@ -25,10 +25,13 @@ export function refetchDemographics(queryClient: QueryClient, chartKey: ChartKey
   return queryClient.invalidateQueries({ queryKey: getQueryKey(chartKey) });
 }
 
-export function useDemographics(chartKey: ChartKey) {
-  const { api } = useAccount();
-  return useQuery({
+export function createDemographicsQuery(api: ApiClient, chartKey: ChartKey) {
+  return queryOptions({
     queryKey: getQueryKey(chartKey),
     queryFn: () => readDemographics(api, chartKey),
   });
+}
+
+export function useDemographics(chartKey: ChartKey) {
+  return useQuery(createDemographicsQuery(useAccount().api, chartKey));
 }

@@ -1,5 +1,11 @@
 import { hasProblemCode } from '@portal/api-client';
-import type { Appointment, Demographics, DemographicsUpdate } from '@portal/domain';
+import {
+  type Appointment,
+  type Demographics,
+  type DemographicsUpdate,
+  getChangedSharedDetails,
+  type SharedDetails,
+} from '@portal/domain';
 import { useSubmit } from '../../forms/use-submit';
 import { useAccount } from '../../session/account-context';
 import { useAppointmentMutation } from '../appointments/mutations';
@@ -11,7 +17,7 @@ export interface PreregistrationProps {
   appointment: Appointment;
   /** The cached demographics that the form shows. */
   baseline: Demographics;
-  onSubmitted: () => void;
+  onSubmitted: (changedDetails: SharedDetails) => void;
 }
 
 export function useSubmitPreregistration(
@@ -34,7 +40,7 @@ export function useSubmitPreregistration(
     }
     await storeDemographics(queryClient, { ...baseline, ...values });
     drafts.discard(getDraftKey(appointment));
-    onSubmitted();
+    onSubmitted(getChangedSharedDetails(baseline, values));
     // The response holds no demographics, and a further correction needs their new version.
     void refetchDemographics(queryClient, baseline);
   });

@@ -1,0 +1,8 @@
+import { buildGoogleMapsUrl, type Directions } from '@portal/patient/src/ports/directions';
+
+export const browserDirections: Directions = {
+  openRoute(address) {
+    window.open(buildGoogleMapsUrl(address), '_blank', 'noopener,noreferrer');
+    return Promise.resolve();
+  },
+};
