@@ -7,6 +7,7 @@ const ID_PREFIXES = {
   broadcast: 'bc',
   chart: 'pt',
   document: 'doc',
+  earlierOffer: 'off',
   grant: 'gr',
   invite: 'inv',
   key: 'key',

@@ -4,6 +4,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import { emailCodes } from '../db/schema/account';
 import { rateLimits, sessions } from '../db/schema/auth';
+import { earlierOffers, freedSlots } from '../db/schema/earlier-times';
 import { noticeMails, pushTickets, reminders } from '../db/schema/notifications';
 import { invites } from '../db/schema/patients';
 import { deleteFailedJobs } from './queue';
@@ -18,6 +19,8 @@ function listExpiryRules(now: Date): { column: PgColumn; cutoff: string | number
     { column: sessions.expiresAt, cutoff: now.toISOString() },
     { column: emailCodes.expiresAt, cutoff: now.toISOString() },
     { column: invites.expiresAt, cutoff: subtractDays(1) },
+    { column: freedSlots.startsAt, cutoff: subtractDays(1) },
+    { column: earlierOffers.startsAt, cutoff: subtractDays(1) },
     { column: rateLimits.expire, cutoff: now.getTime() },
     // Longer than a job is retried, because these rows keep a retry from repeating a notice.
     { column: pushTickets.sentAt, cutoff: subtractDays(4) },

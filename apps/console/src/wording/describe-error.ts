@@ -16,6 +16,7 @@ const PROBLEM_MESSAGES: Partial<Record<string, string>> = {
   not_found: 'This item no longer exists.',
   not_in_person: 'A phone visit has no check-in.',
   not_subscribed: 'The practice or provider is not subscribed, so nothing new can be sent.',
+  offer_unavailable: 'This time is no longer free, or nobody is waiting for it.',
   password_unchanged: 'Choose a password that differs from the current one.',
   patient_deceased: 'This patient is marked as deceased.',
   provider_inactive: 'This provider is no longer active. Choose another.',

@@ -86,6 +86,7 @@ function evaluateGuard(
         ? ALLOWED
         : { allowed: false, reason: 'cancel_too_late' };
     case 'reschedule':
+    case 'acceptOffer':
       return evaluateWindow({ closesAt: startsAt }, now);
     case 'checkInByStaff':
     case 'complete':

@@ -1,6 +1,7 @@
 import type { AppointmentStatus } from './schemas';
 
-export type PatientAction = 'reschedule' | 'cancel' | 'withdraw' | 'preregister' | 'checkIn';
+export type PatientAction =
+  'reschedule' | 'cancel' | 'withdraw' | 'preregister' | 'checkIn' | 'acceptOffer';
 export type StaffAction =
   | 'confirm'
   | 'decline'
@@ -28,6 +29,7 @@ const TRANSITIONS: Record<AppointmentAction, StatusMap> = {
   withdraw: { reschedule_requested: 'confirmed', cancel_requested: 'confirmed' },
   preregister: { confirmed: 'confirmed' },
   checkIn: { confirmed: 'checked_in' },
+  acceptOffer: { confirmed: 'confirmed' },
 
   confirm: {
     requested: 'confirmed',

@@ -22,6 +22,7 @@ export const PROBLEM_STATUSES = {
   email_taken: 409,
   idempotency_key_reused: 409,
   message_id_taken: 409,
+  offer_unavailable: 409,
   patient_already_linked: 409,
   possible_duplicate: 409,
   provider_overlap: 409,

@@ -11,7 +11,14 @@ import {
 import { createAppointment, getTimeFromStart, STARTS_AT } from '../support/appointments';
 import { assertProperty } from '../support/properties';
 
-const PATIENT_ACTIONS = ['reschedule', 'cancel', 'withdraw', 'preregister', 'checkIn'];
+const PATIENT_ACTIONS = [
+  'reschedule',
+  'cancel',
+  'withdraw',
+  'preregister',
+  'checkIn',
+  'acceptOffer',
+];
 const CLOSING_ACTIONS = ['decline', 'cancelByStaff', 'complete', 'markNoShow'];
 const ACTIONS = [
   ...PATIENT_ACTIONS,
@@ -100,6 +107,16 @@ describe('in any sequence of actions', () => {
       ({ before, after }) => before.status !== after.status,
       ({ action, before, after }) =>
         expect(EXPECTED_NEXT_STATUSES[before.status][getRole(action)]).toContain(after.status),
+    );
+  });
+
+  test('an offer is accepted only for a confirmed visit that has not started', () => {
+    assertInvariant(
+      ({ action }) => action === 'acceptOffer',
+      ({ before, after, offsetMs }) => {
+        expect([before.status, after.status]).toEqual(['confirmed', 'confirmed']);
+        expect(offsetMs).toBeLessThanOrEqual(0);
+      },
     );
   });
 

@@ -7,6 +7,7 @@ import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
+import { discardDaySlots } from '../earlier-times/slot-offers';
 import { lockProvider } from './provider-slots';
 import { applyStatusAction } from './staff-actions';
 import { startsOnDate } from './staff-queries';
@@ -65,6 +66,7 @@ export async function cancelProviderDay(
       const input = { note, expectedVersion: version };
       results.push(await applyStatusAction(transaction, chartScope, id, 'cancelByStaff', input));
     }
+    await discardDaySlots(transaction, scope, providerId, date);
     return results;
   });
   for (const visit of canceledVisits) publishAppointmentChange(live, visit);

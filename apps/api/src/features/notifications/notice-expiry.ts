@@ -15,6 +15,8 @@ import { messages } from '../../db/schema/messages';
 import { grants } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
 import { getOnlyRow } from '../../db/statements';
+import { findDelayNoticeExpiry } from '../queue/delay-notice-expiry';
+import { findOpenOfferExpiry } from '../earlier-times/queries';
 import type { ChartNotice } from './chart-notice-schema';
 
 const DEFAULT_TTL_MS = 3 * DAY_MS;
@@ -61,6 +63,11 @@ async function findAppointmentNoticeExpiry(db: Database, notice: AppointmentNoti
     case 'appointment_cancelled':
       // Staff may have undone a no-show since the notice was enqueued.
       return status === 'cancelled' ? getDefaultExpiry(now) : undefined;
+    case 'delay_announced':
+    case 'delay_cleared':
+      return findDelayNoticeExpiry(db, notice.kind, notice.id);
+    case 'earlier_offer':
+      return findOpenOfferExpiry(db, notice, now);
     case 'your_turn':
       return status === 'checked_in' && calledAt
         ? addMilliseconds(calledAt, YOUR_TURN_TTL_MS)

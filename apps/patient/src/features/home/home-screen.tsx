@@ -4,6 +4,7 @@ import { QueryFallback } from '../../layout/query-fallback';
 import { Card } from '../../ui/card';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { SplitRow } from '../../ui/stack';
+import { EarlierOffers } from '../earlier-times/earlier-offers';
 import { GrantEndingNotices } from '../guardianship/grant-ending-notices';
 import { VerifyEmailPrompt } from '../account/verify-email-prompt';
 import { NotificationPermissionCard } from '../notifications/permission-card';
@@ -45,6 +46,7 @@ export function HomeScreen() {
             <QueryFallback query={query} />
           </Card>
         )}
+        <EarlierOffers key={patient.id} offers={query.data?.earlierOffers} />
         <GrantEndingNotices patient={patient} />
         <NotificationPermissionCard />
         <SectionTiles unread={query.data?.unread} />

@@ -9,6 +9,7 @@ const PatientQueryKeySchema = v.looseTuple([
     'demographics',
     'discount-card',
     'documents',
+    'earlierTimes',
     'grants',
     'home',
     'prefetch',

@@ -1,5 +1,6 @@
 import { PagedContent } from '../../../layout/paged-content';
 import { Page } from '../../../ui/page';
+import { FreedSlotsSection } from '../../earlier-times/freed-slots-section';
 import { LikelyMovesSection } from '../../imports/likely-moves-section';
 import { BookVisitButton } from '../book-visit-button';
 import { useOpenRequests } from '../queries';
@@ -15,6 +16,7 @@ export function RequestsPage() {
   return (
     <Page title="Requests" actions={<BookVisitButton />}>
       <LikelyMovesSection />
+      <FreedSlotsSection />
       <PagedContent query={query} empty={EMPTY_STATE}>
         {(requests) => <RequestTable requests={requests} />}
       </PagedContent>

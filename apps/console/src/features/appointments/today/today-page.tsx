@@ -6,6 +6,9 @@ import { EmptyState } from '../../../ui/content-states';
 import { openDialog } from '../../../ui/dialogs';
 import { Page } from '../../../ui/page';
 import { useDateFormatter } from '../../../wording/use-date-formatter';
+import { FreedSlotsAlert } from '../../earlier-times/freed-slots-alert';
+import { AnnounceDelayButton } from '../../queue/announce-delay-button';
+import { DelayAlerts } from '../../queue/delay-alerts';
 import { BookVisitButton } from '../book-visit-button';
 import { DayStepper } from '../day-stepper';
 import { ProviderSelect } from '../provider-select';
@@ -64,12 +67,15 @@ export function TodayPage() {
           value={providerId}
           onChange={setProviderId}
         />
+        {date === today && <AnnounceDelayButton providerId={providerId} />}
         {date >= today && visits.some(isCanceledWithDay) && (
           <Button variant="subtle" color="red" ml="auto" onClick={openCancelDayDialog}>
             Cancel a provider’s day
           </Button>
         )}
       </Group>
+      {date === today && query.isSuccess && <DelayAlerts />}
+      <FreedSlotsAlert />
       <QueryContent query={query}>
         {() =>
           visits.length > 0 ? (

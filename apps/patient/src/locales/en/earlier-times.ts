@@ -1,0 +1,25 @@
+export const earlierTimes = {
+  waitlist: 'Tell me about earlier times',
+  waitlistOff: 'If an earlier time opens up, you can take it or keep this one.',
+  waitlistOn: "We'll let you know if the office offers one. This visit stays booked.",
+  waitlistOffline: 'Connect to the internet to change this.',
+  waitlistUnknown: 'Connect to the internet to ask about earlier times.',
+  loadFailed: "We couldn't check for earlier times. We'll try again shortly.",
+  offerTitle: 'An earlier time is available',
+  comparison: "{{name}}'s visit with {{provider}} is currently booked for {{time}}.",
+  deadline: 'Offer ends: {{time}}. It goes to the first person who accepts.',
+  accept: 'Take this time',
+  acceptSpoken: 'Take this time: {{time}}',
+  decline: 'Keep my time',
+  offerOffline: 'Connect to the internet to answer. The visit keeps its time until then.',
+  ended: {
+    unavailable: 'That earlier time is no longer available',
+    expired: 'The offer of an earlier time has ended',
+  },
+  stillBooked:
+    "Sorry about that. {{name}}'s visit is still booked for {{time}}, and we'll tell you if another time is offered.",
+  notMoved: "Sorry about that. We didn't move {{name}}'s visit.",
+  dismiss: 'OK',
+  movedTitle: 'The earlier time is yours',
+  moved: "{{name}}'s visit moved to {{time}}. The office already knows.",
+} as const;
