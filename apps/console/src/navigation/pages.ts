@@ -2,6 +2,7 @@ import type { Role } from '@portal/domain';
 import {
   Bell,
   Calendar,
+  ChartLine,
   Clock,
   ClipboardCheck,
   FileUp,
@@ -72,6 +73,13 @@ export const PAGES: ConsolePage[] = [
     label: 'Broadcasts',
     icon: Bell,
     loadComponent: async () => (await import('../features/alerts/broadcasts-page')).BroadcastsPage,
+  },
+  {
+    path: 'reports',
+    label: 'Reports',
+    icon: ChartLine,
+    loadComponent: async () => (await import('../features/reports/reports-page')).ReportsPage,
+    requiredRole: 'manager',
   },
   {
     path: 'import',
