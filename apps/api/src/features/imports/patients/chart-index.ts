@@ -23,6 +23,10 @@ export interface TrackedChart extends TrackedRecord<ChartValues> {
 
 export const SEVERAL_PATIENTS = 'This matches several patients. Check their record numbers.';
 
+/** A file's patient IDs are record numbers if this many, and this share, equal one exactly. */
+const MIN_EXACT_ID_COUNT = 3;
+const MIN_EXACT_ID_SHARE = 0.9;
+
 /** Ignores what a spreadsheet does to a number: it drops leading zeros, and may append `.0`. */
 export function getNumberKey(recordNumber = ''): string {
   return recordNumber.replace(/^0*(\d+)(\.0+)?$/, '$1').toLowerCase();
@@ -52,12 +56,25 @@ function assertSamePerson({ current }: TrackedChart, reference: PatientReference
   }
 }
 
+/** Requires both names, because relatives often have consecutive numbers. */
+function confirmsIdentity(
+  { current }: TrackedChart,
+  { firstName, lastName, dateOfBirth }: PatientReference,
+): boolean {
+  if (lastName === undefined) return dateOfBirth === current.dateOfBirth;
+  return (
+    getNameKey(lastName) === getNameKey(current.lastName) &&
+    getNameKey(firstName) === getNameKey(current.firstName)
+  );
+}
+
 /** The stored charts that a file may refer to, and those that its rows add. */
 export class ChartIndex {
   readonly charts = new Set<TrackedChart>();
   private readonly bySourceId = new MultiMap<TrackedChart>();
   private readonly byNumber = new MultiMap<TrackedChart>();
   private readonly byPerson = new MultiMap<TrackedChart>();
+  private areIdsRecordNumbers = false;
 
   /** Call it again after a change to the chart's identifiers. */
   addChart(chart: TrackedChart): void {
@@ -67,6 +84,18 @@ export class ChartIndex {
     this.byPerson.add(getPersonKey(chart.current), chart);
     // After a correction by staff, the source still has the earlier name or birth date.
     if (chart.imported && !chart.isNew) this.byPerson.add(getPersonKey(chart.imported), chart);
+  }
+
+  /** Decides whether the file's patient IDs are record numbers. Call it once the charts are added. */
+  classifySourceIds(references: PatientReference[]): void {
+    const ids = [...new Set(references.flatMap(({ sourceId }) => sourceId ?? []))];
+    const exactIds = ids.filter((id) =>
+      this.byNumber
+        .get(getNumberKey(id))
+        .some(({ current, sourceId }) => current.recordNumber === id && sourceId === null),
+    );
+    this.areIdsRecordNumbers =
+      exactIds.length >= Math.max(MIN_EXACT_ID_COUNT, MIN_EXACT_ID_SHARE * ids.length);
   }
 
   findByIdentifier(reference: PatientReference): TrackedChart | undefined {
@@ -101,7 +130,10 @@ export class ChartIndex {
     if (!sourceId || person.recordNumber) return undefined;
     const chart = this.findByIdentifier({ ...person, recordNumber: sourceId });
     if (chart?.sourceId !== null) return undefined;
-    if (/\D/.test(sourceId) || person.lastName || person.dateOfBirth) return chart;
+    const hasLetters = /\D/.test(sourceId);
+    if (hasLetters || confirmsIdentity(chart, person)) return chart;
+    const hasSamePadding = sourceId.startsWith('0') && sourceId === chart.current.recordNumber;
+    if (!person.lastName && (hasSamePadding || this.areIdsRecordNumbers)) return chart;
     throw new RowRejection('No patient has this ID. If it is a record number, map it as one.');
   }
 

@@ -72,5 +72,6 @@ export async function loadChartIndex(
       .where(sql`${charts.id} in (select value from ${buildTextSet(ids)})`);
     for (const chart of batch) index.addChart(chart);
   }
+  index.classifySourceIds(references);
   return index;
 }
