@@ -122,6 +122,15 @@ test('an interrupted import can be run again', async ({ api, clinic }) => {
   expect(await postImport(clinic, 'patients', ROSTER)).toMatchObject({ created: 1, unchanged: 1 });
 });
 
+test('a contradicting date in the last row refuses the file before any change', async ({
+  clinic,
+}) => {
+  const lines = ['Name,DOB', 'Ada Byrne,1/2/1980', 'Ben Cole,23/11/1980'];
+
+  expectProblem(await sendRoster(clinic.staff, lines), 422, 'invalid_import_file');
+  expect((await clinic.staff.get('/staff/patients')).items).toEqual([]);
+});
+
 test('a file of several batches loads completely and reports its progress', async ({
   api,
   clinic,

@@ -125,7 +125,7 @@ export interface ImportFile {
   columns: string[];
   /** The mapping in effect. */
   mapping: ImportMapping;
-  /** Lazy, and iterable once. It yields to the event loop while it parses. */
+  /** Lazy, and iterable once. It yields to the event loop, and may throw an InvalidFileError. */
   rows: AsyncIterable<ImportRow>;
 }
 

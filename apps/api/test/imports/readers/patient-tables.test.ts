@@ -4,6 +4,7 @@ import { openFile, readRecords, readRows } from './read-file';
 const HEADER = 'MRN,First Name,Last Name,DOB,ZIP';
 const ROWS = ['1001,José,Muñoz,11/23/1980,02134', "1002,Ann,O'Neil,1/2/2015,10001"];
 const ROSTER = [HEADER, ...ROWS].join('\n');
+const ORGANIZATIONS = 'Id,Name\n1,Elm Street Clinic\n2,TROY URGENT CARE LLC\n3,Maple House';
 const EXPECTED_PATIENTS = [
   {
     type: 'patient',
@@ -127,9 +128,14 @@ test('an explicit mapping wins over the remembered and the recognized columns', 
 
 test('a date in the other order refuses the file', async () => {
   const practice = { country: 'GB', timeZone: 'Europe/London' };
-  await expect(openFile('patients', ROSTER, { practice })).rejects.toThrow(
+  await expect(readRows('patients', ROSTER, { practice })).rejects.toThrow(
     'Row 2 has 11/23/1980 in "DOB"',
   );
+});
+
+test('organizations load as providers if their column is mapped', async () => {
+  const records = await readRecords('providers', ORGANIZATIONS, { mapping: { name: 'Name' } });
+  expect(records[0]).toMatchObject({ type: 'provider', name: 'Elm Street Clinic' });
 });
 
 test('a missing column is refused with the layout', async () => {
@@ -149,7 +155,8 @@ test.for([
   ['appointments', /import it as patients/, ROSTER],
   ['providers', /import it as patients/, ROSTER],
   ['providers', /import it as appointments/, 'Start,Patient,Provider'],
+  ['providers', /lists organizations/, ORGANIZATIONS],
   ['providers', /NPPES/, 'NPI,Entity Type Code\n1234567893,1'],
 ])('a file of %s is refused with %s', async ([kind, expectedMessage, content]) => {
-  await expect(openFile(kind, content)).rejects.toThrow(expectedMessage);
+  await expect(readRows(kind, content)).rejects.toThrow(expectedMessage);
 });

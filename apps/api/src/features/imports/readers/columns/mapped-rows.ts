@@ -26,36 +26,30 @@ const NAME_FIELDS: ImportField[] = ['firstName', 'lastName'];
 const TEXT_ESCAPE = /^="(.*)"$|^'([\d=+@-].*)$/;
 
 function isFooter(cells: string[]): boolean {
+  const firstText = cells.find((cell) => cell.trim() !== '') ?? '';
+  if (!FOOTER.test(firstText.trim())) return false;
   const texts = cells.map((cell) => cell.trim()).filter(Boolean);
-  const [firstText = ''] = texts;
-  if (!FOOTER.test(firstText)) return false;
   // A patient named Total has a date of birth, and a row of sums has only numbers.
   const labels = texts.filter((text) => !/^([\d.,$%]+|[-=_*+]+)$/.test(text));
   return labels.length <= MAX_FOOTER_LABEL_COUNT;
 }
 
 /** Discards footers and the unmapped columns. */
-export async function readMappedRows(table: Table, mapping: ImportMapping): Promise<MappedRow[]> {
+export async function* readMappedRows(
+  table: Table,
+  mapping: ImportMapping,
+): AsyncGenerator<MappedRow> {
   const mappedColumns = Object.values(mapping);
   const indexedColumns = [...table.columns.entries()].filter(([, column]) =>
     mappedColumns.includes(column),
   );
-  const mappedRows: MappedRow[] = [];
   for await (const { row, cells } of table.rows) {
     if (isFooter(cells)) continue;
-    mappedRows.push({
-      row,
-      cells: Object.fromEntries(
-        indexedColumns.map(([index, column]) => [column, cells[index] ?? '']),
-      ),
-      hasExtraCells: cells.slice(table.columns.length).some((cell) => cell.trim() !== ''),
-    });
+    const mappedCells: MappedRow['cells'] = {};
+    for (const [index, column] of indexedColumns) mappedCells[column] = cells[index] ?? '';
+    const hasExtraCells = cells.slice(table.columns.length).some((cell) => cell.trim() !== '');
+    yield { row, cells: mappedCells, hasExtraCells };
   }
-  return mappedRows;
-}
-
-export function getCellText({ cells }: MappedRow, column: string): string {
-  return cleanText(cells[column] ?? '').replace(TEXT_ESCAPE, '$1$2');
 }
 
 export function getFieldValues(
@@ -67,7 +61,7 @@ export function getFieldValues(
   for (const field of IMPORT_FIELDS[kind]) {
     const column = mapping[field];
     if (!column) continue;
-    const text = getCellText(row, column);
+    const text = cleanText(row.cells[column] ?? '').replace(TEXT_ESCAPE, '$1$2');
     const isNull = NULL_MARKER.test(text) && !NAME_FIELDS.includes(field);
     values[field] = { label: `"${column}"`, text: isNull ? '' : text };
   }

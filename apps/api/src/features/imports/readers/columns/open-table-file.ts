@@ -4,14 +4,19 @@ import type { ImportFile, ImportFileOptions, ImportRow } from '../../records';
 import { buildRow } from '../build-row';
 import { InvalidFileError, InvalidRowError } from '../errors';
 import type { TableContent } from '../file-content';
-import { iterateWithoutBlocking } from '../row-limits';
-import { readTable } from '../table/read-table';
+import { readTable, type Table } from '../table/read-table';
 import { DateReader } from '../values/date-reader';
+import { isOrganizationName } from '../values/names';
 import { readAppointment } from './appointment-record';
-import { getCellText, getFieldValues, type MappedRow, readMappedRows } from './mapped-rows';
+import { type FieldValues, getFieldValues, readMappedRows } from './mapped-rows';
 import { readPatient, readProvider } from './person-records';
 import { findOtherKind, listMissingColumns } from './recognize-columns';
-import { createHeaderScorer, findColumn, resolveMapping } from './resolve-mapping';
+import {
+  createHeaderScorer,
+  findColumn,
+  matchesMostSamples,
+  resolveMapping,
+} from './resolve-mapping';
 
 const RECORD_READERS = {
   patients: readPatient,
@@ -52,30 +57,41 @@ function assertLayout(
   }
 }
 
-async function assertDateOrder(
-  rows: MappedRow[],
-  mapping: ImportMapping,
-  { practice, now }: ImportFileOptions,
-): Promise<void> {
-  const dates = new DateReader(practice, now);
-  const dateColumns = DATE_FIELDS.flatMap((field) => mapping[field] ?? []);
-  for await (const row of iterateWithoutBlocking(rows)) {
-    const column = dateColumns.find((name) => dates.contradictsDateOrder(getCellText(row, name)));
-    if (!column) continue;
-    const firstPart = getDateOrder(practice.country) === 'mdy' ? 'month' : 'day';
+/** A list of organizations has the same headers as a list of providers, so its values decide. */
+function assertProviderNames(table: Table, layout: Omit<ImportFile, 'rows'>): void {
+  const { name: nameColumn, ...mapping } = layout.mapping;
+  if (!nameColumn || !matchesMostSamples(table, nameColumn, isOrganizationName)) return;
+  throw new MissingColumnsError(
+    `"${nameColumn}" lists organizations, not people. Choose a file of providers, or map the column with their names.`,
+    { ...layout, mapping },
+  );
+}
+
+function assertDateOrder(
+  row: number,
+  values: FieldValues,
+  dates: DateReader,
+  country: string,
+): void {
+  for (const field of DATE_FIELDS) {
+    const value = values[field];
+    if (!value || !dates.contradictsDateOrder(value.text)) continue;
+    const firstPart = getDateOrder(country) === 'mdy' ? 'month' : 'day';
     throw new InvalidFileError(
-      `Row ${row.row} has ${getCellText(row, column)} in "${column}", but dates in the practice's country (${practice.country}) have the ${firstPart} first, so other rows could be misread. Write the dates as YYYY-MM-DD.`,
+      `Row ${row} has ${value.text} in ${value.label}, but dates in the practice's country (${country}) have the ${firstPart} first, so other rows could be misread. Write the dates as YYYY-MM-DD.`,
     );
   }
 }
 
 async function* readRecords(
-  rows: MappedRow[],
+  table: Table,
   mapping: ImportMapping,
   { kind, practice, now }: ImportFileOptions,
 ): AsyncGenerator<ImportRow> {
   const dates = new DateReader(practice, now);
-  for await (const row of iterateWithoutBlocking(rows)) {
+  for await (const row of readMappedRows(table, mapping)) {
+    const values = getFieldValues(row, kind, mapping);
+    assertDateOrder(row.row, values, dates, practice.country);
     // Shifted cells may belong to unmapped columns, so they are not returned.
     yield buildRow(
       { row: row.row, cells: row.hasExtraCells ? undefined : row.cells },
@@ -86,13 +102,12 @@ async function* readRecords(
           );
         }
         const context = { country: practice.country, dates, warnings };
-        return RECORD_READERS[kind](getFieldValues(row, kind, mapping), context);
+        return RECORD_READERS[kind](values, context);
       },
     );
   }
 }
 
-/** Parses the whole table before it returns, so that every refusal precedes the first record. */
 export async function openTableFile(
   content: TableContent,
   options: ImportFileOptions,
@@ -101,7 +116,6 @@ export async function openTableFile(
   const mapping = resolveMapping(table, options);
   const layout = { format: content.format, columns: table.columns, mapping };
   assertLayout(layout, options);
-  const rows = await readMappedRows(table, mapping);
-  await assertDateOrder(rows, mapping, options);
-  return { ...layout, rows: readRecords(rows, mapping, options) };
+  if (!options.mapping.name) assertProviderNames(table, layout);
+  return { ...layout, rows: readRecords(table, mapping, options) };
 }

@@ -31,16 +31,24 @@ export function findColumn(columns: string[], header: string): string | undefine
   return columns.find((column) => toKeyword(column) === keyword);
 }
 
-function recognizeTable(kind: ImportKind, { columns, sampleRows }: Table): ImportMapping {
-  const mapping = recognizeColumns(kind, columns);
+export function matchesMostSamples(
+  { columns, sampleRows }: Table,
+  column: string,
+  matches: (text: string) => boolean,
+): boolean {
+  const index = columns.indexOf(column);
+  const samples = sampleRows.map(({ cells }) => cleanText(cells[index] ?? '')).filter(Boolean);
+  return samples.filter(matches).length > samples.length / 2;
+}
+
+function recognizeTable(kind: ImportKind, table: Table): ImportMapping {
+  const mapping = recognizeColumns(kind, table.columns);
   if (kind !== 'appointments') return mapping;
   for (const { field, actualField, matches } of AMBIGUOUS_VISIT_FIELDS) {
     const column = mapping[field];
     if (!column || mapping[actualField]) continue;
     if (actualField === 'startsAt' && mapping.date && mapping.time) continue;
-    const index = columns.indexOf(column);
-    const samples = sampleRows.map(({ cells }) => cleanText(cells[index] ?? '')).filter(Boolean);
-    if (samples.filter(matches).length > samples.length / 2) {
+    if (matchesMostSamples(table, column, matches)) {
       mapping[actualField] = column;
       mapping[field] = undefined;
     }

@@ -19,6 +19,12 @@ const EAST_ASIAN_NAME = /^([\p{sc=Han}\p{sc=Hangul}])([\p{sc=Han}\p{sc=Hangul}]{
 /** Do and Pa are also names, so they match only in uppercase, and not as one of the first two words. */
 const CREDENTIALS =
   /,? (M\.?D\.?|D\.O\.|Ph\.?D\.?|PA-C|[FD]?NP(-B?C)?|APRN|RN|CNM|DDS|DMD|DPM|MPH|LCSW|(?<=\S \S+ )(DO|PA))(?=[, ]|$)/g;
+const ORGANIZATION_WORD =
+  /\b(associates|care|center|centre|clinic|corporation|group|health|healthcare|hospice|hospital|inc|llc|medical|medicine|pharmacy|practice|services)\b/i;
+
+export function isOrganizationName(name: string): boolean {
+  return ORGANIZATION_WORD.test(name);
+}
 
 /** Gives all-uppercase or all-lowercase text ordinary letter case, and keeps mixed case. */
 export function toNameCase(text: string): string {
