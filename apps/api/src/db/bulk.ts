@@ -2,22 +2,29 @@ import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
-// These statements take their rows as one JSON parameter. Drizzle's `values` binds each cell,
-// which blocks the event loop for thousands of rows. Every row must have the keys of the first.
+// These statements take one JSON array per column. Drizzle's `values` binds each cell, which
+// blocks the event loop for thousands of rows. Every row must have the keys of the first.
 
 function toColumnName(key: string) {
   return sql.identifier(toSnakeCase(key));
 }
 
-function buildRecordSet(table: PgTable, rows: object[]) {
+/** PostgreSQL decodes arrays faster than `json_to_recordset`, which builds a hash table per row. */
+function buildRecordSet(table: PgTable, rows: Record<string, unknown>[]) {
   const [firstRow = {}] = rows;
   const columns = Object.entries(getTableColumns(table)).filter(([key]) => key in firstRow);
-  const definitions = columns.map(
-    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  const keys = columns.map(([key]) => key);
+  const arrays = keys.map(
+    (key) => sql`json_array_elements_text(${JSON.stringify(rows.map((row) => row[key]))})`,
+  );
+  const casts = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)}::${sql.raw(column.getSQLType())}`,
   );
   return {
-    keys: columns.map(([key]) => key),
-    recordSet: sql`json_to_recordset(${JSON.stringify(rows)}) as input ${definitions}`,
+    keys,
+    recordSet: sql`(
+      select ${sql.join(casts, sql`, `)}
+      from rows from ${arrays} as cells ${keys.map((key) => sql.identifier(key))}) as input`,
   };
 }
 

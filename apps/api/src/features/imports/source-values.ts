@@ -70,7 +70,11 @@ export function claimValues<Values>(
   row: number,
   values: Partial<NoInfer<Values>>,
 ): Partial<Values> {
-  const claim: typeof record.claim = record.claim ?? { row, values: {} };
+  const { claim } = record;
+  if (!claim) {
+    record.claim = { row, values: pickValues(values, () => true) };
+    return record.claim.values;
+  }
   const contradictions = pickValues(
     pickChanges(values, claim.values),
     (field) => claim.values[field] !== undefined && values[field] !== '',

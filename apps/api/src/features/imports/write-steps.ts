@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import type { AuditAction } from '@portal/domain';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { getActorValues } from '../../access/audit';
 import { buildBulkInsert, buildVersionedUpdate } from '../../db/bulk';
@@ -14,16 +15,23 @@ export class ConcurrentChangeError extends ApiError {
   }
 }
 
+/** Each step serializes the next batch while PostgreSQL inserts its own, so they run in order. */
 export function buildInsertSteps<Table extends PgTable, Item>(
   table: Table,
   items: Item[],
   toRow: (item: Item) => Table['$inferInsert'],
   conflictClause = sql``,
 ): WriteStep[] {
-  return splitIntoBatches(items).map(
-    (batch) => (transaction) =>
-      transaction.execute(sql`${buildBulkInsert(table, batch.map(toRow))} ${conflictClause}`),
-  );
+  const buildStatement = (batch: Item[]) =>
+    sql`${buildBulkInsert(table, batch.map(toRow))} ${conflictClause}`;
+  let nextStatement: SQL | undefined;
+  return splitIntoBatches(items).map((batch, index, batches) => async (transaction) => {
+    const nextBatch = batches[index + 1];
+    [, nextStatement] = await Promise.all([
+      transaction.execute(nextStatement ?? buildStatement(batch)),
+      setImmediate().then(() => nextBatch && buildStatement(nextBatch)),
+    ]);
+  });
 }
 
 /** A step throws a ConcurrentChangeError if a row no longer has the version that was read. */

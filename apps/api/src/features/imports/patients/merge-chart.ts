@@ -34,7 +34,10 @@ export function mergeChart(
   sourceId?: string,
 ): Outcome {
   const incoming = claimValues(chart, row, values);
-  const changes = pickChanges(incoming, chart.current, getBaseline(chart, incoming));
+  const differences = pickChanges(incoming, chart.current);
+  const changes = hasValues(differences)
+    ? pickChanges(differences, getBaseline(chart, incoming))
+    : differences;
   rememberValues(chart, incoming, sourceId);
   if (chart.isNew && chart.current.deceased) return 'skipped';
   if (!hasValues(changes)) return 'unchanged';

@@ -101,7 +101,7 @@ async function planPatientRows(index: ChartIndex, rows: PatientRow[], report: Im
     // A deceased person is indexed too, although never saved, so that no other row adds them.
     const chart = match ?? createChart(record);
     const outcome = mergeChart(chart, row, toChartValues(record, chart), record.sourceId);
-    index.addChart(chart);
+    if (chart.hasSourceChanged) index.addChart(chart);
     return match || record.deceased ? outcome : 'created';
   });
 }

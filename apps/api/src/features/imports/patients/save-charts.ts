@@ -6,6 +6,7 @@ import { charts, invites } from '../../../db/schema/patients';
 import { demographics } from '../../../db/schema/preregistration';
 import { splitIntoBatches } from '../batches';
 import type { ImportContext, WriteStep } from '../planner';
+import type { DemographicValues } from '../records';
 import { buildSourceValueSteps } from '../source-values';
 import {
   buildAnalyzeSteps,
@@ -26,7 +27,8 @@ function toChartRow({ id, version, current }: TrackedChart) {
 }
 
 function toDemographicsRow({ id, demographicsVersion, current }: TrackedChart, updatedAt: string) {
-  const values = Object.fromEntries(DEMOGRAPHIC_FIELDS.map((field) => [field, current[field]]));
+  const values: DemographicValues = {};
+  for (const field of DEMOGRAPHIC_FIELDS) values[field] = current[field];
   return { chartId: id, version: demographicsVersion, updatedAt, ...values };
 }
 
