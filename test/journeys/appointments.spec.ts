@@ -87,6 +87,8 @@ test('acceptance check 6: Check-in window', async ({ app, page, api, clinic, acc
   expect(await getStoredStatus(clinic, visit)).toBe('checked_in');
 
   await clinic.staff.post(`/staff/appointments/${visit.id}/call`, { note: 'Room 3, please.' });
+  await expect(page.getByRole('dialog')).toContainText('Room 3, please.');
+  await app.pressButton('Got it');
   await expect(app.getText("It's your turn")).toBeVisible();
   await expectAccessibleScreen(page, 'check-in-called');
 });

@@ -85,6 +85,7 @@ test('an open thread stays live after its token expires', async ({ app, api, cli
   await expect(app.getText('Sorry for the wait.')).toBeInViewport(LIVE_DEADLINE);
 
   await clinic.staff.post(`/staff/appointments/${visit.id}/call`, {});
+  await app.pressButton('Got it');
   await expect(app.getText("We're ready for you")).toBeInViewport(LIVE_DEADLINE);
   await expectAccessibleScreen(app.page, 'thread-your-turn');
 });

@@ -97,6 +97,7 @@ test('a patient and a desk complete a whole visit without a reload', async ({ ap
 
   await test.step('call in', async () => {
     await desk.pressButton('Call in: Walter Finch');
+    await app.pressButton('Got it');
     await expect(app.getText("It's your turn")).toBeVisible();
   });
 

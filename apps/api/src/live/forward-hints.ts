@@ -3,7 +3,7 @@ import { CLOSE_CODE_BASE, type LiveEvent } from '@portal/domain';
 import { ApiError } from '../http/api-error';
 import { startHeartbeat } from './heartbeat';
 import type { LiveHub, Subscriber } from './live-hub';
-import type { Topic } from './topics';
+import type { Subscription } from './socket-route';
 
 /** About 1,000 hints beyond those that the operating system buffers. */
 const MAX_UNSENT_BYTES = 64 * 1024;
@@ -22,8 +22,7 @@ function sendEvent(socket: WebSocket, event: LiveEvent): void {
 export function forwardHints(
   socket: WebSocket,
   live: LiveHub,
-  topics: Topic[],
-  checkAccess: () => Promise<unknown>,
+  { topics, hintKinds, resolveEvents }: Subscription,
 ): void {
   const pendingHints: (LiveEvent | undefined)[] = [];
   let isDelivering = false;
@@ -32,9 +31,8 @@ export function forwardHints(
     isDelivering = true;
     try {
       while (pendingHints.length > 0) {
-        const hints = pendingHints.splice(0);
-        await checkAccess();
-        for (const event of hints) if (event) sendEvent(socket, event);
+        const hints = pendingHints.splice(0).filter((hint) => hint !== undefined);
+        for (const event of await resolveEvents(hints)) sendEvent(socket, event);
       }
     } catch (error) {
       if (error instanceof ApiError) socket.close(CLOSE_CODE_BASE + error.status, error.code);
@@ -45,6 +43,7 @@ export function forwardHints(
 
   const subscriber: Subscriber = {
     onHint(event) {
+      if (event && hintKinds && !hintKinds.includes(event.event)) return;
       pendingHints.push(event);
       if (!isDelivering) void deliverPendingHints();
     },

@@ -7,15 +7,14 @@ import { releaseOnClose } from '../http/capacity-limiter';
 import { findBearerToken, toFastifyUrl } from '../http/register-route';
 import type { Services } from '../services';
 import { forwardHints } from './forward-hints';
-import type { SocketRoute } from './socket-route';
-import type { Topic } from './topics';
+import type { SocketRoute, Subscription } from './socket-route';
 
 /** Clients have nothing to send. */
 const MAX_FRAME_BYTES = 1024;
 
 declare module 'fastify' {
   interface FastifyRequest {
-    topics: Topic[];
+    subscription: Subscription;
   }
 }
 
@@ -33,7 +32,7 @@ export async function registerSocketRoutes(
   socketRoutes: SocketRoute[],
 ): Promise<void> {
   const { db, clock, live, capacityLimiter } = services;
-  server.decorateRequest('topics');
+  server.decorateRequest('subscription');
   await server.register(websocket, {
     options: {
       maxPayload: MAX_FRAME_BYTES,
@@ -44,8 +43,6 @@ export async function registerSocketRoutes(
 
   for (const route of socketRoutes) {
     const operation = `GET ${route.path}`;
-    const authorizeRequest = ({ credential, params }: FastifyRequest) =>
-      route.authorize(db, { ...credential, now: clock.now(), operation }, params);
 
     server.route({
       method: 'GET',
@@ -53,7 +50,8 @@ export async function registerSocketRoutes(
       async preHandler(request, reply) {
         const token = findSocketToken(request);
         request.credential = await authenticateToken(services, route.audience, token);
-        request.topics = await authorizeRequest(request);
+        const getCaller = () => ({ ...request.credential, now: clock.now(), operation });
+        request.subscription = await route.subscribe(db, getCaller, request.params);
         if (!live.isConnected()) throw new ApiError('unavailable', 'Live hints are interrupted.');
         releaseOnClose(reply, capacityLimiter.reserveCapacity('sockets', request.credential));
       },
@@ -61,7 +59,7 @@ export async function registerSocketRoutes(
         throw new ApiError('upgrade_required', 'This route accepts only WebSocket connections.');
       },
       wsHandler(socket, request) {
-        forwardHints(socket, live, request.topics, () => authorizeRequest(request));
+        forwardHints(socket, live, request.subscription);
       },
     });
   }

@@ -35,9 +35,11 @@ async function createIntruders({ api, clinic, patientId }, otherPractice) {
  * Returns a socket's events as its response body. Hints arrive in order, so a socket that has
  * received the later one, of the other practice, will not receive the victim's any more.
  */
-async function readSocket(victim, otherPractice, url, token) {
-  const socket = await openSocket(victim.api, url, token);
-  if (socket.status !== 101) return socket;
+async function readSocket(victim, otherPractice, client, operation, request) {
+  const socket = await openSocket(victim.api, buildUrl(operation, request), client.token);
+  if (socket.status !== 101) return { status: socket.status, body: socket.body };
+  const { readEvents } = ACCESS_CASES[operation.name];
+  if (readEvents) return { status: socket.status, body: await readEvents(victim, client, socket) };
   const id = `${MARKER}-${randomUUID()}`;
   await victim.account.post(`/threads/${victim.threadId}/messages`, { id, body: MARKER });
   const laterMessage = await sendPatientMessage(await createAccount(otherPractice), 'Hello');
@@ -58,7 +60,7 @@ const test = baseTest.extend({
   sendRequest: ({ victim, otherPractice }, provide) =>
     provide((client, operation, request) =>
       operation.successStatus === 101
-        ? readSocket(victim, otherPractice, buildUrl(operation, request), client.token)
+        ? readSocket(victim, otherPractice, client, operation, request)
         : sendOperation(client, operation, request),
     ),
 });

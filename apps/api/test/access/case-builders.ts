@@ -16,6 +16,7 @@ import { MARKER } from './victim';
 // - `statuses`: the status that each unauthorized caller receives.
 // - `buildRequest(victim)`: a valid request, which succeeds for the rightful caller.
 // - `buildIntruderRequest(victim)`, only where the request holds the credential itself.
+// - `readEvents(victim, caller, socket)`, only for a socket that a message does not reach.
 // - `hasPatientData: false`, only where the rightful caller reads and changes none.
 
 function defineCaseType(statuses) {

@@ -1,9 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationHandler } from '../features/notifications/notification-handler';
 import { InviteLinkProvider } from '../features/patients/invite-link';
+import { CallTakeover } from '../features/queue/call-takeover';
+import { AccountProvider } from '../session/account-context';
 import { useServices } from '../session/services-context';
+import { sessionStateAtom } from '../session/session-manager';
 import { PALETTES, useThemeName } from '../ui/theme';
 import { createLinkingOptions } from './linking';
 import { RootNavigator } from './root-navigator';
@@ -20,6 +24,7 @@ const NAVIGATION_THEMES = {
 export function AppNavigation() {
   const { t } = useTranslation();
   const { linking, notifier } = useServices();
+  const session = useAtomValue(sessionStateAtom);
   const linkingOptions = useMemo(() => createLinkingOptions(linking), [linking]);
   return (
     <NavigationContainer
@@ -32,6 +37,11 @@ export function AppNavigation() {
         <RootNavigator />
       </InviteLinkProvider>
       {notifier && <NotificationHandler notifier={notifier} />}
+      {session.status === 'signedIn' && (
+        <AccountProvider key={session.account.user.id} account={session.account}>
+          <CallTakeover />
+        </AccountProvider>
+      )}
     </NavigationContainer>
   );
 }

@@ -18,6 +18,13 @@ export function connectQueryManagers(networkMonitor: NetworkMonitor): void {
   });
 }
 
+const subscribeToAppState = (onChange: () => void) => focusManager.subscribe(onChange);
+
+/** Whether the app is in the foreground. */
+export function useIsAppActive(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => focusManager.isFocused());
+}
+
 const subscribeToNetwork = (onChange: () => void) => onlineManager.subscribe(onChange);
 
 /** Whether the device has a network. Use this to disable a write. */

@@ -5,7 +5,7 @@ import { buildMessage, OWN_SENDER, THREAD } from './sample-messages';
 export const PAGE_SIZE = 3;
 
 /** Replaces the global WebSocket. Returns the list to which new sockets are added. */
-function installFakeWebSocket() {
+export function installFakeWebSocket() {
   const sockets = [];
   globalThis.WebSocket = class {
     isClosed = false;

@@ -53,6 +53,14 @@ export const AppointmentSchema = v.object({
   preregStatus: v.picklist(PREREG_STATUSES),
   checkedInAt: v.nullable(InstantSchema),
   calledAt: v.nullable(InstantSchema),
+  peopleAhead: v.pipe(
+    v.optional(v.number()),
+    v.description('Present from the check-in until the call.'),
+  ),
+  delayMinutes: v.pipe(
+    v.optional(v.number()),
+    v.description("The provider's announced delay on the day of the visit, until the call."),
+  ),
   cancelCause: v.nullable(v.picklist(CANCEL_CAUSES)),
   cancelReason: v.nullable(v.string()),
   staffNote: v.nullable(v.string()),

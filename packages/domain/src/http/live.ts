@@ -11,7 +11,14 @@ export const CLOSE_CODE_BASE = 4000;
 
 /** A hint that an item changed. It holds no content: the client fetches the item over HTTP. */
 export const LiveEventSchema = v.object({
-  event: v.picklist(['message', 'thread', 'appointment', 'preregistration', 'importProgress']),
+  event: v.picklist([
+    'message',
+    'thread',
+    'appointment',
+    'delay',
+    'preregistration',
+    'importProgress',
+  ]),
   id: v.string(),
   progress: v.optional(ImportProgressSchema),
 });

@@ -1,8 +1,9 @@
-import { MAX_NAME_LENGTH } from '@portal/domain';
+import { MAX_DELAY_MINUTES, MAX_NAME_LENGTH } from '@portal/domain';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   index,
   integer,
   pgTable,
@@ -29,6 +30,9 @@ export const providers = pgTable(
     subscribed: boolean().notNull(),
     active: boolean().notNull().default(true),
     version: integer().notNull().default(1),
+    /** Applies only to visits on `delayDate`, a date in the practice's zone. */
+    delayMinutes: integer().notNull().default(0),
+    delayDate: date(),
     sortName: text()
       .notNull()
       .generatedAlwaysAs(sql`regexp_replace(fold_text(name), '^dra? ', '')`),
@@ -65,6 +69,10 @@ export const providers = pgTable(
       .on(table.practiceId)
       .where(sql`source <> 'directory' and practice_id is not null`),
     check('providers_source', isOneOf(table.source, PROVIDER_SOURCES)),
+    check(
+      'providers_delay',
+      sql`${table.delayMinutes} between 0 and ${MAX_DELAY_MINUTES}`.inlineParams(),
+    ),
     check('providers_name_length', hasLengthBetween(table.name, 1, MAX_NAME_LENGTH)),
   ],
 );

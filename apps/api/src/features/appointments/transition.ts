@@ -9,10 +9,13 @@ import { buildChangeAudit, getChangeAuditValues } from '../../access/audit';
 import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
+import { practices } from '../../db/schema/practices';
+import { providers } from '../../db/schema/providers';
 import { bind, defineStatement } from '../../db/statements';
 import { ApiError } from '../../http/api-error';
 import type { LiveHub } from '../../live/live-hub';
 import { getPracticeTopic } from '../../live/topics';
+import { queueColumns } from '../queue/columns';
 import { getAppointment } from './queries';
 
 const MUTABLE_FIELDS = [
@@ -58,8 +61,19 @@ const updateIfUnchanged = defineStatement((db) => {
         version: bind('version'),
         updatedAt: bind('updatedAt'),
       })
-      .where(and(eq(appointments.id, bind('id')), eq(appointments.version, bind('readVersion'))))
-      .returning({ id: appointments.id }),
+      .from(providers)
+      .innerJoin(practices, eq(practices.id, providers.practiceId))
+      .where(
+        and(
+          eq(appointments.id, bind('id')),
+          eq(appointments.version, bind('readVersion')),
+          eq(providers.id, bind('providerId')),
+        ),
+      )
+      .returning({
+        peopleAhead: queueColumns.peopleAhead.as('people_ahead'),
+        delayMinutes: queueColumns.delayMinutes.as('delay_minutes'),
+      }),
   );
   return db
     .with(updated, buildChangeAudit(db, updated))
@@ -118,14 +132,16 @@ export async function applyTransition(
     version: current.version + 1,
     updatedAt: scope.now.toISOString(),
   };
-  const updatedRows = await updateIfUnchanged(db).execute({
+  const [queueFields] = await updateIfUnchanged(db).execute({
     ...next,
     preferredWindows: JSON.stringify(next.preferredWindows),
     readVersion: current.version,
     ...getChangeAuditValues(scope, `appointment.${action}`, id),
   });
-  if (updatedRows.length === 0) return applyTransition(db, scope, id, transition);
-  return next.providerId === current.providerId ? next : getAppointment(db, scope, id);
+  if (!queueFields) return applyTransition(db, scope, id, transition);
+  return next.providerId === current.providerId
+    ? { ...next, ...queueFields }
+    : getAppointment(db, scope, id);
 }
 
 /** Tells the practice's consoles. Call it after the commit. */

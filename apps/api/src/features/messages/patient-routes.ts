@@ -51,5 +51,5 @@ export const threadSocketRoute = defineSocketRoute({
   ...ownThread,
   path: '/threads/{id}/live',
   summary: 'Follow a thread',
-  getTopic: ({ params }) => getThreadTopic(params.id),
+  openFeed: ({ params }) => ({ topics: [getThreadTopic(params.id)] }),
 });

@@ -9,6 +9,7 @@ import { practices } from '../../db/schema/practices';
 import { getOnlyRow } from '../../db/statements';
 import { InvalidInputError } from '../../http/api-error';
 import { toAddressKeys } from './address-keys';
+import { assertDatabaseTimeZone } from './time-zone';
 
 /** The fields of a practice that patients see. */
 export const practiceColumns = {
@@ -43,6 +44,7 @@ export async function addPractice(
   now: Date,
 ): Promise<{ id: string }> {
   const phone = parsePhone(practice.phone, practice.country);
+  await assertDatabaseTimeZone(db, practice.timeZone);
   const { buildingKey } = toAddressKeys(practice);
   const id = createId('practice');
   await db.transaction(async (transaction) => {

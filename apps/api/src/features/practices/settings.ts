@@ -10,6 +10,7 @@ import { rescheduleCheckInReminders } from '../notifications/check-in-reminders'
 import { updateChildGrantEnds } from '../patients/child-grant-ends';
 import { toAddressKeys } from './address-keys';
 import { parsePhone, practiceColumns } from './practices';
+import { assertDatabaseTimeZone } from './time-zone';
 
 function selectSettings(db: Database, { practiceId }: PracticeScope) {
   const { childAccessEndAge, requireTwoStep, version } = practices;
@@ -40,6 +41,7 @@ export function updateSettings(
     const previous = await lockPractice(transaction, scope);
     assertVersion(previous, { expectedVersion });
     const phone = parsePhone(settings.phone, previous.country);
+    await assertDatabaseTimeZone(transaction, settings.timeZone);
     const { buildingKey } = toAddressKeys(settings);
     await transaction
       .update(practices)

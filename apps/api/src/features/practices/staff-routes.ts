@@ -40,5 +40,5 @@ export const practiceSocketRoute = defineSocketRoute({
   summary: "Follow changes to the practice's appointments, preregistrations and threads",
   access: requireStaff(),
   params: v.object({}),
-  getTopic: ({ scope }) => getPracticeTopic(scope.practiceId),
+  openFeed: ({ scope }) => ({ topics: [getPracticeTopic(scope.practiceId)] }),
 });

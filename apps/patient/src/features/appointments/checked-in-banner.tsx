@@ -20,7 +20,8 @@ export function CheckedInBanner({ stage }: { stage: keyof typeof APPEARANCES }) 
   const { firstName } = useSelectedPatient();
   const { icon, color, background } = APPEARANCES[stage];
   const title = t(`checkIn.${stage}`);
-  useAnnouncement(title);
+  // CallTakeover speaks the call, with the patient's name.
+  useAnnouncement(stage === 'waiting' ? title : undefined);
   return (
     <Column role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon source={icon} color={color} size={60} />

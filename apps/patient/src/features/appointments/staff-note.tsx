@@ -3,8 +3,9 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
 
-export function StaffNote({ appointment: { staffNote } }: { appointment: Appointment }) {
+export function StaffNote({ appointment }: { appointment: Pick<Appointment, 'staffNote'> }) {
   const { t } = useTranslation();
+  const { staffNote } = appointment;
   if (staffNote === null) return null;
   return (
     <Notice

@@ -12,6 +12,7 @@ import { spacing } from '../../ui/theme';
 import { StatusBadge } from '../appointments/status-badge';
 import { VisitLocation } from '../appointments/visit-location';
 import { useSelectedPatient } from '../patients/selected-patient-context';
+import { DelayNotice } from '../queue/delay-notice';
 
 const SCREENS_BY_STEP = {
   checkIn: 'CheckIn',
@@ -41,6 +42,7 @@ export function NextAppointmentCard({ appointment }: { appointment: Appointment 
       </Text>
       <Text>{`${provider.name} · ${provider.specialty}`}</Text>
       <VisitLocation appointment={appointment} />
+      <DelayNotice appointment={appointment} />
       <Button
         variant={step === 'view' ? 'secondary' : 'primary'}
         label={t(`home.nextStep.${step}`)}
