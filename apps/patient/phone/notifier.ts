@@ -55,7 +55,7 @@ export function createPhoneNotifier(): PhoneNotifier {
   return {
     requestPermission,
 
-    async register() {
+    async register(language) {
       if (!(await requestPermission(language))) return null;
       // The library reads the project id from `extra.eas.projectId` in the app config.
       const { data: pushToken } = await Notifications.getExpoPushTokenAsync();
