@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { AUTOMATIC_MESSAGE_WORDING } from '@portal/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { HttpResponse } from 'msw';
 import { AppState } from 'react-native';
@@ -74,7 +74,7 @@ describe('preference', () => {
     await pressControl('Español', 'radio');
     await pressControl('Cerrar sesión');
     await screen.findByText(SPANISH_WELCOME);
-    cleanup();
+    await screen.unmountAsync();
     renderApp('', services);
     expect(await screen.findByText(SPANISH_WELCOME)).toBeOnTheScreen();
   });
