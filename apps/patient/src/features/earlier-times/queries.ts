@@ -40,9 +40,12 @@ export function useWaitlistChoice(appointment: Appointment) {
         EarlierTimesSchema,
         api.PUT('/appointments/{id}/earlier-times', { params, body: { isWaiting } }),
       ),
-    onSuccess(earlierTimes) {
-      queryClient.setQueryData(getEarlierTimesKey(appointment), earlierTimes);
-      void invalidateOffers(queryClient);
+    async onSuccess(earlierTimes) {
+      const queryKey = getEarlierTimesKey(appointment);
+      // A poll that began before the change would overwrite it.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, earlierTimes);
+      void queryClient.invalidateQueries({ queryKey: HOME_SUMMARIES_KEY });
     },
   });
 }
