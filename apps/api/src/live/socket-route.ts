@@ -32,7 +32,7 @@ interface SocketRouteDefinition<Params, Scope> {
   openFeed: (
     request: NoInfer<{ params: Params; scope: Scope }>,
     db: Database,
-  ) => NoInfer<Feed<Scope> | Promise<Feed<Scope>>>;
+  ) => Feed<NoInfer<Scope>> | Promise<Feed<NoInfer<Scope>>>;
 }
 
 export interface SocketRoute extends Omit<Route, 'execute'> {

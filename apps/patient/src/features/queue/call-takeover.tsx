@@ -38,8 +38,10 @@ export function CallTakeover() {
             {title}
           </Heading>
           {calls.map((call) => (
-            <Card key={call.id} role="alert" style={styles.card}>
-              <Text variant="title">{describeCall(call)}</Text>
+            <Card key={call.id} style={styles.card}>
+              <Text role="alert" variant="title">
+                {describeCall(call)}
+              </Text>
               <Text color="muted">{call.providerName}</Text>
               <StaffNote appointment={call} />
             </Card>
