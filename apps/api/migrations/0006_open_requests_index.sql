@@ -1,1 +1,0 @@
-CREATE INDEX "appointments_awaiting_answer" ON "appointments" USING btree ("practice_id") WHERE "appointments"."status" in ('requested', 'reschedule_requested', 'cancel_requested');

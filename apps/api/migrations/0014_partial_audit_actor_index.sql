@@ -1,2 +1,0 @@
-DROP INDEX "audit_events_by_actor";--> statement-breakpoint
-CREATE INDEX "audit_events_by_actor" ON "audit_events" USING btree ("actor_id","occurred_at","id") WHERE "audit_events"."practice_id" is not null;
