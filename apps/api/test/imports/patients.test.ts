@@ -126,6 +126,16 @@ describe('corrections', () => {
     });
   });
 
+  test('survive an older file that follows a newer one', async ({ clinic }) => {
+    const account = await importWithAccount(clinic);
+    await correctDemographics(account);
+    await importRoster(clinic, MAYA.replace('0101,Troy', '0142,Albany'));
+
+    await importRoster(clinic, MAYA);
+
+    expect(await getDemographics(account)).toMatchObject(VALID_DEMOGRAPHICS);
+  });
+
   test('survive the first import', async ({ clinic, account }) => {
     await correctDemographics(account);
 

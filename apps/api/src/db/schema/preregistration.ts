@@ -42,6 +42,7 @@ export const preregistrations = pgTable(
   },
   (table) => [
     createChartForeignKey('preregistrations_chart', table),
+    index('preregistrations_by_chart').on(table.chartId),
     index('preregistrations_by_appointment').on(table.appointmentId),
     index('preregistrations_unreviewed')
       .on(table.practiceId, table.submittedAt, table.id)

@@ -1,3 +1,4 @@
+import type { FieldChange } from '@portal/domain';
 import { pickOnlyMatch, splitNameWords } from '../matching';
 import { MultiMap } from '../multi-map';
 import type { DemographicValues, PatientReference } from '../records';
@@ -17,6 +18,7 @@ export interface TrackedChart extends TrackedRecord<ChartValues> {
   current: ChartValues;
   /** The part of `current` that this import changes. */
   changes?: Partial<ChartValues>;
+  patientCorrections?: FieldChange[] | null;
   version: number;
   demographicsVersion: number;
 }
@@ -57,7 +59,7 @@ function assertSamePerson({ current }: TrackedChart, reference: PatientReference
 }
 
 /** Requires both names, because relatives often have consecutive numbers. */
-function confirmsIdentity(
+function isIdentityConfirmed(
   { current }: TrackedChart,
   { firstName, lastName, dateOfBirth }: PatientReference,
 ): boolean {
@@ -131,7 +133,7 @@ export class ChartIndex {
     const chart = this.findByIdentifier({ ...person, recordNumber: sourceId });
     if (chart?.sourceId !== null) return undefined;
     const hasLetters = /\D/.test(sourceId);
-    if (hasLetters || confirmsIdentity(chart, person)) return chart;
+    if (hasLetters || isIdentityConfirmed(chart, person)) return chart;
     const hasSamePadding = sourceId.startsWith('0') && sourceId === chart.current.recordNumber;
     if (!person.lastName && (hasSamePadding || this.areIdsRecordNumbers)) return chart;
     throw new RowRejection('No patient has this ID. If it is a record number, map it as one.');

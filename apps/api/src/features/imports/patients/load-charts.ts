@@ -1,8 +1,9 @@
+import type { FieldChange } from '@portal/domain';
 import { and, eq, getTableColumns, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { buildTextSet } from '../../../db/bulk';
 import { importedRecords } from '../../../db/schema/imports';
 import { charts } from '../../../db/schema/patients';
-import { demographics } from '../../../db/schema/preregistration';
+import { demographics, preregistrations } from '../../../db/schema/preregistration';
 import { splitIntoBatches } from '../batches';
 import type { ImportContext } from '../planner';
 import type { PatientReference } from '../records';
@@ -40,6 +41,11 @@ async function listCandidateIds(
   return rows.map(({ id }) => id);
 }
 
+const patientCorrections = sql<FieldChange[] | null>`(
+  select jsonb_agg(change)
+  from ${preregistrations}, jsonb_array_elements(${preregistrations.changes}) as change
+  where ${preregistrations.chartId} = ${charts.id})`;
+
 /** Loads every chart that one of `references` could match. */
 export async function loadChartIndex(
   context: ImportContext,
@@ -64,6 +70,7 @@ export async function loadChartIndex(
           deceased,
           ...demographicColumns,
         },
+        patientCorrections,
         ...selectSourceColumns<ChartValues>(),
       })
       .from(charts)

@@ -11,17 +11,34 @@ const FIELD_GROUPS: (keyof DemographicValues)[][] = [
   ['insurer', 'memberId', 'groupNumber', 'policyHolder', 'holderRelationship'],
 ];
 
+/** True if the patient replaced `value` with the current one, so a file that has it is stale. */
+function isCorrectedValue(chart: TrackedChart, field: keyof DemographicValues, value?: string) {
+  return (chart.patientCorrections ?? []).some(
+    (change) =>
+      change.field === field &&
+      isSameValue(change.before, value) &&
+      isSameValue(change.after, chart.current[field]),
+  );
+}
+
 /**
  * Returns the values against which `incoming` counts as changed. A field's first imported value
  * may be older than what was entered here, so it changes no group that a person has edited.
  */
-function getBaseline({ current, imported }: TrackedChart, incoming: Partial<ChartValues>) {
+function getBaseline(chart: TrackedChart, incoming: Partial<ChartValues>) {
+  const { current, imported } = chart;
   const isEdited = (field: keyof DemographicValues) =>
     !isSameValue(current[field], imported?.[field] ?? '') &&
     !isSameValue(current[field], incoming[field]);
   const baseline = { ...imported };
   for (const field of FIELD_GROUPS.filter((group) => group.some(isEdited)).flat()) {
     baseline[field] ??= incoming[field];
+  }
+  const isStale = (field: keyof DemographicValues) =>
+    !isSameValue(incoming[field], baseline[field]) &&
+    isCorrectedValue(chart, field, incoming[field]);
+  for (const field of FIELD_GROUPS.filter((group) => group.some(isStale)).flat()) {
+    baseline[field] = incoming[field];
   }
   return baseline;
 }

@@ -1,0 +1,1 @@
+CREATE INDEX "preregistrations_by_chart" ON "preregistrations" USING btree ("chart_id");
