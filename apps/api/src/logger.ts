@@ -1,4 +1,10 @@
-import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+import {
+  destination as createDestination,
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger,
+  pino,
+} from 'pino';
 import { findErrorCode, unwrapQueryError } from './db/errors';
 
 /** Omits the message: database and parser errors quote the values that caused them. */
@@ -11,6 +17,11 @@ function serializeError(error: unknown) {
     code: findErrorCode(cause),
     stack: cause.stack?.split('\n').slice(messageLineCount).join('\n'),
   };
+}
+
+/** Standard output without a system call per request. pino flushes it when the process exits. */
+export function createBufferedOutput(): DestinationStream {
+  return createDestination({ sync: false, minLength: 4096, periodicFlush: 100 });
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {

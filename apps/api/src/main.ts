@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { systemClock } from './clock';
 import { assertProductionDatabase } from './db/assert-production-database';
-import { createLogger } from './logger';
+import { createBufferedOutput, createLogger } from './logger';
 import { createExpoPushSender } from './outbound/expo-push-sender';
 import { createSmtpMailer } from './outbound/smtp-mailer';
 import { exitOnUncaughtError } from './process-exit';
@@ -12,7 +12,7 @@ import { runCommand } from './startup-error';
 
 await runCommand(async () => {
   const settings = parseProductionSettings(process.env);
-  const logger = createLogger(settings.LOG_LEVEL);
+  const logger = createLogger(settings.LOG_LEVEL, createBufferedOutput());
   exitOnUncaughtError(logger);
   if (settings.PUBLIC_URL.startsWith('https:') && settings.TRUSTED_PROXIES.length === 0) {
     logger.warn('TRUSTED_PROXIES is unset, so all clients share the rate limits of the proxy');

@@ -1,10 +1,10 @@
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
-import { defineBatchedQuery } from '../db/batch';
+import { defineBatchedStatement } from '../db/batch';
 import type { Database } from '../db/database';
 import { sessions } from '../db/schema/auth';
 import { grants } from '../db/schema/patients';
 import { practices } from '../db/schema/practices';
-import { bind, defineStatement } from '../db/statements';
+import { bind } from '../db/statements';
 import { isGrantActive } from './active-grant';
 import { buildBatchReadAudit, getPeriodStart } from './audit';
 import { createUnauthenticatedError } from './credentials';
@@ -39,7 +39,7 @@ function prepareAccessCheck(db: Database, statementName: string, grantFilter: SQ
   // OFFSET 0 keeps the subquery an index lookup per request, whatever the batch size.
   const held = db.$with('held', {}).as(sql`
     select request.*, access.*
-    from json_to_recordset(${bind('requests')}) as request (
+    from json_to_recordset(${bind('inputs')}) as request (
       index int, "sessionId" text, "targetId" text, now timestamptz, "readPeriod" timestamptz)
     cross join lateral (
       select ${sessions.accountId}, ${grants.chartId}, ${grants.practiceId}, ${grants.patientId},
@@ -71,11 +71,9 @@ function prepareAccessCheck(db: Database, statementName: string, grantFilter: SQ
  * `grantFilter` and audits the read. Concurrent requests share one statement.
  */
 export function defineChartLoader(statementName: string, grantFilter?: SQL) {
-  const getStatement = defineStatement((db) => prepareAccessCheck(db, statementName, grantFilter));
-  const checkAccess = defineBatchedQuery((db, inputs: readonly AccessRequest[]) => {
-    const requests = JSON.stringify(inputs.map((input, index) => ({ index, ...input })));
-    return getStatement(db).execute({ requests });
-  });
+  const checkAccess = defineBatchedStatement<AccessRequest, { chart: HeldChart | null }>((db) =>
+    prepareAccessCheck(db, statementName, grantFilter),
+  );
 
   return async (db: Database, caller: Caller, targetId?: string): Promise<FamilyScope> => {
     if (caller.type !== 'session') throw createUnauthenticatedError();

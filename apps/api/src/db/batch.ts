@@ -4,27 +4,33 @@ import { defineStatement } from './statements';
 
 const MAX_BATCH_SIZE = 200;
 
-/**
- * Makes the calls of one event-loop turn share a query, which saves a round trip per request under
- * load. Nothing is cached, and a query starts only after all of its calls, so no result is stale.
- * Each row that `selectRows` returns names the index of its input.
- */
-export function defineBatchedQuery<Input, Row extends { inputIndex: number }>(
-  selectRows: (db: Database, inputs: readonly Input[]) => Promise<Row[]>,
-): (db: Database, input: Input) => Promise<Row[]> {
-  async function runBatch(db: Database, inputs: readonly Input[]): Promise<Row[][]> {
-    const rowsByInput = inputs.map((): Row[] => []);
-    for (const row of await selectRows(db, inputs)) rowsByInput[row.inputIndex]?.push(row);
-    return rowsByInput;
-  }
+interface BatchStatement<Row> {
+  /** `inputs` is a JSON array of objects, each with its `index`, which its rows repeat. */
+  execute(parameters: { inputs: string }): Promise<(Row & { inputIndex: number })[]>;
+}
 
-  const getLoader = defineStatement(
-    (db) =>
-      new DataLoader((inputs: readonly Input[]) => runBatch(db, inputs), {
-        cache: false,
-        maxBatchSize: MAX_BATCH_SIZE,
-        batchScheduleFn: setImmediate,
-      }),
-  );
+async function executeBatch<Row>(statement: BatchStatement<Row>, inputs: readonly object[]) {
+  const indexedInputs = inputs.map((input, index) => ({ index, ...input }));
+  const rows = await statement.execute({ inputs: JSON.stringify(indexedInputs) });
+  const rowsByInput = inputs.map((): Row[] => []);
+  for (const row of rows) rowsByInput[row.inputIndex]?.push(row);
+  return rowsByInput;
+}
+
+/**
+ * Makes the calls of one event-loop turn share a statement, which saves a round trip per request
+ * under load. Nothing is cached and a statement starts after all of its calls, so no result is stale.
+ */
+export function defineBatchedStatement<Input extends object, Row>(
+  buildStatement: (db: Database) => BatchStatement<Row>,
+): (db: Database, input: Input) => Promise<Row[]> {
+  const getLoader = defineStatement((db) => {
+    const statement = buildStatement(db);
+    return new DataLoader((inputs: readonly Input[]) => executeBatch(statement, inputs), {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: setImmediate,
+    });
+  });
   return (db, input) => getLoader(db).load(input);
 }

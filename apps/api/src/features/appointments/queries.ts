@@ -1,14 +1,16 @@
 import type { Appointment, AppointmentListQuery, Page } from '@portal/domain';
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, not, type SQL, sql } from 'drizzle-orm';
 import type { ChartScope, PatientScope } from '../../access/scopes';
+import { defineBatchedStatement } from '../../db/batch';
 import type { Database } from '../../db/database';
+import { buildJsonObject } from '../../db/json';
 import { defineKeyset, type Keyset } from '../../db/keyset';
 import { appointments } from '../../db/schema/appointments';
 import { practices } from '../../db/schema/practices';
 import { providers } from '../../db/schema/providers';
 import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
 import { practiceColumns } from '../practices/practices';
-import { queueColumns } from '../queue/columns';
+import { decodeQueueFields, queueColumns } from '../queue/columns';
 
 /** Every field of an Appointment but `patientId`, which depends on the caller. */
 export const appointmentColumns = {
@@ -37,22 +39,38 @@ export const appointmentColumns = {
 };
 
 /** By default, takes the parameter `patientId`. */
-export function selectAppointments(
-  db: Database,
-  position = sql<string>`''`,
+export function buildAppointmentJson(
   patientId = sql<string>`${bind('patientId')}::text`,
-) {
-  return db
-    .select({ ...appointmentColumns, patientId, position })
-    .from(appointments)
-    .innerJoin(providers, eq(providers.id, appointments.providerId))
-    .innerJoin(practices, eq(practices.id, appointments.practiceId));
+): SQL<Appointment> {
+  const json: SQL<Appointment> = buildJsonObject({ ...appointmentColumns, patientId });
+  return json.mapWith(decodeQueueFields<Appointment>);
 }
 
-const selectAppointmentById = defineStatement((db) =>
-  selectAppointments(db)
-    .where(and(eq(appointments.id, bind('id')), eq(appointments.chartId, bind('chartId'))))
-    .prepare('select_appointment'),
+/** The tables that `buildAppointmentJson` reads. */
+export const appointmentTables = sql`${appointments}
+  join ${providers} on ${providers.id} = ${appointments.providerId}
+  join ${practices} on ${practices.id} = ${appointments.practiceId}`;
+
+type AppointmentKey = Pick<ChartScope, 'chartId' | 'patientId'> & { id: string };
+
+// OFFSET 0 keeps the subquery an index lookup per key, whatever the batch size.
+const appointmentsByKey = sql`
+  json_to_recordset(${bind('inputs')})
+    as input (index int, id text, "chartId" text, "patientId" text)
+  cross join lateral (
+    select ${buildAppointmentJson(sql`input."patientId"`)} as appointment from ${appointmentTables}
+    where ${appointments.id} = input.id and ${appointments.chartId} = input."chartId"
+    offset 0) as found`;
+
+const selectAppointment = defineBatchedStatement<AppointmentKey, { appointment: Appointment }>(
+  (db) =>
+    db
+      .select({
+        inputIndex: sql<number>`index`,
+        appointment: sql`appointment`.mapWith(decodeQueueFields<Appointment>),
+      })
+      .from(appointmentsByKey)
+      .prepare('select_appointment'),
 );
 
 export async function getAppointment(
@@ -60,7 +78,7 @@ export async function getAppointment(
   { chartId, patientId }: ChartScope,
   id: string,
 ): Promise<Appointment> {
-  return getOnlyRow(await selectAppointmentById(db).execute({ id, chartId, patientId }));
+  return getOnlyRow(await selectAppointment(db, { id, chartId, patientId })).appointment;
 }
 
 /**
@@ -89,7 +107,9 @@ const requestsThenSoonest = defineKeyset(
 
 function defineList(statementName: string, keyset: Keyset, filter?: SQL) {
   const selectPage = defineStatement((db) =>
-    selectAppointments(db, keyset.position)
+    db
+      .select({ appointment: buildAppointmentJson(), position: keyset.position })
+      .from(appointmentTables)
       .where(and(isAnyOf(appointments.chartId, bind('chartIds')), filter, keyset.isAfterCursor))
       .orderBy(...keyset.orderBy)
       .limit(keyset.limit)
@@ -104,13 +124,14 @@ const LISTS_BY_PERIOD = {
   past: defineList('select_past_appointments', newestFirst, not(isUpcoming)),
 };
 
-export function listAppointments(
+export async function listAppointments(
   db: Database,
   { chartIds, patientId, now }: PatientScope,
   query: AppointmentListQuery,
 ): Promise<Page<Appointment>> {
   const { keyset, selectPage } = LISTS_BY_PERIOD[query.period];
-  return keyset.readPage(query, (page) =>
+  const { items, nextCursor } = await keyset.readPage(query, (page) =>
     selectPage(db).execute({ ...page, chartIds, patientId, now }),
   );
+  return { items: items.map((row) => row.appointment), nextCursor };
 }

@@ -1,7 +1,8 @@
 import type { EarlierOffer, EarlierTimes } from '@portal/domain';
-import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
+import { buildJsonObject } from '../../db/json';
 import { appointments } from '../../db/schema/appointments';
 import { earlierOffers, waitlistEntries } from '../../db/schema/earlier-times';
 import { practices } from '../../db/schema/practices';
@@ -9,29 +10,26 @@ import { providers } from '../../db/schema/providers';
 import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
 import { isOfferedVisit, isOfferOpen, isOfferUnanswered, isSlotVacant } from './conditions';
 
-/** JSON built in SQL bypasses the column's conversion to ISO 8601 in UTC. */
-function formatInstant(column: SQLWrapper): SQL {
-  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
 const offerStatus = sql`case
   when ${earlierOffers.state} = 'closed' then 'unavailable'
   when ${earlierOffers.expiresAt} <= ${bind('now')} then 'expired'
   when ${providers.active} and ${practices.subscribed} and ${isSlotVacant(earlierOffers)} then 'open'
   else 'unavailable' end`;
 
+const offerJson = buildJsonObject({
+  id: earlierOffers.id,
+  appointmentId: earlierOffers.appointmentId,
+  status: offerStatus,
+  startsAt: earlierOffers.startsAt,
+  visitStartsAt: earlierOffers.visitStartsAt,
+  expiresAt: earlierOffers.expiresAt,
+  providerName: providers.name,
+  timeZone: practices.timeZone,
+});
+
 /** Earliest first, or null without any. Takes the parameters `chartIds` and `now`. */
 export const unansweredOffers = sql`(
-  select json_agg(json_build_object(
-    'id', ${earlierOffers.id},
-    'appointmentId', ${earlierOffers.appointmentId},
-    'status', ${offerStatus},
-    'startsAt', ${formatInstant(earlierOffers.startsAt)},
-    'visitStartsAt', ${formatInstant(earlierOffers.visitStartsAt)},
-    'expiresAt', ${formatInstant(earlierOffers.expiresAt)},
-    'providerName', ${providers.name},
-    'timeZone', ${practices.timeZone}
-  ) order by ${earlierOffers.startsAt}, ${earlierOffers.id})
+  select json_agg(${offerJson} order by ${earlierOffers.startsAt}, ${earlierOffers.id})
   from ${earlierOffers}
   join ${appointments} on ${isOfferedVisit}
   join ${providers} on ${providers.id} = ${earlierOffers.providerId}

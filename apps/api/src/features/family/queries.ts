@@ -13,7 +13,7 @@ import { appointments } from '../../db/schema/appointments';
 import { threads } from '../../db/schema/messages';
 import { bind, defineStatement, isAnyOf } from '../../db/statements';
 import { countUnreadBroadcasts } from '../alerts/queries';
-import { isUpcoming, selectAppointments } from '../appointments/queries';
+import { appointmentTables, buildAppointmentJson, isUpcoming } from '../appointments/queries';
 import { countUnreadDocuments } from '../documents/queries';
 import { nextAppointmentFirst } from '../home/queries';
 import { accountUnreadCount } from '../messages/thread-queries';
@@ -25,7 +25,9 @@ const patientIds = sql`${bind('patientIds')}::text[]`;
 const visitPatientId = sql<string>`(${patientIds})[array_position(${chartIds}, ${appointments.chartId})]`;
 
 const selectUpcomingVisits = defineStatement((db) =>
-  selectAppointments(db, undefined, visitPatientId)
+  db
+    .select({ visit: buildAppointmentJson(visitPatientId) })
+    .from(appointmentTables)
     .where(and(isAnyOf(appointments.chartId, chartIds), isUpcoming))
     .orderBy(...nextAppointmentFirst, appointments.id)
     .prepare('select_family_visits'),
@@ -67,11 +69,12 @@ export async function getFamily(db: Database, scope: FamilyScope): Promise<Famil
     chartIds: scope.charts.map(({ chartId }) => chartId),
     patientIds: scope.charts.map(({ patientId }) => patientId),
   };
-  const [upcomingVisits, unreadCounts] = await Promise.all([
+  const [visitRows, unreadCounts] = await Promise.all([
     selectUpcomingVisits(db).execute(parameters),
     selectUnreadCounts(db).execute(parameters),
   ]);
 
+  const upcomingVisits = visitRows.map((row) => row.visit);
   const members = unreadCounts.map((member) => ({
     ...member,
     nextVisitId: upcomingVisits.find(({ patientId }) => patientId === member.patientId)?.id ?? null,

@@ -1,4 +1,9 @@
-import { addMilliseconds, type Home, LATE_ARRIVAL_LIMIT_MS } from '@portal/domain';
+import {
+  addMilliseconds,
+  type Appointment,
+  type Home,
+  LATE_ARRIVAL_LIMIT_MS,
+} from '@portal/domain';
 import { and, sql } from 'drizzle-orm';
 import type { PatientScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
@@ -6,10 +11,11 @@ import { appointments } from '../../db/schema/appointments';
 import { threads } from '../../db/schema/messages';
 import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
 import { countUnreadBroadcasts, newestUnreadUrgentBroadcast } from '../alerts/queries';
-import { isUpcoming, selectAppointments } from '../appointments/queries';
+import { appointmentTables, buildAppointmentJson, isUpcoming } from '../appointments/queries';
 import { countUnreadDocuments } from '../documents/queries';
 import { unansweredOffers } from '../earlier-times/queries';
 import { accountUnreadCount } from '../messages/thread-queries';
+import { decodeQueueFields } from '../queue/columns';
 
 /** A visit that was missed or has begun must not hide the check-in of the next one. */
 const isBehindPatient = sql`coalesce(
@@ -23,17 +29,17 @@ export const nextAppointmentFirst = [
   appointments.sortAt,
 ];
 
-const selectNextAppointment = defineStatement((db) =>
-  selectAppointments(db)
-    .where(and(isAnyOf(appointments.chartId, bind('chartIds')), isUpcoming))
-    .orderBy(...nextAppointmentFirst)
-    .limit(1)
-    .prepare('select_next_appointment'),
-);
+const nextAppointmentJson = sql`
+  select ${buildAppointmentJson()} from ${appointmentTables}
+  where ${appointments.id} = (
+    select ${appointments.id} from ${appointments}
+    where ${and(isAnyOf(appointments.chartId, bind('chartIds')), isUpcoming)}
+    order by ${sql.join(nextAppointmentFirst, sql`, `)} limit 1)`;
 
-const selectUnreadSummary = defineStatement((db) =>
+const selectHome = defineStatement((db) =>
   db
     .select({
+      nextAppointment: sql`(${nextAppointmentJson})`.mapWith(decodeQueueFields<Appointment>),
       unread: sql<Home['unread']>`json_build_object(
         'messages', sum(${accountUnreadCount}),
         'alerts', ${countUnreadBroadcasts(bind('chartIds'))},
@@ -44,17 +50,15 @@ const selectUnreadSummary = defineStatement((db) =>
     })
     .from(threads)
     .where(isAnyOf(threads.chartId, bind('chartIds')))
-    .prepare('select_unread_summary'),
+    .prepare('select_home'),
 );
 
 export async function getHome(db: Database, scope: PatientScope): Promise<Home> {
   const { actor, chartIds, patientId, now } = scope;
   const lateCutoff = addMilliseconds(now, -LATE_ARRIVAL_LIMIT_MS);
-  const [[nextAppointment = null], summaryRows] = await Promise.all([
-    selectNextAppointment(db).execute({ chartIds, patientId, now, lateCutoff }),
-    selectUnreadSummary(db).execute({ chartIds, accountId: actor.id, now }),
-  ]);
-  const { unread, urgentAlert, earlierOffers } = getOnlyRow(summaryRows);
+  const { nextAppointment, unread, urgentAlert, earlierOffers } = getOnlyRow(
+    await selectHome(db).execute({ chartIds, patientId, accountId: actor.id, now, lateCutoff }),
+  );
   return {
     nextAppointment,
     unread,

@@ -8,10 +8,23 @@ import { providers } from '../../db/schema/providers';
 /** Drizzle skips the decoder for NULL, so a sentinel stands for an absent field. */
 const ABSENT = -1;
 
+function decodeCount(value: number | undefined): number | undefined {
+  return value === ABSENT ? undefined : value;
+}
+
+/** For a row selected as JSON, on which Drizzle runs no column decoder. Changes `row` itself. */
+export function decodeQueueFields<Row extends { peopleAhead?: number; delayMinutes?: number }>(
+  row: Row,
+): Row {
+  row.peopleAhead = decodeCount(row.peopleAhead);
+  row.delayMinutes = decodeCount(row.delayMinutes);
+  return row;
+}
+
 /** PostgreSQL evaluates `count` only for the rows that meet `condition`. */
 function selectCountIf(condition: SQL, count: SQLWrapper): SQL<number | undefined> {
   return sql`case when ${condition} then ${count} else ${sql.raw(String(ABSENT))} end`.mapWith(
-    (value: number) => (value === ABSENT ? undefined : value),
+    decodeCount,
   );
 }
 
