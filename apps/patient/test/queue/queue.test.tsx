@@ -101,7 +101,25 @@ test.each(['', 'appointments/apt_1', CHECK_IN_PATH])('the delay shows at "/%s"',
   expect(await screen.findByText(/is running about 20 minutes late/)).toBeOnTheScreen();
 });
 
+test("a hint refreshes the family's agenda", async () => {
+  await renderSignedIn('patients');
+  await screen.findByText('Nobody has a visit coming up. Choose a patient to request one.');
+  mockRoute('get', '/family', { members: [], visits: [WAITING_VISIT], charts: [] });
+  await sendHint();
+  expect(await screen.findByText('Checked in')).toBeOnTheScreen();
+});
+
 describe('the socket', () => {
+  test("reopens for an added patient's practice", async () => {
+    mockRoute('post', '/patients', LEO);
+    await renderSignedIn('patients/add');
+    await waitForSocket();
+    mockQueue(buildQueueVisit(MAYA), { ...buildQueueVisit(LEO), practiceId: 'prac_other' });
+    await fillField('Invite code', 'ABCD2345');
+    await pressControl('Add patient');
+    await waitFor(() => expect(sockets.map((socket) => socket.isClosed)).toEqual([true, false]));
+  });
+
   test('is open only in the foreground', async () => {
     await renderSignedIn();
     await waitForSocket();

@@ -1,18 +1,23 @@
 import type { Appointment, AppointmentListQuery, Family, Home, Page } from '@portal/domain';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { FAMILY_QUERY_KEY } from '../family/queries';
+import { HOME_SUMMARIES_KEY } from '../home/queries';
 
 export type Period = AppointmentListQuery['period'];
 type AppointmentPages = InfiniteData<Page<Appointment>>;
 
 export const ITEM_QUERIES = { queryKey: ['appointment'] };
 const LIST_QUERIES = { queryKey: ['appointments'] };
-const HOME_QUERIES = { queryKey: ['home'] };
+const HOME_QUERIES = { queryKey: HOME_SUMMARIES_KEY };
 export const QUEUE_QUERY = { queryKey: ['queue'] };
 /** The key prefixes of the queries that a change to an appointment outdates. */
-export const APPOINTMENT_QUERY_KEYS = [QUEUE_QUERY, ITEM_QUERIES, LIST_QUERIES, HOME_QUERIES].map(
-  ({ queryKey }) => queryKey,
-);
+export const APPOINTMENT_QUERY_KEYS = [
+  QUEUE_QUERY.queryKey,
+  ITEM_QUERIES.queryKey,
+  LIST_QUERIES.queryKey,
+  HOME_SUMMARIES_KEY,
+  FAMILY_QUERY_KEY,
+];
 
 export function getListKey(patientId: string, period: Period) {
   return [...LIST_QUERIES.queryKey, patientId, period];

@@ -35,6 +35,10 @@ export function useAddPatient() {
         ...patients.filter((patient) => patient.id !== added.id),
         added,
       ]);
+      // The new chart outdates the other queries, and the queue does not poll while it is live.
+      void queryClient.invalidateQueries({
+        predicate: (query) => query.queryKey[0] !== queryKey[0],
+      });
     },
   });
 }
