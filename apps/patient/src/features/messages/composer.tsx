@@ -11,6 +11,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import * as v from 'valibot';
 import { useAccount } from '../../session/account-context';
 import { IconButton } from '../../ui/icon-button';
@@ -53,6 +54,9 @@ export function Composer({ thread, onEmergencyChange }: ComposerProps) {
   const error = enqueueError ?? describeInvalidText(t, text);
   const isEmergency = isPossibleEmergency(text);
   useEffect(() => onEmergencyChange(isEmergency), [isEmergency, onEmergencyChange]);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // Above the keyboard, a small screen has room for the messages or the office hours, not both.
+  const isReplying = isKeyboardVisible && thread.lastMessage !== null;
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -87,7 +91,7 @@ export function Composer({ thread, onEmergencyChange }: ComposerProps) {
 
   return (
     <Column gap="xs" style={styles.composer}>
-      {!isEmergency && <OfficeAvailability practice={thread.practice} />}
+      {!isEmergency && !isReplying && <OfficeAvailability practice={thread.practice} />}
       <Row gap="sm" style={styles.controls}>
         <Column fills>
           {/* No maxLength: it counts UTF-16 code units, and silently truncates pasted text. */}
