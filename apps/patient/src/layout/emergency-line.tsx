@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSelectedPatient } from '../features/patients/selected-patient-context';
 import { spellOutCharacters } from '../locales/spell-out';
-import { Icon } from '../ui/icon';
+import { IconText } from '../ui/icon-text';
 import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { MIN_TOUCH_SIZE, PRESSED_STYLE } from '../ui/theme';
@@ -18,8 +18,7 @@ export function EmergencyLine(props: { practice?: Practice }) {
   const number = practice && findEmergencyNumbers(practice.country)?.emergency;
   return (
     <Row gap="sm" style={styles.line}>
-      <Icon source={Phone} color="muted" size={20} />
-      <Text color="muted">{t('common.notForEmergencies')}</Text>
+      <IconText icon={Phone}>{t('common.notForEmergencies')}</IconText>
       {number === undefined ? (
         <Text color="urgent">{t('common.callEmergencyServices')}</Text>
       ) : (

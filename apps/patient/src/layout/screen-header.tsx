@@ -8,6 +8,9 @@ import { Row, SplitRow } from '../ui/stack';
 import { Heading } from '../ui/text';
 import { spacing } from '../ui/theme';
 
+/** The header does not scroll, so a long practice name would leave no room for the content. */
+const MAX_TITLE_LINES = 2;
+
 interface ScreenHeaderProps {
   title: string;
   trailing?: ReactNode;
@@ -26,7 +29,7 @@ export function ScreenHeader({ title, trailing, onBack }: ScreenHeaderProps) {
           spokenLabel={t('common.back')}
           onPress={onBack ?? (() => navigation.goBack())}
         />
-        <Heading level={1} variant="title">
+        <Heading level={1} variant="title" numberOfLines={MAX_TITLE_LINES}>
           {title}
         </Heading>
       </Row>

@@ -22,6 +22,6 @@ export function IconText({ icon, children, color = 'muted' }: IconTextProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { maxWidth: '100%', flexDirection: 'row', gap: spacing.sm },
   icon: { paddingTop: 2 },
 });

@@ -18,7 +18,7 @@ export function AppointmentHeading({ appointment }: { appointment: Appointment }
   return (
     <>
       <SplitRow style={styles.row}>
-        <Column gap="xs">
+        <Column gap="xs" style={styles.dayAndTime}>
           <Text variant="heading">
             {startsAt ? formatter.formatDay(startsAt, practice.timeZone) : titleWithoutTime}
           </Text>
@@ -35,4 +35,7 @@ export function AppointmentHeading({ appointment }: { appointment: Appointment }
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  dayAndTime: { flexShrink: 1 },
+});

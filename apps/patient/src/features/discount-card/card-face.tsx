@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { spellOutCharacters } from '../../locales/spell-out';
 import { Icon } from '../../ui/icon';
-import { Column, SplitRow } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { Heading, Text } from '../../ui/text';
 import { createThemedStyles, MONOSPACE_FONT, radius } from '../../ui/theme';
 
 const FIELD_NAMES = ['bin', 'pcn', 'group', 'memberId'] as const;
+/** Values start at twice the body size. Above this scale, a 10-digit ID wraps on most phones. */
+const MAX_VALUE_FONT_SCALE = 1.3;
 
 function CardField({ label, value }: { label: string; value: string }) {
   const { t } = useTranslation();
@@ -22,7 +24,12 @@ function CardField({ label, value }: { label: string; value: string }) {
       aria-label={t('discountCard.fieldSpoken', { label, value: spokenValue })}
     >
       <Text color="onFill">{label}</Text>
-      <Text selectable color="onFill" style={styles.value}>
+      <Text
+        selectable
+        color="onFill"
+        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+        style={styles.value}
+      >
         {displayedValue}
       </Text>
     </View>
@@ -31,12 +38,15 @@ function CardField({ label, value }: { label: string; value: string }) {
 
 export function CardFace({ card, holderName }: { card: DiscountCard; holderName: string }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Column gap="lg" style={useStyles().face}>
-      <SplitRow>
-        <Heading color="onFill">{holderName}</Heading>
+    <Column gap="lg" style={styles.face}>
+      <Row>
+        <Column fills>
+          <Heading color="onFill">{holderName}</Heading>
+        </Column>
         <Icon source={Pill} color="onFill" size={28} />
-      </SplitRow>
+      </Row>
       {FIELD_NAMES.map((name) => (
         <CardField key={name} label={t(`discountCard.fields.${name}`)} value={card[name]} />
       ))}

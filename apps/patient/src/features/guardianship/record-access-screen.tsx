@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { CallOfficeButton } from '../../layout/call-office-button';
+import { CallOfficeList } from '../../layout/call-office-list';
 import { PatientScreen } from '../../layout/patient-screen';
 import { EmptyState } from '../../ui/content-states';
 import { ScrollContent } from '../../ui/screen';
@@ -23,9 +23,7 @@ export function RecordAccessScreen() {
             title={t('guardianship.unavailableTitle')}
             message={t('guardianship.unavailable', { name: patient.firstName })}
           >
-            {patient.practices.map((practice) => (
-              <CallOfficeButton key={practice.id} practice={practice} />
-            ))}
+            <CallOfficeList practices={patient.practices} />
           </EmptyState>
         </ScrollContent>
       )}

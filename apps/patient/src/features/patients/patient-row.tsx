@@ -50,16 +50,16 @@ export function PatientRow({ patient, summary, isSelected, onPress }: PatientRow
         <Column gap="xs" fills>
           <Text variant="heading">{name}</Text>
           <Text color="muted">{birthText}</Text>
-          {visitText && <Text variant="smallLabel">{visitText}</Text>}
-          {(promptText ?? unreadText) && (
-            <Row gap="xs" style={styles.badges}>
-              {promptText && <Badge label={promptText} tone="warning" />}
-              {unreadText && <Badge label={unreadText} tone="primary" />}
-            </Row>
-          )}
         </Column>
         {isSelected && <Icon source={CircleCheck} color="primary" size={26} />}
       </Row>
+      {visitText && <Text variant="smallLabel">{visitText}</Text>}
+      {(promptText ?? unreadText) && (
+        <Row gap="xs" style={styles.badges}>
+          {promptText && <Badge label={promptText} tone="warning" />}
+          {unreadText && <Badge label={unreadText} tone="primary" />}
+        </Row>
+      )}
     </PressableCard>
   );
 }

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useDraftSaving } from '../../../forms/use-draft-saving';
 import { useSchemaForm } from '../../../forms/use-schema-form';
 import { useSubmit } from '../../../forms/use-submit';
-import { CallOfficeButton } from '../../../layout/call-office-button';
+import { CallOfficeList } from '../../../layout/call-office-list';
 import { ErrorNotice } from '../../../layout/error-notice';
 import { useAccount } from '../../../session/account-context';
 import type { DraftKey } from '../../../storage/draft-store';
@@ -94,9 +94,7 @@ export function RequestForm(props: RequestFormProps) {
       title={t('appointmentForm.noProvidersTitle')}
       message={t('errors.problems.not_subscribed')}
     >
-      {practices.map((practice) => (
-        <CallOfficeButton key={practice.id} practice={practice} />
-      ))}
+      <CallOfficeList practices={practices} />
     </EmptyState>
   );
 }

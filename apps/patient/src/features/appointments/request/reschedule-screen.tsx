@@ -6,6 +6,7 @@ import {
 } from '@portal/domain';
 import { useTranslation } from 'react-i18next';
 import { CallOfficeButton } from '../../../layout/call-office-button';
+import { EmergencyLine } from '../../../layout/emergency-line';
 import { QueryFallback } from '../../../layout/query-fallback';
 import { useDateFormatter } from '../../../locales/use-date-formatter';
 import type { ScreenProps } from '../../../navigation/screen-params';
@@ -81,7 +82,11 @@ export function RescheduleScreen({ navigation, route }: ScreenProps<'Reschedule'
   }
 
   return (
-    <AppointmentFrame appointmentId={appointmentId} title={t('appointmentDetail.reschedule')}>
+    <AppointmentFrame
+      appointmentId={appointmentId}
+      title={t('appointmentDetail.reschedule')}
+      footer={<EmergencyLine />}
+    >
       {renderContent}
     </AppointmentFrame>
   );
