@@ -1,10 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
-/** These replace globals, or set a variable that a library reads once, at import. */
-const ISOLATED_TESTS = [
-  '{packages/api-client,apps/console}/test/**/*.test.ts',
-  'apps/api/test/notifications/expo-push-sender.test.ts',
-];
+/** These replace globals. */
+const CLIENT_TESTS = '{packages/api-client,apps/console}/test/**/*.test.ts';
+/** This sets a variable that a library reads once, at import. */
+const PUSH_SENDER_TEST = 'apps/api/test/notifications/expo-push-sender.test.ts';
+const DATABASE_SETUP = 'apps/api/test/support/global-setup.ts';
 
 export default defineConfig({
   test: {
@@ -16,15 +16,31 @@ export default defineConfig({
       {
         extends: true,
         test: {
-          name: 'shared',
-          include: ['{packages/*,apps/api}/test/**/*.test.ts', 'test/{faults,system}/**/*.test.ts'],
-          exclude: ISOLATED_TESTS,
+          name: 'api',
+          include: ['{apps/api/test,test/faults,test/system}/**/*.test.ts'],
+          exclude: [PUSH_SENDER_TEST],
+          globalSetup: DATABASE_SETUP,
           // Importing the API again for every file would take longer than the tests.
+          isolate: false,
+          restoreMocks: true,
+          unstubEnvs: true,
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'api-push-sender', include: [PUSH_SENDER_TEST], globalSetup: DATABASE_SETUP },
+      },
+      { extends: true, test: { name: 'clients', include: [CLIENT_TESTS] } },
+      {
+        extends: true,
+        test: {
+          name: 'packages',
+          include: ['packages/*/test/**/*.test.ts'],
+          exclude: [CLIENT_TESTS],
           isolate: false,
           unstubEnvs: true,
         },
       },
-      { extends: true, test: { name: 'isolated', include: ISOLATED_TESTS } },
     ],
   },
 });

@@ -18,11 +18,11 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-function getQuotedDatabaseName(databaseUrl: string): string {
+export function getQuotedDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
-async function runOnServer(databaseUrl: string, statement: string): Promise<void> {
+export async function runOnServer(databaseUrl: string, statement: string): Promise<void> {
   const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
   await runWithClient(maintenanceUrl, (client) => client.query(statement));
 }

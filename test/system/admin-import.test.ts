@@ -2,9 +2,9 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MAX_IMPORT_BYTES } from '@portal/domain';
-import { expect, onTestFinished } from 'vitest';
+import { beforeAll, expect, onTestFinished } from 'vitest';
 import { test } from '../../apps/api/test/support/fixtures';
-import { ADMIN_SCRIPT, runScript } from './support/scripts';
+import { ADMIN_SCRIPT, bundleScript, runBundledScript } from './support/scripts';
 
 const ROSTER = 'First name,Last name,Geboren\nAda,Byrne,1980-01-02\nBen,Cole,1980-02-31\n';
 
@@ -13,7 +13,7 @@ async function runImportCommand({ api, practiceId }, content, ...flags) {
   onTestFinished(() => rm(directory, { recursive: true }));
   const path = join(directory, 'roster.csv');
   await writeFile(path, content);
-  return runScript(ADMIN_SCRIPT, {
+  return runBundledScript(ADMIN_SCRIPT, {
     args: [
       'import',
       'patients',
@@ -27,6 +27,8 @@ async function runImportCommand({ api, practiceId }, content, ...flags) {
     env: { DATABASE_URL: api.databaseUrl },
   });
 }
+
+beforeAll(() => bundleScript(ADMIN_SCRIPT));
 
 test('import --json prints only the result', async ({ clinic }) => {
   const { stdout, stderr } = await runImportCommand(clinic, ROSTER, '--json');

@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { beforeAll, describe, expect } from 'vitest';
 import {
   createAccount,
   createEmail,
@@ -6,7 +6,7 @@ import {
 } from '../../apps/api/test/support/factories';
 import { test } from '../../apps/api/test/support/fixtures';
 import { enrollTwoStep } from '../../apps/api/test/support/two-step';
-import { ADMIN_SCRIPT, runScript } from './support/scripts';
+import { ADMIN_SCRIPT, bundleScript, runBundledScript, runScript } from './support/scripts';
 
 const PRACTICE_OPTIONS = {
   name: 'Clínica del Río',
@@ -18,7 +18,7 @@ const PRACTICE_OPTIONS = {
 
 function runAdmin(api, command, options, flags = []) {
   const optionArgs = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-  return runScript(ADMIN_SCRIPT, {
+  return runBundledScript(ADMIN_SCRIPT, {
     args: [command, ...optionArgs, ...flags],
     env: { DATABASE_URL: api.databaseUrl },
   });
@@ -39,6 +39,14 @@ function expectOneLineError(result, pattern) {
   expect(result).toMatchObject({ exitCode: 1, stdout: '' });
   expect(result.stderr.split('\n')).toEqual([expect.stringMatching(pattern)]);
 }
+
+beforeAll(() => bundleScript(ADMIN_SCRIPT));
+
+test('the entry point runs from source, and --help needs no database', async () => {
+  const result = await runScript(ADMIN_SCRIPT, { args: ['--help'], env: { DATABASE_URL: '' } });
+
+  expect(result).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('add-practice') });
+});
 
 test('add-practice creates a subscribed US practice by default', async ({ api }) => {
   const { id } = await runAdminAsJson(api, 'add-practice', PRACTICE_OPTIONS);
@@ -83,6 +91,7 @@ test('set-license ends a subscription and prints the practice', async ({ api, cl
 });
 
 test('add-staff prints credentials that sign in', async ({ api, clinic }) => {
+  api.clock.setToSystemTime();
   const options = { practice: clinic.practiceId, email: createEmail(), name: 'Ana', role: 'desk' };
 
   const { email, password } = await runAdminAsJson(api, 'add-staff', options);
@@ -96,6 +105,7 @@ test('add-staff prints credentials that sign in', async ({ api, clinic }) => {
 });
 
 test('reset-sign-in prints credentials that need no two-step code', async ({ api, clinic }) => {
+  api.clock.setToSystemTime();
   const manager = await createStaffMember(clinic, { role: 'manager' });
   await enrollTwoStep(api, manager, '/staff');
   const options = { practice: clinic.practiceId, email: manager.email };

@@ -1,8 +1,12 @@
 import { DAY_MS, MINUTE_MS, toInstant, toWallTime } from '@portal/domain';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { runWithClient } from '../../apps/api/src/db/connect-client';
 import { createLogger } from '../../apps/api/src/logger';
 import { createEmail, PASSWORD, VALID_DEMOGRAPHICS } from '../../apps/api/test/support/factories';
+import { createMigratedDatabase } from '../../apps/api/test/support/migrated-database';
 import { startTestApi, TEST_APP_SECRET } from '../../apps/api/test/support/test-api';
+import { createTestClock } from '../../apps/api/test/support/test-clock';
+import { copyTestDatabase } from '../../apps/api/test/support/test-database';
 import { DEMO_PASSWORD, DESK_MEMBER, GUARDIAN, MANAGER } from '../../dev/demo-clinic/data/accounts';
 import { RIVERSIDE } from '../../dev/demo-clinic/data/practices';
 import { CHECK_IN_VISIT, PREREGISTRATION_VISIT } from '../../dev/demo-clinic/data/schedule';
@@ -18,10 +22,10 @@ const EXPECTED_ROW_COUNTS = {
   messages: 11,
 };
 
-async function startDevelopmentApi() {
-  const api = await startTestApi();
-  await api.queryRows('create schema development');
-  return api;
+async function createDevelopmentDatabase() {
+  const database = await createMigratedDatabase();
+  await runWithClient(database.url, (client) => client.query('create schema development'));
+  return database;
 }
 
 function loadDemo({ databaseUrl, clock }) {
@@ -82,13 +86,27 @@ function redeemInvites(api, { spareInvites }) {
   );
 }
 
+let firstStartDatabase;
+let firstStartDemo;
+beforeAll(async () => {
+  firstStartDatabase = await createDevelopmentDatabase();
+  firstStartDemo = await loadDemo({
+    databaseUrl: firstStartDatabase.url,
+    clock: createTestClock(),
+  });
+});
+afterAll(() => firstStartDatabase.drop());
+
+/** Starts an API on a copy of the database as the first start left it. */
+async function startDemoApi() {
+  return startTestApi({ existingDatabase: await copyTestDatabase(firstStartDatabase.url) });
+}
+
 describe('content', () => {
   let api;
-  let demo;
   let guardian;
   beforeAll(async () => {
-    api = await startDevelopmentApi();
-    demo = await loadDemo(api);
+    api = await startDemoApi();
     guardian = await signInGuardian(api);
   });
   afterAll(() => api.stop());
@@ -121,37 +139,37 @@ describe('content', () => {
   test('a restart adds no rows and no invite codes', async () => {
     api.clock.advanceBy(10 * MINUTE_MS);
 
-    expect(await loadDemo(api)).toEqual(demo);
+    expect(await loadDemo(api)).toEqual(firstStartDemo);
     expect(await countRows(api)).toEqual(EXPECTED_ROW_COUNTS);
   });
 });
 
 describe.each([
-  { scenario: 'the first start', prepare: () => undefined },
+  { scenario: 'the first start', prepareDemo: () => firstStartDemo },
   {
     scenario: 'a start six weeks later, just before midnight',
-    async prepare(api) {
-      await loadDemo(api);
+    prepareDemo(api) {
       api.clock.advanceBy(42 * DAY_MS);
       const { date } = toWallTime(api.clock.now(), RIVERSIDE.timeZone);
       api.clock.setTime(toInstant({ date, time: '23:55' }, RIVERSIDE.timeZone));
+      return loadDemo(api);
     },
   },
   {
     scenario: 'a start after the visits and codes were used',
-    async prepare(api) {
-      await redeemInvites(api, await loadDemo(api));
+    async prepareDemo(api) {
+      await redeemInvites(api, firstStartDemo);
       await checkIn(api);
       await preregister(api);
+      return loadDemo(api);
     },
   },
-])('$scenario', ({ prepare }) => {
+])('$scenario', ({ prepareDemo }) => {
   let api;
   let demo;
   beforeAll(async () => {
-    api = await startDevelopmentApi();
-    await prepare(api);
-    demo = await loadDemo(api);
+    api = await startDemoApi();
+    demo = await prepareDemo(api);
   });
   afterAll(() => api.stop());
 
@@ -178,7 +196,7 @@ describe.each([
 });
 
 test('a load that fails inside each stage resumes without gaps or duplicates', async () => {
-  const api = await startDevelopmentApi();
+  const api = await startTestApi({ existingDatabase: await createDevelopmentDatabase() });
   onTestFinished(() => api.stop());
   const failingConstraints = [
     ['staff_members', `role <> 'manager'`],

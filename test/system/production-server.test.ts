@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, onTestFinished } from 'vitest';
 import journal from '../../apps/api/migrations/meta/_journal.json';
 import { runWithClient } from '../../apps/api/src/db/connect-client';
 import { createDatabase } from '../../apps/api/src/db/database';
-import { sendStaffMessage } from '../../apps/api/test/support/factories';
+import { createAccount, sendStaffMessage } from '../../apps/api/test/support/factories';
 import { test } from '../../apps/api/test/support/fixtures';
 import { runConcurrently } from '../../apps/api/test/support/responses';
 import { createTestDatabase } from '../../apps/api/test/support/test-database';
@@ -54,11 +54,11 @@ test('a database with the demo clinic stops the start', async () => {
   });
 });
 
-test('a worker process sends pushes and has no API listener', async ({ api, clinic, account }) => {
+test('a worker process sends pushes and has no API listener', async ({ api, clinic }) => {
+  api.clock.setToSystemTime();
+  // An adult, because a child's grant ends on a fixed date that the system clock will pass.
+  const account = await createAccount(clinic, { dateOfBirth: '1980-01-02' });
   const { pushToken } = await registerDevice(api, account);
-  // The process uses the system clock.
-  api.clock.setTime(new Date().toISOString());
-  await api.queryRows(`update sessions set expires_at = now() + interval '1 day'`);
   await sendStaffMessage(clinic.staff, account.threadId, 'Hello');
 
   const { url, pushService } = await startProductionServer({

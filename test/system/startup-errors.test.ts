@@ -1,13 +1,19 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { runWithClient } from '../../apps/api/src/db/connect-client';
 import { createTestDatabase } from '../../apps/api/test/support/test-database';
 import { findFreePorts, occupyPort, startLoginRefusingServer } from './support/loopback-servers';
-import { DEV_API_SCRIPT, DEV_SCRIPT, runScript, TEST_REQUIREMENTS_SCRIPT } from './support/scripts';
+import {
+  bundleScript,
+  DEV_API_SCRIPT,
+  DEV_SCRIPT,
+  runBundledScript,
+  TEST_REQUIREMENTS_SCRIPT,
+} from './support/scripts';
 
 /** Runs a script that must fail, on free ports, and returns its lines of standard error. */
 async function readErrorLines(script, env) {
   const [PORT, BROWSER_APP_PORT, CONSOLE_PORT] = await findFreePorts(3);
-  const child = runScript(script, { env: { PORT, BROWSER_APP_PORT, CONSOLE_PORT, ...env } });
+  const child = runBundledScript(script, { env: { PORT, BROWSER_APP_PORT, CONSOLE_PORT, ...env } });
   onTestFinished(() => void child.kill());
   const { exitCode, stderr } = await child;
   expect(exitCode).toBe(1);
@@ -18,6 +24,10 @@ async function createEmptyDatabaseUrl() {
   const database = await createTestDatabase();
   onTestFinished(database.drop);
   return database.url;
+}
+
+for (const script of [DEV_SCRIPT, DEV_API_SCRIPT, TEST_REQUIREMENTS_SCRIPT]) {
+  beforeAll(() => bundleScript(script));
 }
 
 describe.each([DEV_SCRIPT, TEST_REQUIREMENTS_SCRIPT])('%s', (script) => {

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 import { registerWebApps } from '../../apps/api/src/http/web-apps';
+import { createMigratedDatabase } from '../../apps/api/test/support/migrated-database';
 import { startTestApi } from '../../apps/api/test/support/test-api';
 import { compressAssets } from '../../scripts/compress-assets';
 
@@ -27,7 +28,10 @@ beforeAll(async () => {
   }
   await compressAssets(root);
   const directories = { patientApp: join(root, 'app'), console: join(root, 'console') };
-  api = await startTestApi({ configureServer: (server) => registerWebApps(server, directories) });
+  api = await startTestApi({
+    existingDatabase: await createMigratedDatabase(),
+    configureServer: (server) => registerWebApps(server, directories),
+  });
   return () => Promise.all([api.stop(), rm(root, { recursive: true })]);
 });
 

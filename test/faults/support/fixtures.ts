@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { test as baseTest } from 'vitest';
 import { startFakePushService } from '../../../apps/api/test/support/fake-push-service';
+import { createMigratedDatabase } from '../../../apps/api/test/support/migrated-database';
 import { startTestApi } from '../../../apps/api/test/support/test-api';
 import { bundleServer } from '../../../scripts/bundle-server';
 
@@ -11,7 +12,8 @@ export const test = baseTest.extend({
     async ({}, provide) => {
       const outputDirectory = `apps/api/.cache/server-${randomUUID()}`;
       await bundleServer(outputDirectory, 'test/faults/support/server-entry.ts');
-      const api = await startTestApi();
+      const existingDatabase = await createMigratedDatabase({ synchronousCommit: true });
+      const api = await startTestApi({ existingDatabase });
       const pushService = await startFakePushService();
       await provide({ api, pushService, entryPath: `${outputDirectory}/server-entry.js` });
       pushService.stop();

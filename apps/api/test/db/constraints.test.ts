@@ -26,7 +26,7 @@ const OTHER_PRACTICE_ID = `(select id from practices where name = 'Other')`;
 const OTHER_PROVIDER_ID = `(select id from providers where practice_id = ${OTHER_PRACTICE_ID})`;
 
 test.for([
-  ['accounts_email_unique', `accounts set email = 'same@example.com'`],
+  ['accounts_by_email', `accounts set email = 'same@example.com'`],
   ['accounts_email_lowercase', 'accounts set email = upper(email)'],
   ['appointments_status', `appointments set status = 'arrived'`],
   ['appointments_scheduled_has_start', 'appointments set starts_at = null'],

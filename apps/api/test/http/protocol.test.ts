@@ -13,6 +13,12 @@ async function sendRawHeader(api, headerLine) {
   return { status: Number(head.split(' ')[1]), body: JSON.parse(body) };
 }
 
+/** `depth` includes the enclosing object. */
+function sendNestedInviteCode(account, depth) {
+  const body = `{"inviteCode":${'['.repeat(depth - 1)}${']'.repeat(depth - 1)}}`;
+  return account.send('POST', '/patients', body, { 'content-type': 'application/json' });
+}
+
 test('a problem lists every invalid field and repeats no input', async ({ api }) => {
   const response = await api
     .createClient()
@@ -52,13 +58,15 @@ test('a cursor with an impossible date is named', async ({ clinic }) => {
   expectFieldError(response, 'cursor', 'invalid_value');
 });
 
-test('a deeply nested value is named', async ({ account }) => {
-  const body = `{"inviteCode":${'['.repeat(30_000)}${']'.repeat(30_000)}}`;
-  const response = await account.send('POST', '/patients', body, {
-    'content-type': 'application/json',
-  });
+test('an invalid value at the nesting limit is named', async ({ account }) => {
+  expectFieldError(await sendNestedInviteCode(account, 32), 'inviteCode', 'invalid_value');
+});
 
-  expectFieldError(response, 'inviteCode', 'invalid_value');
+test.for([33, 30_000])('a body of %i nested levels is refused', async (depth, { account }) => {
+  const response = await sendNestedInviteCode(account, depth);
+
+  expectProblem(response, 400, 'malformed_request');
+  expect(response.body.detail).toBe('body must nest at most 32 levels.');
 });
 
 test('a body may start with a byte order mark', async ({ clinic }) => {

@@ -1,5 +1,6 @@
 import { test as baseTest } from 'vitest';
 import { createAccount, createClinic } from './factories';
+import { createMigratedDatabase } from './migrated-database';
 import { startTestApi } from './test-api';
 import { START_TIME } from './test-clock';
 
@@ -7,7 +8,7 @@ import { START_TIME } from './test-clock';
 export const test = baseTest.extend({
   sharedApi: [
     async ({}, provide) => {
-      const api = await startTestApi();
+      const api = await startTestApi({ existingDatabase: await createMigratedDatabase() });
       await provide(api);
       await api.stop();
     },

@@ -49,8 +49,8 @@ async function startInstance({ databaseUrl, patientAppUrl, clock, logger, config
 }
 
 /** Starts the real API on a free port, with a throwaway database and a test clock. */
-export async function startTestApi({ prepareDatabase, configureServer } = {}) {
-  const database = await createTestDatabase();
+export async function startTestApi({ existingDatabase, prepareDatabase, configureServer } = {}) {
+  const database = existingDatabase ?? (await createTestDatabase());
   await prepareDatabase?.(database.url);
   await migrateDatabase(database.url);
   const pool = createPool(database.url, () => undefined);

@@ -13,6 +13,10 @@ export function createTestClock() {
     setTime(instant) {
       currentTime = instant;
     },
+    /** For a test that shares its database with a process on the system clock. */
+    setToSystemTime() {
+      currentTime = new Date().toISOString();
+    },
     advanceBy(offsetMs) {
       currentTime = addMilliseconds(currentTime, offsetMs);
     },
