@@ -1,4 +1,5 @@
-import { buildGoogleMapsUrl, type Directions } from '@portal/patient/src/ports/directions';
+import { buildGoogleMapsUrl } from '@portal/patient/src/features/family/maps-url';
+import type { Directions } from '@portal/patient/src/ports/directions';
 
 export const browserDirections: Directions = {
   openRoute(address) {

@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
-import { buildGoogleMapsUrl, type Directions } from '../src/ports/directions';
+import { buildGoogleMapsUrl } from '../src/features/family/maps-url';
+import type { Directions } from '../src/ports/directions';
 
 export const phoneDirections: Directions = {
   async openRoute(address) {

@@ -16,7 +16,7 @@ import {
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import * as v from 'valibot';
 import type { CachePolicy } from '../../storage/cache-store';
-import { UNFILTERED_SEARCH } from '../providers/queries';
+import { UNFILTERED_SEARCH } from '../providers/filters';
 
 /** `startup` entries are restored before the first screen renders. */
 export const PRIORITIES = { patientList: 4, startup: 3, list: 2, detail: 1 };

@@ -10,7 +10,8 @@ import { createDocumentsQuery } from '../documents/queries';
 import { createHomeQuery } from '../home/queries';
 import { createThreadsQuery } from '../messages/queries';
 import { usePatients } from '../patients/queries';
-import { createProviderSearchQuery, UNFILTERED_SEARCH } from '../providers/queries';
+import { UNFILTERED_SEARCH } from '../providers/filters';
+import { createProviderSearchQuery } from '../providers/queries';
 
 const PREFETCH_OPTIONS = { staleTime: HOUR_MS, retry: false } as const;
 

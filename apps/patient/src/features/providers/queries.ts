@@ -20,14 +20,11 @@ import {
 } from '@tanstack/react-query';
 import { useAccount } from '../../session/account-context';
 import { useHasNetwork } from '../../session/connectivity';
+import type { DirectoryFilters } from './filters';
 
 const SEARCH_QUERY_KEY = ['providerSearch'] as const;
 /** Every search adds a cache entry, so unused directory entries expire, unlike a patient's data. */
 const DIRECTORY_GC_TIME_MS = 5 * MINUTE_MS;
-
-type DirectoryFilters = Partial<Pick<ProviderSearch, 'q' | 'specialty' | 'subscribed'>>;
-
-export const UNFILTERED_SEARCH: DirectoryFilters = { q: '', subscribed: false };
 
 function readProviderPage(api: ApiClient, query: Partial<ProviderSearch>) {
   return readResponse(
