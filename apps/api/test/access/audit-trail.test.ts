@@ -7,8 +7,8 @@ import { expectProblem, runConcurrently } from '../support/responses';
 import { ACCESS_CASES } from './access-cases';
 import { findMarkedValues, getRightfulCaller, readVictimState, test } from './victim';
 
-/** Tokens, codes, devices, toggles and read marks are no part of a chart or a practice. */
-const UNAUDITED_PATH = /\/(setup|refresh|send-code|devices|notification-prefs|read)$/;
+/** Tokens, codes, devices, preferences and read marks are no part of a chart or a practice. */
+const UNAUDITED_PATH = /\/(setup|refresh|send-code|devices|language|notification-prefs|read)$/;
 
 function isRead({ method, path }) {
   return method === 'GET' || /\/(search|columns|preview|rejected-rows)$/.test(path);
