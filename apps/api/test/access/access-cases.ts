@@ -179,7 +179,10 @@ export const ACCESS_CASES = {
     () => ({ body: { pushToken: `ExponentPushToken[${randomUUID()}]`, platform: 'ios' } }),
     NO_PATIENT_DATA,
   ),
-  'PUT /account/language': defineAccountCase(() => ({ body: { language: 'en' } }), NO_PATIENT_DATA),
+  'PUT /account/language': defineAccountCommandCase(
+    () => ({ body: { language: 'en' } }),
+    NO_PATIENT_DATA,
+  ),
   'GET /notification-prefs': defineAccountCase(buildEmptyRequest, NO_PATIENT_DATA),
   'PATCH /notification-prefs': defineAccountCase(() => ({ body: { alerts: false } })),
 
