@@ -30,9 +30,7 @@ test('a corrected address can reset a forgotten password', async ({ app, api, ac
   await expectAccessibleScreen(app.page, 'account-reset');
   await app.pressButton('Save password');
   await app.pressButton('Sign in');
-  await app.getField('E-mail').fill(email);
-  await app.getField('Password').fill(NEW_PASSWORD);
-  await app.pressButton('Sign in');
+  await app.submitCredentials(email, NEW_PASSWORD);
 
   await expect(app.getText('No upcoming appointments')).toBeVisible();
 });
@@ -46,4 +44,14 @@ test('the deletion link leads through sign-in to a deleted account', async ({ ap
 
   await expect(app.getButton('Sign in')).toBeVisible();
   expect((await account.send('GET', '/patients')).status).toBe(401);
+});
+
+test('the password and device screens have no axe violation', async ({ app, account }) => {
+  await app.signIn(account, 'settings/password');
+  await expect(app.getField('New password')).toBeVisible();
+  await expectAccessibleScreen(app.page, 'account-password');
+
+  await app.open('settings/devices');
+  await expect(app.getText('This device')).toBeVisible();
+  await expectAccessibleScreen(app.page, 'account-devices');
 });

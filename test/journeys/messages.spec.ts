@@ -12,19 +12,14 @@ import {
 } from '../../apps/api/test/support/factories';
 import { expectAccessibleScreen, listAccessibleNames } from '../support/accessibility';
 import { test } from '../support/fixtures';
+import { scrollToText } from '../support/scrolling';
 
+// A product requirement, unlike the default timeouts.
 const LIVE_DEADLINE = { timeout: 5 * SECOND_MS };
 
 async function listStoredBodies(staff, threadId) {
   const { items } = await staff.get(`/staff/threads/${threadId}/messages`);
   return items.map(({ body }) => body);
-}
-
-function scrollUpToText(app, text) {
-  return expect(async () => {
-    await app.page.mouse.wheel(0, -1000);
-    await expect(app.getText(text)).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
 }
 
 /** Waits for the initial load and the sync on connect, so that only a hint can cause another. */
@@ -115,7 +110,7 @@ test('a thread catches up with no gap after a cut socket', async ({
   await expect(app.getText('Update 40')).toBeInViewport({ timeout: 30 * SECOND_MS });
 
   await app.getText('Update 40').hover();
-  await scrollUpToText(app, 'Update 1');
+  await scrollToText(app, 'Update 1', -1000);
   await expect(app.getText('Update 2')).toBeInViewport();
   await expectAccessibleScreen(page, 'thread-long');
 
@@ -131,7 +126,7 @@ test('messages stay in reading order after scrolling', async ({ app, page, clini
   await app.signIn(account, `messages/${account.threadId}`);
 
   await app.getText('Update 39').hover();
-  await scrollUpToText(app, 'Update 10');
+  await scrollToText(app, 'Update 10', -1000);
 
   const names = await listAccessibleNames(page, 'group');
   expect(names[0]).toContain('Update 10');

@@ -2,18 +2,12 @@ import { expect } from '@playwright/test';
 import { createClinic } from '../../apps/api/test/support/factories';
 import { expectAccessibleScreen } from '../support/accessibility';
 import { test } from '../support/fixtures';
+import { scrollToText } from '../support/scrolling';
 
 // The tests of a worker share one directory, so each test searches for names of its own.
 
 function addProvider(clinic, name, specialty, subscribed = true) {
   return clinic.staff.post('/staff/providers', { name, specialty, subscribed });
-}
-
-function scrollToText(app, text) {
-  return expect(async () => {
-    await app.page.mouse.wheel(0, 800);
-    await expect(app.getText(text)).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [0], timeout: 20_000 });
 }
 
 test('acceptance check 3: Unsubscribed provider', async ({ app, page, api, account }) => {
@@ -61,7 +55,7 @@ test('search ignores case and accents, with both filters and paging', async ({
   await expect(app.getText('Dr. Bea Núñez')).toBeHidden();
 
   await app.getText('Dr. José 10 Núñez').hover();
-  await scrollToText(app, 'Dr. José 44 Núñez');
+  await scrollToText(app, 'Dr. José 44 Núñez', 800);
 });
 
 test("a linked provider's Message button opens the practice's thread", async ({
@@ -87,7 +81,7 @@ test('rows stay in reading order after scrolling', async ({ app, page, clinic, a
   await expect(app.getButton(/^Dr\./).first()).toContainText('Dr. Kim 10 Tanaka');
 
   await app.getText('Dr. Kim 10 Tanaka').hover();
-  await scrollToText(app, 'Dr. Kim 39 Tanaka');
+  await scrollToText(app, 'Dr. Kim 39 Tanaka', 800);
 
   const rowTexts = await page.getByRole('button', { name: /Tanaka/ }).allTextContents();
   expect(rowTexts).toEqual(rowTexts.toSorted());

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { DAY_MS, MINUTE_MS } from '@portal/domain';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@portal/domain';
 import { issueCard, VALID_CARD } from '../../apps/api/test/support/discount-card';
 import { bookVisit, VALID_DEMOGRAPHICS } from '../../apps/api/test/support/factories';
 import { expectAccessibleScreen } from '../support/accessibility';
@@ -27,10 +27,10 @@ test('common tasks take few taps', async ({ app, page, api, clinic, account }) =
   await app.signIn(account);
 
   await test.step('show the card: 1', async () => {
-    await app.open();
+    const signInTapCount = await getTapCount();
     await app.pressButton('Discount card');
     await expect(app.getText(VALID_CARD.bin)).toBeVisible();
-    expect(await getTapCount()).toBe(1);
+    expect((await getTapCount()) - signInTapCount).toBe(1);
   });
 
   await test.step('reach the composer: 2', async () => {
@@ -79,8 +79,8 @@ test('common tasks take few taps', async ({ app, page, api, clinic, account }) =
     const reminder = app.getButton(/^Check-in is open/);
     // The local notifier sets the reminder's timer only after its first sync.
     await expect(async () => {
-      await page.clock.fastForward(MINUTE_MS + 1000);
-      await expect(reminder).toBeVisible({ timeout: 500 });
+      await page.clock.fastForward(MINUTE_MS + SECOND_MS);
+      await expect(reminder).toBeVisible({ timeout: 5 * SECOND_MS });
     }).toPass();
     api.clock.advanceBy(2 * MINUTE_MS);
     await reminder.click();

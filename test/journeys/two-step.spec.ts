@@ -35,7 +35,7 @@ test('a patient turns on two-step and signs in with a code', async ({
   await app.pressButton('Back');
   await app.pressButton('Sign out');
   await expect.poll(() => countSessions(api, account)).toBe(0);
-  await app.signIn(account);
+  await app.submitCredentials(account.email, PASSWORD);
   await app.getField('6-digit code').fill(generateCode(api, secret, TIME_STEP_MS));
   await expectAccessibleScreen(page, 'two-step-sign-in');
   await app.pressButton('Sign in');

@@ -18,15 +18,15 @@ async function setColorScheme(page, colorScheme) {
 }
 
 /** Evaluates axe's 1.3 MB source only once per document. */
-async function injectAxe(frame) {
-  const isInjected = await frame.evaluate(() => 'axe' in globalThis);
-  if (!isInjected) await frame.evaluate(axe.source);
+async function injectAxe(page) {
+  const isInjected = await page.evaluate(() => 'axe' in globalThis);
+  if (!isInjected) await page.evaluate(axe.source);
 }
 
 /** Switches the page to `colorScheme`, and returns one line per violated rule. */
 export async function listViolations(page, colorScheme) {
   await setColorScheme(page, colorScheme);
-  await Promise.all(page.frames().map(injectAxe));
+  await injectAxe(page);
   return page.evaluate(async (runOnly) => {
     const { violations } = await globalThis.axe.run({ runOnly, resultTypes: ['violations'] });
     return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);

@@ -10,12 +10,16 @@ export function createPatientApp(page, serverUrl) {
     getField: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }),
     pressButton: (name) => app.getButton(name).click(),
 
+    async submitCredentials(email, password) {
+      await app.getField('E-mail').fill(email);
+      await app.getField('Password').fill(password);
+      await app.pressButton('Sign in');
+    },
+
     /** Follows a deep link to `path` and signs in on the way. */
     async signIn(account, path = '') {
       await app.open(path);
-      await app.getField('E-mail').fill(account.email);
-      await app.getField('Password').fill(PASSWORD);
-      await app.pressButton('Sign in');
+      await app.submitCredentials(account.email, PASSWORD);
       await app.getField('Password').waitFor({ state: 'hidden' });
     },
   };

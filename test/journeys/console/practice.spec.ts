@@ -15,7 +15,7 @@ test('settings are saved once every refused field is corrected', async ({ desk, 
   await desk.getField('Phone').fill('555');
   await desk.getField('Child access ends at age').fill('13');
   await desk.pressButton('Save settings');
-  await expect(desk.page.getByRole('checkbox')).toBeFocused();
+  await expect(desk.page.getByRole('checkbox', { name: 'End parents’ access' })).toBeFocused();
   await desk.page.keyboard.press('Space');
   await desk.pressButton('Save settings');
   await expect(desk.getField('Phone')).toHaveAccessibleDescription(/with its area code/);
