@@ -63,9 +63,19 @@ function subscribeToAppearance(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function getThemeName(): keyof typeof PALETTES {
-  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+/**
+ * Returns a getter for the last reported scheme. In Chromium, a render that calls `getColorScheme`
+ * just after a change suppresses the change event, which leaves other components in the old theme.
+ */
+function trackThemeName(): () => keyof typeof PALETTES {
+  let isDark = Appearance.getColorScheme() === 'dark';
+  Appearance.addChangeListener(({ colorScheme }) => {
+    isDark = colorScheme === 'dark';
+  });
+  return () => (isDark ? 'dark' : 'light');
 }
+
+const getThemeName = trackThemeName();
 
 /** react-native-web's `useColorScheme` would miss a change between a render and its effects. */
 export function useThemeName(): keyof typeof PALETTES {
