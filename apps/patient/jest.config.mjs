@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
@@ -32,5 +33,5 @@ export default {
   projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
   // The first test of a run also waits for Babel to transform React Native.
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), 4),
 };

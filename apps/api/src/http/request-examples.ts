@@ -17,6 +17,7 @@ const FIELD_EXAMPLES: Partial<Record<string, unknown>> = {
   firstName: 'Maya',
   id: 'a-new-id-for-each-message',
   lastName: 'Reyes',
+  minutes: 20,
   newEmail: 'name@example.org',
   phone: '(212) 555-0142',
   reason: 'Annual checkup',

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { DAY_MS } from '@portal/domain';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { HttpResponse } from 'msw';
 import { AppState, Linking, Platform } from 'react-native';
@@ -8,6 +8,7 @@ import { createPhoneNotifier } from '../../phone/notifier';
 import { EMAIL, PASSWORD } from '../support/auth-stand-in';
 import { mockRoute } from '../support/mock-api';
 import { fillField, pressControl, renderApp, renderSignedIn } from '../support/render-app';
+import { getSwitchValue, setSwitch } from '../support/switches';
 import { buildAppointment, buildPage, EMPTY_HOME, LEO, MAYA } from '../support/sample-data';
 import { createTestServices } from '../support/test-services';
 import { mockDevice } from './mock-expo-notifications';
@@ -43,15 +44,6 @@ async function signIn() {
   await fillField('E-mail', EMAIL);
   await fillField('Password', PASSWORD);
   await pressControl('Sign in');
-}
-
-async function setSwitch(label, value) {
-  await fireEventAsync(await screen.findByLabelText(label), 'valueChange', value);
-}
-
-/** Testing Library's `toBeChecked` does not recognize Android's native switch. */
-function getSwitchValue(label) {
-  return screen.getByLabelText(label).props[Platform.select({ android: 'on', ios: 'value' })];
 }
 
 function returnFromBackground() {

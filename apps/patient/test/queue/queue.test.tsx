@@ -1,12 +1,13 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@portal/domain';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { AccessibilityInfo, AppState, Vibration } from 'react-native';
 import { phoneBiometrics } from '../../phone/biometrics';
 import { installFakeWebSocket } from '../messages/mock-thread';
 import { mockRoute } from '../support/mock-api';
 import { fillField, pressControl, renderApp, renderSignedIn } from '../support/render-app';
+import { getSwitchValue, setSwitch } from '../support/switches';
 import { buildAppointment, buildPage, EMPTY_HOME, LEO, MAYA, NOW } from '../support/sample-data';
 import { createTestServices } from '../support/test-services';
 
@@ -188,9 +189,9 @@ describe('the takeover', () => {
     authenticateAsync.mockResolvedValue({ success: true });
     const services = createTestServices({ biometrics: phoneBiometrics });
     await renderSignedIn('settings', services);
-    const toggle = await screen.findByLabelText('Lock with face or fingerprint');
-    await fireEventAsync(toggle, 'valueChange', true);
-    await waitFor(() => expect(toggle).toBeChecked());
+    const toggleLabel = 'Lock with face or fingerprint';
+    await setSwitch(toggleLabel, true);
+    await waitFor(() => expect(getSwitchValue(toggleLabel)).toBe(true));
     await callPatients(LEO);
     await screen.findByText(LEO_CALL_TEXT);
 

@@ -1,0 +1,11 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+export async function setSwitch(label, value) {
+  await fireEventAsync(await screen.findByLabelText(label), 'valueChange', value);
+}
+
+/** Testing Library's `toBeChecked` does not recognize Android's native switch. */
+export function getSwitchValue(label) {
+  return screen.getByLabelText(label).props[Platform.select({ android: 'on', ios: 'value' })];
+}
