@@ -23,6 +23,7 @@ export function SettingsScreen() {
         <NotificationSettings />
         <AppLockSettings />
         <TwoStepSettings />
+        <AccountLinks />
         <Card>
           <Heading>{t('settings.account')}</Heading>
           <Text>{t('settings.signedInAs', { email })}</Text>
@@ -31,7 +32,6 @@ export function SettingsScreen() {
           </Text>
           <SignOutButton />
         </Card>
-        <AccountLinks />
       </ScrollContent>
     </AccountScreen>
   );
