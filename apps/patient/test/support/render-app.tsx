@@ -30,10 +30,15 @@ export function openLink(path) {
   for (const listener of linkListeners) listener({ url: `patientportal://${path}` });
 }
 
+// A render can replace an element before `findBy` returns it, and an event on an unmounted element
+// is ignored. So each helper queries again, in the same tick as its event.
+
 export async function pressControl(name, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  await screen.findByRole(role, { name });
+  await fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 export async function fillField(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  await screen.findByLabelText(label);
+  await fireEventAsync.changeText(screen.getByLabelText(label), text);
 }

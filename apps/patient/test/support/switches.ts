@@ -2,7 +2,8 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 export async function setSwitch(label, value) {
-  await fireEventAsync(await screen.findByLabelText(label), 'valueChange', value);
+  await screen.findByLabelText(label);
+  await fireEventAsync(screen.getByLabelText(label), 'valueChange', value);
 }
 
 /** Testing Library's `toBeChecked` does not recognize Android's native switch. */
