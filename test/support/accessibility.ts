@@ -11,10 +11,16 @@ const AXE_RULES_BY_COLOR_SCHEME = {
 
 async function setColorScheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
-  // The change event fires in the next frame, and its render is painted in the one after.
-  await page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  );
+  await page.evaluate(async () => {
+    const waitForFrame = () => new Promise(requestAnimationFrame);
+    const isTransition = (animation) => animation instanceof CSSTransition;
+    // The change event fires in the next frame, and its render is painted in the one after.
+    // During a transition, axe would measure a color between the two schemes.
+    do {
+      await waitForFrame();
+      await waitForFrame();
+    } while (document.getAnimations().some(isTransition));
+  });
 }
 
 /** Evaluates axe's 1.3 MB source only once per document. */
