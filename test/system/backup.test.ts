@@ -10,7 +10,7 @@ import { registerDevice } from '../../apps/api/test/support/test-devices';
 // A PostgreSQL server in a container leaves the machine without the client programs.
 const { failed: isPgDumpMissing } = await execa({ reject: false })`pg_dump --version`;
 
-/** Starts a second API on a copy of the database, made with the options of docs/backup.md. */
+/** Starts a second API on a copy of the database, made with the options of docs/deploy.md. */
 async function startRestoredApi({ databaseUrl }) {
   const restoredApi = await startTestApi({
     prepareDatabase: (targetUrl) =>

@@ -1,7 +1,7 @@
 const KILOBYTE = 1000;
 
 // Sizes are of JSON, which base64 enlarges by a third. With a full outbox, these budgets stay
-// within Android's AsyncStorage limits of 6 MB in all and 2 MB an entry. See docs/offline.md.
+// within Android's AsyncStorage limits of 6 MB in all and 2 MB an entry. See docs/limits.md.
 export const MAX_CACHE_BYTES = 1500 * KILOBYTE;
 export const MAX_CACHE_ENTRY_BYTES = 200 * KILOBYTE;
 export const MAX_CACHE_ENTRY_COUNT = 200;
