@@ -9,6 +9,7 @@ import {
   type ImportProgress,
   type ImportResult,
   MAX_IMPORT_BYTES,
+  MAX_IMPORT_MEGABYTES,
 } from '@portal/domain';
 import cliProgress from 'cli-progress';
 import { type Command, InvalidArgumentError } from 'commander';
@@ -55,8 +56,9 @@ async function readImportFile(path: string): Promise<Uint8Array> {
     throw createReadError(path, error);
   });
   if (bytes.length > MAX_IMPORT_BYTES) {
-    const limit = `${MAX_IMPORT_BYTES / 2 ** 20} MB`;
-    throw new StartupError(`"${path}" is larger than ${limit}: split it into several files.`);
+    throw new StartupError(
+      `"${path}" is larger than ${MAX_IMPORT_MEGABYTES} MB: split it into several files.`,
+    );
   }
   return bytes;
 }

@@ -6,7 +6,8 @@ export type ImportKind = (typeof IMPORT_KINDS)[number];
 export const IMPORT_FORMATS = ['csv', 'xlsx', 'fhir'] as const;
 export type ImportFormat = (typeof IMPORT_FORMATS)[number];
 
-export const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
+export const MAX_IMPORT_MEGABYTES = 64;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 
 /** The fields to which a column can be mapped. `sourceId` is the id in the exporting system. */
 export const IMPORT_FIELDS = {
@@ -44,6 +45,10 @@ export const IMPORT_FIELDS = {
 } as const satisfies Record<ImportKind, readonly string[]>;
 export type ImportField<Kind extends ImportKind = ImportKind> =
   (typeof IMPORT_FIELDS)[Kind][number];
+
+/** The elements of a FHIR Appointment to which `reason` can be mapped. */
+export const FHIR_REASON_ELEMENTS = ['reasonCode', 'description'] as const;
+export type FhirReasonElement = (typeof FHIR_REASON_ELEMENTS)[number];
 
 /** The column's header for each field. An empty header excludes the field from the import. */
 export type ImportMapping = Partial<Record<ImportField, string>>;

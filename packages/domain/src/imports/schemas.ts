@@ -33,7 +33,7 @@ export const ImportUploadSchema = v.object({
 });
 export type ImportUpload = v.InferOutput<typeof ImportUploadSchema>;
 
-export const ImportColumnsSchema = v.object({
+export const ImportLayoutSchema = v.object({
   format: v.picklist(IMPORT_FORMATS),
   columns: v.array(v.string()),
   mapping: v.array(v.object({ field: v.string(), column: v.string() })),
@@ -41,7 +41,7 @@ export const ImportColumnsSchema = v.object({
     v.pipe(v.string(), v.description('Names the required fields that have no column.')),
   ),
 });
-export type ImportColumns = v.InferOutput<typeof ImportColumnsSchema>;
+export type ImportLayout = v.InferOutput<typeof ImportLayoutSchema>;
 
 const RowIssueSchema = v.object({ row: v.number(), reason: v.string() });
 export type RowIssue = v.InferOutput<typeof RowIssueSchema>;

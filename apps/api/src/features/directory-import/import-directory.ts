@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { findErrorCode } from '../../db/errors';
 import { StartupError } from '../../startup-error';
-import { InvalidFileError } from '../imports/readers/errors';
+import { InvalidFileError } from '../imports/errors';
 import { detachManagedPractices, mergePractices } from './merge/merge-practices';
 import { countProviders, mergeProviders } from './merge/merge-providers';
 import { mergeRecords } from './merge/merge-records';

@@ -1,5 +1,6 @@
 import type { ImportResult, RowIssue } from '@portal/domain';
-import { InvalidFileError } from '../imports/readers/errors';
+import { InvalidFileError } from '../imports/errors';
+import { sortByRow } from '../imports/report';
 
 // These bound the report's memory, whatever the size of the file.
 const MAX_REJECTED_ROW_COUNT = 100_000;
@@ -36,7 +37,7 @@ export class RowReport {
       updated,
       unchanged,
       skipped: rowCount - created - updated - unchanged - rejected.length,
-      rejected: rejected.toSorted((first, second) => first.row - second.row),
+      rejected: sortByRow(rejected),
       ...(warningsByCode.size > 0 && { warnings: [...warningsByCode.values()] }),
     };
   }

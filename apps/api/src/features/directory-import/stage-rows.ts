@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { nppesRecords } from '../../db/schema/directory';
 import { isAnyOf } from '../../db/statements';
-import { InvalidRowError } from '../imports/readers/errors';
+import { InvalidRowError } from '../imports/errors';
 import { HEADERS } from './nppes/columns';
 import { type Line, readLineBatches } from './nppes/read-lines';
 import { readState } from './nppes/read-location';

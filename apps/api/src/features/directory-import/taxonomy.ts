@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@portal/domain';
-import { InvalidFileError } from '../imports/readers/errors';
+import { InvalidFileError } from '../imports/errors';
 import { readFileContent } from '../imports/readers/file-content';
 import { readTable } from '../imports/readers/table/read-table';
 import { cleanText, exceedsLength, toKeyword } from '../imports/readers/values/text';

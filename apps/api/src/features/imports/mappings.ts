@@ -1,33 +1,27 @@
-import type { ImportColumns, ImportKind, ImportMapping } from '@portal/domain';
+import type { ImportLayout } from '@portal/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import type { PracticeScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { importMappings } from '../../db/schema/imports';
 import { getPractice } from '../practices/practices';
-import { MissingColumnsError } from './missing-columns-error';
-import { openImportFile } from './readers/open-import-file';
-import type { ImportFile } from './records';
+import { MissingColumnsError } from './errors';
+import type { FileLayout, ImportFile, ImportInput } from './records';
 import { hasValues } from './source-values';
-
-export interface ImportInput {
-  kind: ImportKind;
-  bytes: Uint8Array;
-  mapping: ImportMapping;
-}
 
 /** Opens the file with the practice's conventions and its remembered mapping. */
 export async function openPracticeFile(
   db: Database,
   { practiceId, now }: PracticeScope,
-  { kind, bytes, mapping }: ImportInput,
+  input: ImportInput,
 ): Promise<ImportFile> {
   const practice = await getPractice(db, practiceId);
   const [remembered] = await db
     .select({ mapping: importMappings.mapping })
     .from(importMappings)
-    .where(and(eq(importMappings.practiceId, practiceId), eq(importMappings.kind, kind)));
-  const rememberedMapping = remembered?.mapping;
-  return openImportFile({ kind, bytes, mapping, rememberedMapping, practice, now });
+    .where(and(eq(importMappings.practiceId, practiceId), eq(importMappings.kind, input.kind)));
+  // Loaded on demand, so that the readers' libraries do not slow the server's start.
+  const { openImportFile } = await import('./readers/open-import-file');
+  return openImportFile({ ...input, rememberedMapping: remembered?.mapping, practice, now });
 }
 
 /** Stores only what a person chose. Recognized headers are recognized again in each file. */
@@ -46,24 +40,24 @@ export async function rememberMapping(
     });
 }
 
-function toImportColumns(
-  { format, columns, mapping }: Omit<ImportFile, 'rows'>,
+function toImportLayout(
+  { format, columns, mapping }: FileLayout,
   missingColumns: string | null,
-): ImportColumns {
+): ImportLayout {
   const entries = Object.entries(mapping).map(([field, column]) => ({ field, column }));
   return { format, columns, mapping: entries, missingColumns };
 }
 
 /** Succeeds even without a required column, so that staff can map it. */
-export async function describeColumns(
+export async function describeLayout(
   db: Database,
   scope: PracticeScope,
   input: ImportInput,
-): Promise<ImportColumns> {
+): Promise<ImportLayout> {
   try {
-    return toImportColumns(await openPracticeFile(db, scope, input), null);
+    return toImportLayout(await openPracticeFile(db, scope, input), null);
   } catch (error) {
     if (!(error instanceof MissingColumnsError)) throw error;
-    return toImportColumns(error.layout, error.message);
+    return toImportLayout(error.layout, error.message);
   }
 }

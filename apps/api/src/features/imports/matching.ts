@@ -1,4 +1,4 @@
-import { RowRejection } from './report';
+import { InvalidRowError } from './errors';
 
 /** The words of a name, without letter case, accents or punctuation. */
 export function splitNameWords(name: string): string[] {
@@ -15,7 +15,7 @@ export function pickOnlyMatch<Item>(
   ambiguityReason: string,
 ): Item | undefined {
   const [first] = matches;
-  if (matches.some((match) => match !== first)) throw new RowRejection(ambiguityReason);
+  if (matches.some((match) => match !== first)) throw new InvalidRowError(ambiguityReason);
   return first;
 }
 

@@ -81,7 +81,7 @@ export interface AppointmentRecord {
 /** A `patients` file yields patient and coverage records. The other kinds yield their own. */
 export type ImportRecord = PatientRecord | CoverageRecord | ProviderRecord | AppointmentRecord;
 
-interface RowOrigin {
+export interface RowOrigin {
   /** 1-based: the row as a spreadsheet shows it, the NDJSON line or the Bundle entry. */
   row: number;
   /** The original text of the mapped columns only, by header, for the rejected rows' download. */
@@ -108,26 +108,31 @@ interface SkippedRow extends RowOrigin {
 
 export type ImportRow = RecordRow | RejectedRow | SkippedRow;
 
-export interface ImportFileOptions {
+export interface ImportInput {
   kind: ImportKind;
   bytes: Uint8Array;
   /** Overrides the recognized headers. A column that the file lacks is an error. */
   mapping: ImportMapping;
+  /** Keeps each row's `cells` in memory. */
+  keepCells?: boolean;
+}
+
+export interface ImportFileOptions extends ImportInput {
   /** Applies where `mapping` is silent. An entry whose column the file lacks is ignored. */
   rememberedMapping?: ImportMapping;
   practice: { country: string; timeZone: string };
   now: Date;
 }
 
-export interface ImportFile {
+export interface FileLayout {
   format: ImportFormat;
   /** Every header, in the file's order. Empty for FHIR. */
   columns: string[];
   /** The mapping in effect. */
   mapping: ImportMapping;
+}
+
+export interface ImportFile extends FileLayout {
   /** Lazy, and iterable once. It yields to the event loop, and may throw an InvalidFileError. */
   rows: AsyncIterable<ImportRow>;
 }
-
-/** Throws an ApiError for a wrong kind of file, and a MissingColumnsError for a missing column. */
-export type OpenImportFile = (options: ImportFileOptions) => Promise<ImportFile>;

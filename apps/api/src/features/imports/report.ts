@@ -1,11 +1,11 @@
+import type { Readable } from 'node:stream';
 import type { ImportResult, RowIssue } from '@portal/domain';
-import { BATCH_SIZE, forEachInBatches } from './batches';
+import { createCsvStream, type CsvColumns } from '../../http/csv';
+import { BATCH_SIZE, iterateWithoutBlocking } from './batches';
+import { InvalidRowError } from './errors';
 import type { ImportRow, RecordRow, RejectedRow } from './records';
 
 export type Outcome = 'created' | 'updated' | 'unchanged' | 'skipped' | 'likelyMove';
-
-/** Rejects one row. Staff see the message, so it must not quote patient data. */
-export class RowRejection extends Error {}
 
 /** Collects the outcome of every row of a file. */
 export class ImportReport {
@@ -25,28 +25,36 @@ export class ImportReport {
 
   /**
    * Records the outcome of `planRow` for each row, and returns the rows that it deferred.
-   * `planRow` may throw a RowRejection, but only before it has changed a record.
+   * `planRow` may throw an InvalidRowError, but only before it has changed a record.
    */
   async planRows<Row extends RecordRow>(
     rows: Row[],
     planRow: (row: Row) => Outcome | 'deferred',
   ): Promise<Row[]> {
     const deferredRows: Row[] = [];
-    await forEachInBatches(rows, (row) => {
+    for await (const row of iterateWithoutBlocking(rows)) {
       try {
         const outcome = planRow(row);
         if (outcome === 'deferred') deferredRows.push(row);
         else this.addOutcome(row, outcome);
       } catch (error) {
-        if (!(error instanceof RowRejection)) throw error;
+        if (!(error instanceof InvalidRowError)) throw error;
         this.addRejection(row, error.message);
       }
-    });
+    }
     return deferredRows;
   }
 
-  listRejectedRows(): RejectedRow[] {
-    return sortByRow(this.rejectedRows);
+  /** Keeps the file's own headers, so that the corrected download can be imported in turn. */
+  exportRejectedRows(): Readable {
+    const rows = sortByRow(this.rejectedRows);
+    const headers = new Set(rows.flatMap(({ cells = {} }) => Object.keys(cells)));
+    const columns: CsvColumns<RejectedRow> = {
+      'Rejected row': ({ row }) => row,
+      'Why it was rejected': ({ reason }) => reason,
+    };
+    for (const header of headers) columns[header] ??= ({ cells }) => cells?.[header];
+    return createCsvStream(columns, rows);
   }
 
   toResult(): ImportResult {
@@ -56,7 +64,7 @@ export class ImportReport {
       updated,
       unchanged,
       skipped: skipped + likelyMove,
-      rejected: this.listRejectedRows().map(({ row, reason }) => ({ row, reason })),
+      rejected: sortByRow(this.rejectedRows).map(({ row, reason }) => ({ row, reason })),
       ...(this.warnings.length > 0 && { warnings: sortByRow(this.warnings) }),
       ...(likelyMove > 0 && { likelyMoves: likelyMove }),
     };
@@ -79,6 +87,6 @@ export class ImportReport {
   }
 }
 
-function sortByRow<Issue extends RowIssue>(issues: Issue[]): Issue[] {
+export function sortByRow<Issue extends RowIssue>(issues: Issue[]): Issue[] {
   return issues.toSorted((first, second) => first.row - second.row);
 }

@@ -1,4 +1,5 @@
 import type { ImportKind, ImportProgress } from '@portal/domain';
+import { sql } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import type { PracticeScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
@@ -8,14 +9,13 @@ import { getPracticeTopic } from '../../live/topics';
 import { getPractice } from '../practices/practices';
 import { planAppointments } from './appointments/plan-appointments';
 import { BATCH_SIZE } from './batches';
-import { lockImports } from './import-lock';
-import { type ImportInput, openPracticeFile, rememberMapping } from './mappings';
+import { ConcurrentChangeError } from './errors';
+import { openPracticeFile, rememberMapping } from './mappings';
 import { planPatients } from './patients/plan-patients';
 import type { Planner } from './planner';
 import { planProviders } from './providers/plan-providers';
-import type { ImportRow } from './records';
+import type { ImportInput, ImportRow } from './records';
 import { ImportReport } from './report';
-import { ConcurrentChangeError } from './write-steps';
 
 const MAX_ATTEMPTS = 3;
 
@@ -27,8 +27,6 @@ const PLANNERS: Record<ImportKind, Planner> = {
 
 export interface ImportOptions extends ImportInput {
   dryRun: boolean;
-  /** Keeps the mapped cells in memory, for the report's rejected rows. */
-  keepCells?: boolean;
   onProgress?: (progress: ImportProgress) => void;
 }
 
@@ -37,13 +35,18 @@ async function readRows(db: Database, scope: PracticeScope, options: ImportOptio
   const file = await openPracticeFile(db, scope, options);
   const rows: ImportRow[] = [];
   for await (const row of file.rows) {
-    if (!options.keepCells) row.cells = undefined;
     rows.push(row);
     if (rows.length % BATCH_SIZE === 0) {
       options.onProgress?.({ stage: 'reading', rowCount: rows.length, percent: 0 });
     }
   }
   return rows;
+}
+
+/** Waits for the practice's running import, and blocks its others until the transaction ends. */
+export async function lockImports(transaction: Database, practiceId: string): Promise<void> {
+  const lockKey = `import ${practiceId}`;
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
 }
 
 async function importRows(

@@ -1,8 +1,8 @@
 import type { ImportKind } from '@portal/domain';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { importedRecords } from '../../db/schema/imports';
+import { InvalidRowError } from './errors';
 import type { WriteStep } from './planner';
-import { RowRejection } from './report';
 import { buildInsertSteps } from './write-steps';
 
 /** A chart, provider or visit in memory, with what its source has said of it. */
@@ -80,7 +80,7 @@ export function claimValues<Values>(
     (field) => claim.values[field] !== undefined && values[field] !== '',
   );
   if (hasValues(contradictions)) {
-    throw new RowRejection(`This repeats row ${claim.row} with different details.`);
+    throw new InvalidRowError(`This repeats row ${claim.row} with different details.`);
   }
   const addedValues = pickValues(values, (field) => claim.values[field] === undefined);
   record.claim = { row: claim.row, values: { ...addedValues, ...claim.values } };

@@ -1,7 +1,7 @@
 import {
   createPageSchema,
-  ImportColumnsSchema,
   type ImportKind,
+  ImportLayoutSchema,
   ImportParamsSchema,
   ImportResultSchema,
   type ImportUpload,
@@ -20,8 +20,8 @@ import { getPracticeTopic } from '../../live/topics';
 import type { Services } from '../../services';
 import { answerLikelyMove } from './appointments/answer-likely-move';
 import { listLikelyMoves } from './appointments/likely-moves';
-import { describeColumns, type ImportInput } from './mappings';
-import { exportRejectedRows } from './rejected-rows';
+import { describeLayout } from './mappings';
+import type { ImportInput } from './records';
 import { type ImportOptions, runImport } from './run-import';
 
 interface UploadRequest {
@@ -72,8 +72,8 @@ export const staffImportRoutes = [
     ...fileUpload,
     path: '/staff/imports/{kind}/columns',
     summary: "List a file's columns and propose their mapping",
-    response: ImportColumnsSchema,
-    handle: ({ db }, request) => describeColumns(db, request.scope, toImportInput(request)),
+    response: ImportLayoutSchema,
+    handle: ({ db }, request) => describeLayout(db, request.scope, toImportInput(request)),
   }),
   defineRoute({
     ...fileUpload,
@@ -88,10 +88,10 @@ export const staffImportRoutes = [
     path: '/staff/imports/{kind}/rejected-rows',
     summary: 'Download the rows that an import of a file rejects, as CSV',
     ...CSV_RESPONSE,
-    async handle(services, request) {
-      const report = await importUpload(services, request, { dryRun: true, keepCells: true });
-      return exportRejectedRows(report.listRejectedRows());
-    },
+    handle: async (services, request) =>
+      (
+        await importUpload(services, request, { dryRun: true, keepCells: true })
+      ).exportRejectedRows(),
   }),
   defineRoute({
     method: 'GET',

@@ -5,15 +5,9 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { getActorValues } from '../../access/audit';
 import { buildBulkInsert, buildVersionedUpdate } from '../../db/bulk';
 import { auditEvents } from '../../db/schema/audit';
-import { ApiError } from '../../http/api-error';
 import { BATCH_SIZE, splitIntoBatches } from './batches';
+import { ConcurrentChangeError } from './errors';
 import type { ImportContext, WriteStep } from './planner';
-
-export class ConcurrentChangeError extends ApiError {
-  constructor() {
-    super('version_conflict', 'A record changed during the import. Nothing was saved: try again.');
-  }
-}
 
 /** Each step serializes the next batch while PostgreSQL inserts its own, so they run in order. */
 export function buildInsertSteps<Table extends PgTable, Item>(

@@ -6,6 +6,7 @@ export function openFile(kind, content, options = {}) {
     kind,
     bytes: Buffer.from(content),
     mapping: {},
+    keepCells: true,
     practice: { country: 'US', timeZone: 'America/New_York' },
     now: new Date('2027-02-01T15:00:00Z'),
     ...options,

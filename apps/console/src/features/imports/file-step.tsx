@@ -1,15 +1,18 @@
 import { Radio, SimpleGrid, Stack, Text } from '@mantine/core';
 import { Dropzone } from '@mantine/dropzone';
-import { type ImportColumns, type ImportKind, MAX_IMPORT_BYTES } from '@portal/domain';
+import {
+  type ImportKind,
+  type ImportLayout,
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_MEGABYTES,
+} from '@portal/domain';
 import { FileUp } from 'lucide-react';
 import { ErrorAlert } from '../../layout/error-alert';
 import { useStaff } from '../../session/staff-context';
 import { useWrite } from '../../session/use-action';
 import { showErrorToast } from '../../ui/toasts';
 import { StepCard } from './step-card';
-import { fetchColumns, type Upload } from './uploads';
-
-const MAX_MEGABYTES = MAX_IMPORT_BYTES / 2 ** 20;
+import { fetchLayout, type Upload } from './uploads';
 
 const KIND_OPTIONS = [
   { value: 'providers', label: 'Providers', description: 'Names and specialties' },
@@ -23,20 +26,20 @@ const KIND_OPTIONS = [
 
 function findRefusal(file: File): string | undefined {
   if (file.size === 0) return 'This file is empty.';
-  if (file.size > MAX_IMPORT_BYTES) return `This file is over ${MAX_MEGABYTES} MB. Split it first.`;
-  return undefined;
+  if (file.size <= MAX_IMPORT_BYTES) return undefined;
+  return `This file is over ${MAX_IMPORT_MEGABYTES} MB. Split it first.`;
 }
 
 interface FileStepProps {
   kind: ImportKind;
   onKindChange: (kind: ImportKind) => void;
-  onRead: (result: { upload: Upload; layout: ImportColumns }) => void;
+  onRead: (result: { upload: Upload; layout: ImportLayout }) => void;
 }
 
 export function FileStep({ kind, onKindChange, onRead }: FileStepProps) {
   const staff = useStaff();
   const reading = useWrite({
-    submit: async (upload: Upload) => ({ upload, layout: await fetchColumns(staff, upload) }),
+    submit: async (upload: Upload) => ({ upload, layout: await fetchLayout(staff, upload) }),
     onSuccess: onRead,
   });
 
@@ -78,7 +81,7 @@ export function FileStep({ kind, onKindChange, onRead }: FileStepProps) {
           <FileUp size={36} color="var(--mantine-color-teal-text)" />
           <Text fw={700}>Drop a file here, or click to choose one</Text>
           <Text size="sm" c="dimmed">
-            CSV, Excel (.xlsx) or FHIR R4, up to {MAX_MEGABYTES} MB
+            CSV, Excel (.xlsx) or FHIR R4, up to {MAX_IMPORT_MEGABYTES} MB
           </Text>
         </Stack>
       </Dropzone>

@@ -1,5 +1,5 @@
 import { Button, Group } from '@mantine/core';
-import type { ImportColumns, ImportKind, ImportResult } from '@portal/domain';
+import type { ImportKind, ImportLayout, ImportResult } from '@portal/domain';
 import { useState } from 'react';
 import { ignoreRepeatClick } from '../../ui/ignore-repeat-click';
 import { Page } from '../../ui/page';
@@ -14,7 +14,7 @@ import type { Upload } from './uploads';
 /** Each step adds to this, so the first missing field decides which step shows. */
 interface ImportDraft {
   upload: Upload;
-  layout: ImportColumns;
+  layout: ImportLayout;
   preview?: ImportResult;
   result?: ImportResult;
 }

@@ -1,27 +1,27 @@
 import { Alert, NativeSelect, SimpleGrid, Text } from '@mantine/core';
 import {
+  FHIR_REASON_ELEMENTS,
   IMPORT_FIELDS,
-  type ImportColumns,
   type ImportField,
   type ImportKind,
+  type ImportLayout,
   type ImportMapping,
 } from '@portal/domain';
 import { EyeOff, Users } from 'lucide-react';
 import { getFieldLabel } from './wording';
 
 const UNMAPPED_OPTION = { value: '', label: '— Not imported —' };
-const FHIR_REASON_ELEMENTS = ['reasonCode', 'description'];
 
 interface MappingFieldsProps {
   kind: ImportKind;
-  layout: ImportColumns;
+  layout: ImportLayout;
   mapping: ImportMapping;
   onChange: (mapping: ImportMapping) => void;
 }
 
 export function MappingFields({ kind, layout, mapping, onChange }: MappingFieldsProps) {
   const isFhir = layout.format === 'fhir';
-  const columns = [...new Set(layout.columns)].filter(Boolean);
+  const { columns } = layout;
   const unmappedColumns = columns.filter((column) => !Object.values(mapping).includes(column));
   const fields = IMPORT_FIELDS[kind].filter((field) => field !== 'reason');
 

@@ -1,7 +1,7 @@
 import { Alert, Button, Fieldset, Group, Stack, Text } from '@mantine/core';
 import {
-  type ImportColumns,
   type ImportField,
+  type ImportLayout,
   type ImportMapping,
   type ImportResult,
   listUnmetRequirements,
@@ -18,7 +18,7 @@ import { getFieldLabel } from './wording';
 
 interface MappingStepProps {
   upload: Upload;
-  layout: ImportColumns;
+  layout: ImportLayout;
   onChange: (mapping: ImportMapping) => void;
   onBack: () => void;
   onPreviewed: (preview: ImportResult) => void;

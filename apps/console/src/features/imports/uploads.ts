@@ -1,7 +1,7 @@
 import { assertSuccess, readResponse } from '@portal/api-client';
 import {
-  ImportColumnsSchema,
   type ImportKind,
+  ImportLayoutSchema,
   type ImportMapping,
   ImportResultSchema,
 } from '@portal/domain';
@@ -29,9 +29,9 @@ function buildRequest({ kind, file, mapping, progressId }: Upload) {
   };
 }
 
-export function fetchColumns(session: StaffSession, upload: Upload) {
+export function fetchLayout(session: StaffSession, upload: Upload) {
   return readResponse(
-    ImportColumnsSchema,
+    ImportLayoutSchema,
     createFileClient(session).POST('/staff/imports/{kind}/columns', buildRequest(upload)),
   );
 }

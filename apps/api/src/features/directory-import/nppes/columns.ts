@@ -1,4 +1,4 @@
-import { InvalidFileError } from '../../imports/readers/errors';
+import { InvalidFileError } from '../../imports/errors';
 import { toKeyword } from '../../imports/readers/values/text';
 
 export const HEADERS = {

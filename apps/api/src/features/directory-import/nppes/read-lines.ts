@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
-import { InvalidFileError } from '../../imports/readers/errors';
+import { InvalidFileError } from '../../imports/errors';
 import { readFileContent } from '../../imports/readers/file-content';
 
 export interface Line {

@@ -4,8 +4,7 @@ import { toAddressKeys } from '../../practices/address-keys';
 import { formatTitle } from '../letter-case';
 import { TIME_ZONES_BY_STATE } from '../time-zones';
 import { HEADERS } from './columns';
-import { requireText } from './require-text';
-import type { CellReader } from './row-parser';
+import { type CellReader, requireText } from './row-parser';
 
 /** For foreign and military addresses. The zone has no effect until the practice has visits. */
 const DEFAULT_TIME_ZONE = 'UTC';

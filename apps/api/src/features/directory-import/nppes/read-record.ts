@@ -1,15 +1,14 @@
 import { parseWrittenDate } from '@portal/domain';
 import type { nppesRecords } from '../../../db/schema/directory';
+import { InvalidRowError } from '../../imports/errors';
 import { UNKNOWN_SPECIALTY } from '../../imports/providers/plan-providers';
-import { InvalidRowError } from '../../imports/readers/errors';
 import { readSourceId, removeNumberFormatting } from '../../imports/readers/values/identifiers';
 import { toNameCase } from '../../imports/readers/values/names';
 import { formatSurname, formatTitle, splitCredentials } from '../letter-case';
 import type { Taxonomy } from '../taxonomy';
 import { HEADERS, TAXONOMY_SLOTS } from './columns';
 import { readLocation } from './read-location';
-import { requireText } from './require-text';
-import type { CellReader } from './row-parser';
+import { type CellReader, requireText } from './row-parser';
 
 export type NppesRecord = typeof nppesRecords.$inferInsert & { unknownTaxonomyCode?: string };
 

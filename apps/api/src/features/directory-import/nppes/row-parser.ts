@@ -1,5 +1,8 @@
-import { InvalidFileError, InvalidRowError } from '../../imports/readers/errors';
-import { cleanText } from '../../imports/readers/values/text';
+import { MAX_NAME_LENGTH } from '@portal/domain';
+import { InvalidFileError, InvalidRowError } from '../../imports/errors';
+import { PREVIEW_ROW_COUNT } from '../../imports/readers/table/parse-csv';
+import { assertColumnCount, DELIMITERS } from '../../imports/readers/table/read-table';
+import { cleanText, readText } from '../../imports/readers/values/text';
 import { assertRequiredHeaders, recognizeHeaders } from './columns';
 import type { Line } from './read-lines';
 
@@ -12,9 +15,7 @@ export interface RowParser {
   parseRow: (line: Line) => CellReader;
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SEARCH_ROW_COUNT = 50;
-const MAX_COLUMN_COUNT = 1000;
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /**
  * Matches one CSV row and captures only its used cells. A general parser allocates all 330, which
@@ -32,7 +33,7 @@ function unquoteCell(cell: string): string {
 }
 
 function findHeaderLine(lines: Line[]) {
-  for (const line of lines.slice(0, HEADER_SEARCH_ROW_COUNT)) {
+  for (const line of lines.slice(0, PREVIEW_ROW_COUNT)) {
     for (const delimiter of DELIMITERS) {
       const headers = recognizeHeaders(line.text.split(delimiter));
       if (headers.some(Boolean)) return { ...line, delimiter, headers };
@@ -47,9 +48,7 @@ function findHeaderLine(lines: Line[]) {
 export function createRowParser(firstLines: Line[]): RowParser {
   const { headers, delimiter, ...headerLine } = findHeaderLine(firstLines);
   assertRequiredHeaders(headers);
-  if (headers.length > MAX_COLUMN_COUNT) {
-    throw new InvalidFileError(`The file has more than ${MAX_COLUMN_COUNT} columns.`);
-  }
+  assertColumnCount(headers.length);
   const rowPattern = buildRowPattern(headers, delimiter);
   const groupNumbers = new Map(headers.filter(Boolean).map((header, index) => [header, index + 1]));
   const malformedRowReason = `The row does not have the header's ${headers.length} columns. It is truncated, or has a stray delimiter, quotation mark or line break.`;
@@ -67,4 +66,13 @@ export function createRowParser(firstLines: Line[]): RowParser {
       };
     },
   };
+}
+
+/** Returns `text`, or rejects the row with a reason that names `label`. */
+export function requireText(label: string, text: string): string {
+  if (!readText({ label, text }, MAX_NAME_LENGTH)) throw new InvalidRowError(`${label} is empty.`);
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    throw new InvalidRowError(`${label} has an undecodable character. Save the file as UTF-8.`);
+  }
+  return text;
 }

@@ -17,25 +17,37 @@ import type { Services } from '../../../services';
 import { reserveSlot } from '../../appointments/provider-slots';
 import { publishAppointmentChange } from '../../appointments/transition';
 import { getPractice } from '../../practices/practices';
-import { lockImports } from '../import-lock';
+import { InvalidRowError } from '../errors';
 import type { ImportContext } from '../planner';
-import { RowRejection } from '../report';
+import { lockImports } from '../run-import';
 import { rememberValues } from '../source-values';
 import { isMoveSettled } from './likely-moves';
-import { loadVisits, type TrackedVisit, type VisitValues } from './load-visits';
-import { changeVisit, createVisit, pickSourceChanges } from './merge-visit';
-import { buildVisitSteps } from './save-visits';
+import {
+  type AppointmentValues,
+  loadAppointments,
+  type TrackedAppointment,
+} from './load-appointments';
+import { changeAppointment, createAppointment, pickSourceChanges } from './merge-appointment';
+import { buildAppointmentSteps } from './save-appointments';
 
-function moveVisit(context: ImportContext, visit: TrackedVisit, values: VisitValues) {
+function moveAppointment(
+  context: ImportContext,
+  appointment: TrackedAppointment,
+  values: AppointmentValues,
+) {
   const { providerId, startsAt } = values;
-  changeVisit(context, visit, { ...pickSourceChanges(visit, values), providerId, startsAt });
-  return visit;
+  changeAppointment(context, appointment, {
+    ...pickSourceChanges(appointment, values),
+    providerId,
+    startsAt,
+  });
+  return appointment;
 }
 
 async function applyAnswer(
   transaction: Database,
   scope: ChartScope,
-  { appointmentId, values }: { appointmentId: string; values: VisitValues },
+  { appointmentId, values }: { appointmentId: string; values: AppointmentValues },
   input: LikelyMoveAnswer,
 ): Promise<void> {
   assertSubscribed(scope);
@@ -47,16 +59,20 @@ async function applyAnswer(
     scope,
     practice: await getPractice(transaction, scope.practiceId),
   };
-  const origin = getOnlyRow(await loadVisits(context, [appointmentId]));
+  const origin = getOnlyRow(await loadAppointments(context, [appointmentId]));
   assertVersion(origin, input);
 
-  const visit =
+  const appointment =
     input.answer === 'move'
-      ? moveVisit(context, origin, values)
-      : createVisit(context, scope.chartId, values);
-  rememberValues(visit, values);
-  await reserveSlot(transaction, scope, visit.id, { ...visit.current, allowOverlap: true });
-  for (const writeStep of buildVisitSteps(context, [visit])) await writeStep(transaction);
+      ? moveAppointment(context, origin, values)
+      : createAppointment(context, scope.chartId, values);
+  rememberValues(appointment, values);
+  await reserveSlot(transaction, scope, appointment.id, {
+    ...appointment.current,
+    allowOverlap: true,
+  });
+  for (const writeStep of buildAppointmentSteps(context, [appointment]))
+    await writeStep(transaction);
 }
 
 export async function answerLikelyMove(
@@ -75,7 +91,7 @@ export async function answerLikelyMove(
         )
         .returning({
           appointmentId: likelyMoves.appointmentId,
-          values: sql<VisitValues>`${likelyMoves.sourceValues}`,
+          values: sql<AppointmentValues>`${likelyMoves.sourceValues}`,
         });
       if (!move) throw createNotFoundError('id');
       if (input.answer !== 'dismiss') await applyAnswer(transaction, scope, move, input);
@@ -84,6 +100,6 @@ export async function answerLikelyMove(
     });
     publishAppointmentChange(live, { id: appointmentId, practiceId: scope.practiceId });
   } catch (error) {
-    throw error instanceof RowRejection ? new ApiError('wrong_status', error.message) : error;
+    throw error instanceof InvalidRowError ? new ApiError('wrong_status', error.message) : error;
   }
 }

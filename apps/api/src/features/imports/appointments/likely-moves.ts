@@ -13,11 +13,11 @@ import { providers } from '../../../db/schema/providers';
 import { chartColumns } from '../../patients/charts';
 import type { ImportContext, WriteStep } from '../planner';
 import { buildInsertSteps } from '../write-steps';
-import type { TrackedVisit, VisitValues } from './load-visits';
+import type { AppointmentValues, TrackedAppointment } from './load-appointments';
 
 export interface NewLikelyMove {
-  origin: TrackedVisit;
-  values: VisitValues;
+  origin: TrackedAppointment;
+  values: AppointmentValues;
 }
 
 /** The patient has a visit in the proposed slot by now, so the question needs no answer. */

@@ -1,24 +1,35 @@
 import { assertSubscribed } from '../../../access/license';
-import { forEachInBatches } from '../batches';
+import { iterateWithoutBlocking } from '../batches';
+import { InvalidRowError } from '../errors';
 import type { ChartIndex } from '../patients/chart-index';
 import { loadChartIndex } from '../patients/load-charts';
 import { filterRecordRows, type ImportContext, type Planner } from '../planner';
 import { loadProviderIndex, type ProviderIndex } from '../providers/provider-index';
 import type { AppointmentRecord, RecordRow } from '../records';
-import { type Outcome, RowRejection } from '../report';
+import type { Outcome } from '../report';
 import { claimValues, rememberValues } from '../source-values';
+import { AppointmentIndex, isScheduled } from './appointment-index';
 import { buildLikelyMoveSteps, type NewLikelyMove } from './likely-moves';
-import { listVisitIds, loadVisits, type TrackedVisit, type VisitValues } from './load-visits';
-import { changeVisit, createVisit, isCancellation, pickSourceChanges } from './merge-visit';
-import { buildVisitSteps } from './save-visits';
-import { isScheduled, VisitIndex } from './visit-index';
+import {
+  type AppointmentValues,
+  listAppointmentIds,
+  loadAppointments,
+  type TrackedAppointment,
+} from './load-appointments';
+import {
+  changeAppointment,
+  createAppointment,
+  isCancellation,
+  pickSourceChanges,
+} from './merge-appointment';
+import { buildAppointmentSteps } from './save-appointments';
 
 type AppointmentRow = RecordRow<AppointmentRecord>;
 
 interface Schedule extends ImportContext {
   charts: ChartIndex;
   providers: ProviderIndex;
-  visits: VisitIndex;
+  appointments: AppointmentIndex;
   likelyMoves: NewLikelyMove[];
 }
 
@@ -27,17 +38,18 @@ interface ResolvedRow {
   row: number;
   sourceId: string | undefined;
   chartId: string;
-  values: VisitValues;
-  /** The visit is in the future and not canceled. */
+  values: AppointmentValues;
+  /** The appointment is in the future and not canceled. */
   isUpcoming: boolean;
   isPatientDeceased: boolean;
   isProviderActive: boolean;
 }
 
-/** Returns undefined for a cancellation that has no time and names no known visit. */
+/** Returns undefined for a cancellation that has no time and names no known appointment. */
 function resolveRow(schedule: Schedule, { row, record }: AppointmentRow): ResolvedRow | undefined {
   const { sourceId, durationMinutes, status, visitType, reason } = record;
-  const startsAt = record.startsAt ?? schedule.visits.findBySourceId(sourceId)?.imported?.startsAt;
+  const startsAt =
+    record.startsAt ?? schedule.appointments.findBySourceId(sourceId)?.imported?.startsAt;
   if (!startsAt) return undefined;
   const chart = schedule.charts.getChart(record.patient);
   const provider = schedule.providers.getProvider(record.provider);
@@ -53,17 +65,22 @@ function resolveRow(schedule: Schedule, { row, record }: AppointmentRow): Resolv
 }
 
 function assertProviderBookable({ isUpcoming, isProviderActive }: ResolvedRow): void {
-  if (isUpcoming && !isProviderActive) throw new RowRejection('The provider is no longer active.');
+  if (isUpcoming && !isProviderActive)
+    throw new InvalidRowError('The provider is no longer active.');
 }
 
-/** Decides whether the id of a closed visit now stands for another visit. */
-function isRebooked({ visits }: Schedule, visit: TrackedVisit, resolved: ResolvedRow): boolean {
+/** Decides whether the id of a closed appointment now stands for another appointment. */
+function isRebooked(
+  { appointments }: Schedule,
+  appointment: TrackedAppointment,
+  resolved: ResolvedRow,
+): boolean {
   const { chartId, values, sourceId } = resolved;
-  if (isScheduled(visit) || !resolved.isUpcoming || visit.claim) return false;
-  const replacement = visits.findBySlot(chartId, values, sourceId);
+  if (isScheduled(appointment) || !resolved.isUpcoming || appointment.claim) return false;
+  const replacement = appointments.findBySlot(chartId, values, sourceId);
   if (replacement && isScheduled(replacement)) return true;
 
-  const { current, imported } = visit;
+  const { current, imported } = appointment;
   const isCanceledOnlyHere =
     current.status === 'cancelled' &&
     current.cancelCause !== 'no_show' &&
@@ -71,58 +88,65 @@ function isRebooked({ visits }: Schedule, visit: TrackedVisit, resolved: Resolve
   return !isCanceledOnlyHere && ![current.startsAt, imported?.startsAt].includes(values.startsAt);
 }
 
-function findVisit(schedule: Schedule, resolved: ResolvedRow): TrackedVisit | undefined {
+function findAppointment(
+  schedule: Schedule,
+  resolved: ResolvedRow,
+): TrackedAppointment | undefined {
   const { chartId, values, sourceId } = resolved;
-  const linked = schedule.visits.findBySourceId(sourceId);
+  const linked = schedule.appointments.findBySourceId(sourceId);
   if (linked) {
     if (linked.chartId !== chartId) {
-      throw new RowRejection('The appointment ID belongs to a visit of a different patient.');
+      throw new InvalidRowError('The appointment ID belongs to a visit of a different patient.');
     }
     if (!isRebooked(schedule, linked, resolved)) return linked;
-    schedule.visits.releaseSourceId(linked);
+    schedule.appointments.releaseSourceId(linked);
   }
-  return schedule.visits.findBySlot(chartId, values, sourceId);
+  return schedule.appointments.findBySlot(chartId, values, sourceId);
 }
 
-function updateVisit(schedule: Schedule, visit: TrackedVisit, resolved: ResolvedRow): Outcome {
-  const incoming = claimValues(visit, resolved.row, resolved.values);
-  const changes = pickSourceChanges(visit, incoming);
+function updateAppointment(
+  schedule: Schedule,
+  appointment: TrackedAppointment,
+  resolved: ResolvedRow,
+): Outcome {
+  const incoming = claimValues(appointment, resolved.row, resolved.values);
+  const changes = pickSourceChanges(appointment, incoming);
   if (changes.startsAt || changes.providerId) assertProviderBookable(resolved);
-  const outcome = changeVisit(schedule, visit, changes);
-  rememberValues(visit, incoming, resolved.sourceId);
-  schedule.visits.addVisit(visit);
+  const outcome = changeAppointment(schedule, appointment, changes);
+  rememberValues(appointment, incoming, resolved.sourceId);
+  schedule.appointments.addAppointment(appointment);
   return outcome;
 }
 
 function planMatchingRow(schedule: Schedule, resolved: ResolvedRow): Outcome | 'deferred' {
-  const visit = findVisit(schedule, resolved);
-  if (!visit) return 'deferred';
+  const appointment = findAppointment(schedule, resolved);
+  if (!appointment) return 'deferred';
   // Without ids, a slot that was canceled and booked again has two rows.
-  const isBookedInFile = visit.claim && !isCancellation(visit.claim.values);
+  const isBookedInFile = appointment.claim && !isCancellation(appointment.claim.values);
   if (isBookedInFile && !resolved.sourceId && isCancellation(resolved.values)) return 'skipped';
-  return updateVisit(schedule, visit, resolved);
+  return updateAppointment(schedule, appointment, resolved);
 }
 
 function planRemainingRow(schedule: Schedule, resolved: ResolvedRow): Outcome {
-  // An earlier row may have added the visit by now.
+  // An earlier row may have added the appointment by now.
   const outcome = planMatchingRow(schedule, resolved);
   if (outcome !== 'deferred') return outcome;
 
-  const { visits } = schedule;
+  const { appointments } = schedule;
   const { row, chartId, values, sourceId, isUpcoming } = resolved;
-  const bookedHere = !isCancellation(values) && visits.findBookedHere(chartId, values);
-  if (bookedHere) return updateVisit(schedule, bookedHere, resolved);
+  const bookedHere = !isCancellation(values) && appointments.findBookedHere(chartId, values);
+  if (bookedHere) return updateAppointment(schedule, bookedHere, resolved);
   if (isUpcoming && resolved.isPatientDeceased) return 'skipped';
   assertProviderBookable(resolved);
 
-  const origin = isUpcoming && !sourceId && visits.takeMoveOrigin(chartId, values);
+  const origin = isUpcoming && !sourceId && appointments.takeMoveOrigin(chartId, values);
   if (origin) {
     schedule.likelyMoves.push({ origin, values });
     return 'likelyMove';
   }
-  const visit = createVisit(schedule, chartId, values);
-  rememberValues(visit, claimValues(visit, row, values), sourceId);
-  visits.addVisit(visit);
+  const appointment = createAppointment(schedule, chartId, values);
+  rememberValues(appointment, claimValues(appointment, row, values), sourceId);
+  appointments.addAppointment(appointment);
   return 'created';
 }
 
@@ -131,11 +155,16 @@ async function loadSchedule(context: ImportContext, rows: AppointmentRow[]): Pro
   const sourceIds = rows.map(({ record }) => record.sourceId);
   const charts = await loadChartIndex(context, patients);
   const chartIds = [...charts.charts].map(({ id }) => id);
-  const storedVisits = await loadVisits(context, await listVisitIds(context, chartIds, sourceIds));
-  const visits = new VisitIndex(context.scope.now);
-  await forEachInBatches(storedVisits, (visit) => visits.addVisit(visit));
+  const storedAppointments = await loadAppointments(
+    context,
+    await listAppointmentIds(context, chartIds, sourceIds),
+  );
+  const appointments = new AppointmentIndex(context.scope.now);
+  for await (const appointment of iterateWithoutBlocking(storedAppointments)) {
+    appointments.addAppointment(appointment);
+  }
   const providers = await loadProviderIndex(context);
-  return { ...context, charts, providers, visits, likelyMoves: [] };
+  return { ...context, charts, providers, appointments, likelyMoves: [] };
 }
 
 export const planAppointments: Planner = async (context, allRows, report) => {
@@ -148,7 +177,7 @@ export const planAppointments: Planner = async (context, allRows, report) => {
       return resolved ? planRow(schedule, resolved) : 'skipped';
     });
 
-  // Of two rows for one slot, the one that still stands is linked to a visit booked here.
+  // Of two rows for one slot, the one that still stands is linked to an appointment booked here.
   const cancellationsLast = [
     ...rows.filter(({ record }) => !isCancellation(record)),
     ...rows.filter(({ record }) => isCancellation(record)),
@@ -156,7 +185,7 @@ export const planAppointments: Planner = async (context, allRows, report) => {
   const remainingRows = await planPass(cancellationsLast, planMatchingRow);
   await planPass(remainingRows, planRemainingRow);
   return [
-    ...buildVisitSteps(context, [...schedule.visits.visits]),
+    ...buildAppointmentSteps(context, [...schedule.appointments.appointments]),
     ...buildLikelyMoveSteps(context, schedule.likelyMoves),
   ];
 };

@@ -1,8 +1,8 @@
 import type { FieldChange } from '@portal/domain';
+import { InvalidRowError } from '../errors';
 import { pickOnlyMatch, splitNameWords } from '../matching';
 import { MultiMap } from '../multi-map';
 import type { DemographicValues, PatientReference } from '../records';
-import { RowRejection } from '../report';
 import type { TrackedRecord } from '../source-values';
 
 export interface ChartValues extends Required<DemographicValues> {
@@ -47,14 +47,16 @@ function assertSamePerson({ current }: TrackedChart, reference: PatientReference
   const identifier = reference.recordNumber ? 'record number' : 'patient ID';
   if (dateOfBirth) {
     if (dateOfBirth === current.dateOfBirth) return;
-    throw new RowRejection(`The ${identifier} belongs to a patient with a different birth date.`);
+    throw new InvalidRowError(
+      `The ${identifier} belongs to a patient with a different birth date.`,
+    );
   }
   const hasOtherName =
     lastName !== undefined &&
     getNameKey(lastName) !== getNameKey(current.lastName) &&
     getNameKey(firstName) !== getNameKey(current.firstName);
   if (hasOtherName) {
-    throw new RowRejection(`The ${identifier} belongs to a patient with a different name.`);
+    throw new InvalidRowError(`The ${identifier} belongs to a patient with a different name.`);
   }
 }
 
@@ -122,7 +124,7 @@ export class ChartIndex {
       pickOnlyMatch(this.listNamesakes(reference), SEVERAL_PATIENTS) ??
       this.findBySourceIdAsNumber(reference);
     if (chart) return chart;
-    throw new RowRejection(
+    throw new InvalidRowError(
       'No patient matches. Import the patients first. Deceased patients are not added.',
     );
   }
@@ -136,7 +138,7 @@ export class ChartIndex {
     if (hasLetters || isIdentityConfirmed(chart, person)) return chart;
     const hasSamePadding = sourceId.startsWith('0') && sourceId === chart.current.recordNumber;
     if (!person.lastName && (hasSamePadding || this.areIdsRecordNumbers)) return chart;
-    throw new RowRejection('No patient has this ID. If it is a record number, map it as one.');
+    throw new InvalidRowError('No patient has this ID. If it is a record number, map it as one.');
   }
 
   /** Among numbers such as 7 and 007, the birth date decides first, then the exact spelling. */

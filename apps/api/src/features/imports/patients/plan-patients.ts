@@ -1,9 +1,10 @@
 import { createId } from '../../../db/ids';
-import { forEachInBatches } from '../batches';
+import { iterateWithoutBlocking } from '../batches';
+import { InvalidRowError } from '../errors';
 import { createSeparateListingCheck, pickOnlyMatch } from '../matching';
 import { filterRecordRows, type Planner } from '../planner';
 import type { CoverageRecord, PatientRecord, RecordRow } from '../records';
-import { type ImportReport, RowRejection } from '../report';
+import type { ImportReport } from '../report';
 import {
   type ChartIndex,
   type ChartValues,
@@ -69,11 +70,11 @@ function toChartValues(record: PatientRecord, chart: TrackedChart): Partial<Char
 async function findSharedPersonKeys(rows: PatientRow[]) {
   const identifiersByKey = new Map<string | undefined, string | undefined>();
   const sharedKeys = new Set<string | undefined>();
-  await forEachInBatches(rows, ({ record }) => {
+  for await (const { record } of iterateWithoutBlocking(rows)) {
     const key = getPersonKey(record);
     if (!identifiersByKey.has(key)) identifiersByKey.set(key, getIdentifier(record));
     else if (identifiersByKey.get(key) !== getIdentifier(record)) sharedKeys.add(key);
-  });
+  }
   return sharedKeys;
 }
 
@@ -88,7 +89,7 @@ async function planPatientRows(index: ChartIndex, rows: PatientRow[], report: Im
     const candidates = namesakes.filter((chart) => !isListedSeparately(chart, record));
     const chart = pickOnlyMatch(candidates, SEVERAL_PATIENTS);
     if (chart && sharedPersonKeys.has(getPersonKey(record))) {
-      throw new RowRejection(
+      throw new InvalidRowError(
         'Several people in the file have this name and birth date. Give the existing patient their record number.',
       );
     }

@@ -1,9 +1,10 @@
 import { createId } from '../../../db/ids';
 import { providers } from '../../../db/schema/providers';
+import { InvalidRowError } from '../errors';
 import { createSeparateListingCheck, pickOnlyMatch } from '../matching';
 import { filterRecordRows, type ImportContext, type Planner, type WriteStep } from '../planner';
 import type { ProviderRecord, RecordRow } from '../records';
-import { type Outcome, RowRejection } from '../report';
+import type { Outcome } from '../report';
 import {
   buildSourceValueSteps,
   claimValues,
@@ -22,7 +23,7 @@ import {
 export const UNKNOWN_SPECIALTY = 'Specialty not listed';
 
 function createProvider({ name }: ProviderRecord): TrackedProvider {
-  if (!name) throw new RowRejection(UNKNOWN_PROVIDER);
+  if (!name) throw new InvalidRowError(UNKNOWN_PROVIDER);
   return {
     id: createId('provider'),
     isNew: true,

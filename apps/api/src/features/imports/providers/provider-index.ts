@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { importedRecords } from '../../../db/schema/imports';
 import { providers } from '../../../db/schema/providers';
-import { forEachInBatches } from '../batches';
+import { iterateWithoutBlocking } from '../batches';
+import { InvalidRowError } from '../errors';
 import { pickOnlyMatch, splitNameWords } from '../matching';
 import { MultiMap } from '../multi-map';
 import type { ImportContext } from '../planner';
 import type { ProviderReference } from '../records';
-import { RowRejection } from '../report';
 import { selectSourceColumns, type TrackedRecord } from '../source-values';
 
 type ProviderValues = Pick<typeof providers.$inferSelect, 'name' | 'specialty' | 'npi' | 'active'>;
@@ -68,7 +68,7 @@ export class ProviderIndex {
     ];
     const provider = pickOnlyMatch(matches, SEVERAL_PROVIDERS);
     if (provider && hasOtherNpi(provider, npi)) {
-      throw new RowRejection('The provider ID belongs to a provider with a different NPI.');
+      throw new InvalidRowError('The provider ID belongs to a provider with a different NPI.');
     }
     return provider;
   }
@@ -83,7 +83,7 @@ export class ProviderIndex {
       this.findByIdentifier(reference) ??
       pickOnlyMatch(this.listNamesakes(reference), SEVERAL_PROVIDERS) ??
       pickOnlyMatch(this.listByPartialName(reference), SEVERAL_PROVIDERS);
-    if (!provider) throw new RowRejection(UNKNOWN_PROVIDER);
+    if (!provider) throw new InvalidRowError(UNKNOWN_PROVIDER);
     return provider;
   }
 
@@ -115,6 +115,6 @@ export async function loadProviderIndex({ transaction, scope }: ImportContext) {
     .leftJoin(importedRecords, eq(importedRecords.subjectId, id))
     .where(eq(providers.practiceId, scope.practiceId));
   const index = new ProviderIndex();
-  await forEachInBatches(storedProviders, (provider) => index.addProvider(provider));
+  for await (const provider of iterateWithoutBlocking(storedProviders)) index.addProvider(provider);
   return index;
 }

@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { InvalidFileError } from './errors';
+import { InvalidFileError } from '../errors';
 
 export type TableContent = { format: 'xlsx'; bytes: Uint8Array } | { format: 'csv'; text: string };
 export type FileContent = TableContent | { format: 'fhir'; text: string };

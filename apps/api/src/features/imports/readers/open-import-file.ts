@@ -1,13 +1,12 @@
-import type { OpenImportFile } from '../records';
+import type { ImportFile, ImportFileOptions } from '../records';
+import { openTableFile } from './columns/open-table-file';
+import { openFhirFile } from './fhir/open-fhir-file';
+import { readFileContent } from './file-content';
 
-/** The readers are imported on demand, so that their libraries do not slow the server's start. */
-export const openImportFile: OpenImportFile = async (options) => {
-  const { readFileContent } = await import('./file-content');
+/** Throws an InvalidFileError for a wrong kind of file, or a MissingColumnsError. */
+export async function openImportFile(options: ImportFileOptions): Promise<ImportFile> {
   const content = readFileContent(options.bytes);
-  if (content.format === 'fhir') {
-    const { openFhirFile } = await import('./fhir/open-fhir-file');
-    return openFhirFile(content.text, options);
-  }
-  const { openTableFile } = await import('./columns/open-table-file');
-  return openTableFile(content, options);
-};
+  return content.format === 'fhir'
+    ? openFhirFile(content.text, options)
+    : openTableFile(content, options);
+}

@@ -1,6 +1,6 @@
+import { InvalidRowError } from '../../errors';
 import type { AppointmentRecord, PatientReference, ProviderReference } from '../../records';
-import { InvalidRowError } from '../errors';
-import type { RowContext } from '../row-context';
+import type { RowContext } from '../row-reader';
 import type { DateReader } from '../values/date-reader';
 import {
   readNpi,
@@ -9,6 +9,7 @@ import {
   removeNumberFormatting,
 } from '../values/identifiers';
 import { findPersonName, readProviderName } from '../values/names';
+import type { FieldValues } from '../values/text';
 import {
   countMinutesBetween,
   findVisitType,
@@ -17,7 +18,6 @@ import {
   truncateReason,
 } from '../values/visits';
 import { parseDurationMinutes } from '../values/written-time';
-import type { FieldValues } from './mapped-rows';
 
 function readPatientReference(values: FieldValues, dates: DateReader): PatientReference {
   const patient = {

@@ -1,6 +1,6 @@
+import { InvalidRowError } from '../../errors';
 import type { PatientRecord, ProviderRecord } from '../../records';
-import { InvalidRowError } from '../errors';
-import type { RowContext } from '../row-context';
+import type { RowContext } from '../row-reader';
 import type { DateReader } from '../values/date-reader';
 import { readDemographics } from '../values/demographics';
 import {
@@ -10,8 +10,7 @@ import {
   removeNumberFormatting,
 } from '../values/identifiers';
 import { readPersonName, readProviderName, readSpecialty } from '../values/names';
-import { type SourceValue, toKeyword } from '../values/text';
-import type { FieldValues } from './mapped-rows';
+import { type FieldValues, type SourceValue, toKeyword } from '../values/text';
 
 function parseFlag(text: string): boolean | undefined {
   const keyword = toKeyword(removeNumberFormatting(text));
@@ -41,10 +40,8 @@ function readActive({ label, text }: SourceValue): boolean | undefined {
   return flag;
 }
 
-export function readPatient(
-  values: FieldValues,
-  { country, dates, warnings }: RowContext,
-): PatientRecord {
+export function readPatient(values: FieldValues, context: RowContext): PatientRecord {
+  const { dates } = context;
   return {
     type: 'patient',
     recordNumber: readRecordNumber(values.recordNumber),
@@ -52,7 +49,7 @@ export function readPatient(
     ...readPersonName(values),
     dateOfBirth: dates.readBirthDate(values.dateOfBirth),
     deceased: values.deceased && readDeceased(values.deceased, dates),
-    demographics: readDemographics(values, country, warnings),
+    demographics: readDemographics(values, context),
   };
 }
 

@@ -1,5 +1,6 @@
+import type { FhirReasonElement } from '@portal/domain';
+import { InvalidRowError } from '../../errors';
 import type { AppointmentRecord } from '../../records';
-import { InvalidRowError } from '../errors';
 import { readSourceId } from '../values/identifiers';
 import {
   countMinutesBetween,
@@ -15,10 +16,6 @@ import type { FhirContext, Target } from './references';
 import type { ResourceOf } from './schemas';
 
 type Appointment = ResourceOf<'Appointment'>;
-
-/** The elements to which `reason` can be mapped. */
-export const REASON_ELEMENTS = ['reasonCode', 'description'] as const;
-export type ReasonElement = (typeof REASON_ELEMENTS)[number];
 
 /** The primary performer or attender sorts first, and a participant who declined sorts last. */
 function rankParticipant({ type, status }: Appointment['participant'][number]): number {
@@ -64,7 +61,7 @@ function describeType({ appointmentType, serviceType }: Appointment): string {
     .join(' ');
 }
 
-function getReason(appointment: Appointment, element: ReasonElement): string {
+function getReason(appointment: Appointment, element: FhirReasonElement): string {
   if (element === 'description') return appointment.description ?? '';
   return appointment.reasonCode.map(getConceptText).filter(Boolean).join('; ');
 }
@@ -72,7 +69,7 @@ function getReason(appointment: Appointment, element: ReasonElement): string {
 export function readAppointment(
   appointment: Appointment,
   context: FhirContext,
-  reasonElement: ReasonElement | undefined,
+  reasonElement: FhirReasonElement | undefined,
 ): AppointmentRecord | undefined {
   const status = readVisitStatus(toValue('Appointment.status', appointment.status));
   // In FHIR, `pending` is a request that its participants have not all accepted.

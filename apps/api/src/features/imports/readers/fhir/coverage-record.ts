@@ -54,6 +54,6 @@ export function readCoverage(coverage: Coverage, context: FhirContext): Coverage
     type: 'coverage',
     patient: readPatientReference(context.resolveReference(coverage.beneficiary), context),
     order: coverage.order,
-    demographics: readDemographics(values, context.country, context.warnings),
+    demographics: readDemographics(values, context),
   };
 }

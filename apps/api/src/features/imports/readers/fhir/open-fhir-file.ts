@@ -1,10 +1,9 @@
-import type { ImportKind } from '@portal/domain';
+import { FHIR_REASON_ELEMENTS, type FhirReasonElement, type ImportKind } from '@portal/domain';
+import { iterateWithoutBlocking } from '../../batches';
+import { InvalidFileError, InvalidRowError } from '../../errors';
 import type { ImportFile, ImportFileOptions, ImportRecord, ImportRow } from '../../records';
-import { buildRow } from '../build-row';
-import { InvalidFileError, InvalidRowError } from '../errors';
-import { iterateWithoutBlocking } from '../row-limits';
-import { DateReader } from '../values/date-reader';
-import { readAppointment, REASON_ELEMENTS, type ReasonElement } from './appointment-record';
+import { createFileContext, readRow } from '../row-reader';
+import { readAppointment } from './appointment-record';
 import { readCoverage } from './coverage-record';
 import { type Entry, parseEntries } from './parse-entries';
 import { readPatient } from './patient-records';
@@ -27,16 +26,16 @@ function assertResourceTypes(entries: Entry[], kind: ImportKind): void {
   );
 }
 
-function getReasonElement({ mapping }: ImportFileOptions): ReasonElement | undefined {
-  const element = REASON_ELEMENTS.find((name) => name === mapping.reason);
+function getReasonElement({ mapping }: ImportFileOptions): FhirReasonElement | undefined {
+  const element = FHIR_REASON_ELEMENTS.find((name) => name === mapping.reason);
   if (element || !mapping.reason) return element;
-  throw new InvalidFileError(`In a FHIR file, map reason to ${REASON_ELEMENTS.join(' or ')}.`);
+  throw new InvalidFileError(`In a FHIR file, map reason to ${FHIR_REASON_ELEMENTS.join(' or ')}.`);
 }
 
 function readResource(
   { resource, error }: Entry,
   context: FhirContext,
-  reasonElement: ReasonElement | undefined,
+  reasonElement: FhirReasonElement | undefined,
 ): ImportRecord | undefined {
   switch (resource?.resourceType) {
     case 'Patient':
@@ -54,22 +53,20 @@ function readResource(
   }
 }
 
-async function* readRecords(
+async function* readRows(
   entries: Entry[],
-  { kind, practice, now }: ImportFileOptions,
-  reasonElement: ReasonElement | undefined,
+  options: ImportFileOptions,
+  reasonElement: FhirReasonElement | undefined,
 ): AsyncGenerator<ImportRow> {
-  const dates = new DateReader(practice, now);
+  const fileContext = createFileContext(options);
   const index = await indexResources(entries);
   for await (const entry of iterateWithoutBlocking(entries)) {
-    yield buildRow({ row: entry.row }, (warnings) => {
-      if (entry.resourceType && !RESOURCE_TYPES[kind].includes(entry.resourceType))
-        return undefined;
+    const { row, resourceType, contained } = entry;
+    yield readRow({ row }, fileContext, (rowContext) => {
+      if (resourceType && !RESOURCE_TYPES[options.kind].includes(resourceType)) return undefined;
       const context: FhirContext = {
-        country: practice.country,
-        dates,
-        warnings,
-        resolveReference: (reference) => resolveReference(reference, index, entry.contained),
+        resolveReference: (reference) => resolveReference(reference, index, contained),
+        ...rowContext,
       };
       return readResource(entry, context, reasonElement);
     });
@@ -84,6 +81,6 @@ export async function openFhirFile(text: string, options: ImportFileOptions): Pr
     format: 'fhir',
     columns: [],
     mapping: reasonElement ? { reason: reasonElement } : {},
-    rows: readRecords(entries, options, reasonElement),
+    rows: readRows(entries, options, reasonElement),
   };
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { InvalidFileError } from '../errors';
-import { assertRowCount, iterateWithoutBlocking, MAX_ROW_COUNT } from '../row-limits';
+import { iterateWithoutBlocking } from '../../batches';
+import { InvalidFileError } from '../../errors';
+import { assertRowCount, MAX_ROW_COUNT } from '../row-reader';
 import { EnvelopeSchema, type Resource, ResourceSchema } from './schemas';
 
 /** An NDJSON line or a Bundle entry. A type that is never read has no `resource` and no `error`. */

@@ -1,8 +1,9 @@
+import { InvalidRowError } from '../../errors';
 import type { PatientRecord, PatientReference } from '../../records';
-import { InvalidRowError } from '../errors';
 import { readDemographics } from '../values/demographics';
 import { readRecordNumber, readSourceId } from '../values/identifiers';
-import { findPersonName, type NameValues, readPersonName } from '../values/names';
+import { findPersonName, readPersonName } from '../values/names';
+import type { FieldValues } from '../values/text';
 import { findRecordNumber, isCurrent, selectName, toValue } from './elements';
 import type { FhirContext, Target } from './references';
 import type { ResourceOf } from './schemas';
@@ -11,7 +12,7 @@ type Patient = ResourceOf<'Patient'>;
 
 const LOWEST_RANK = Number.MAX_SAFE_INTEGER;
 
-function getNameValues(patient: Patient, today: string): NameValues {
+function getNameValues(patient: Patient, today: string): FieldValues {
   const name = selectName(patient.name, today);
   return {
     firstName: toValue('Patient.name.given', name?.given[0]),
@@ -44,10 +45,8 @@ function getContactValues(patient: Patient, today: string) {
   };
 }
 
-export function readPatient(
-  patient: Patient,
-  { country, dates, warnings }: FhirContext,
-): PatientRecord {
+export function readPatient(patient: Patient, context: FhirContext): PatientRecord {
+  const { dates } = context;
   const values = {
     ...getAddressValues(patient, dates.today),
     ...getContactValues(patient, dates.today),
@@ -59,7 +58,7 @@ export function readPatient(
     ...readPersonName(getNameValues(patient, dates.today)),
     dateOfBirth: dates.readBirthDate(toValue('Patient.birthDate', patient.birthDate)),
     deceased: patient.deceasedDateTime ? true : patient.deceasedBoolean,
-    demographics: readDemographics(values, country, warnings),
+    demographics: readDemographics(values, context),
   };
 }
 

@@ -1,5 +1,5 @@
+import { InvalidRowError } from '../../errors';
 import type { ProviderRecord, ProviderReference } from '../../records';
-import { InvalidRowError } from '../errors';
 import { readNpi, readSourceId } from '../values/identifiers';
 import { readProviderName, readSpecialty } from '../values/names';
 import { findNpi, formatName, getConceptText, selectName, toValue } from './elements';

@@ -1,5 +1,5 @@
-import { iterateWithoutBlocking } from '../row-limits';
-import type { RowContext } from '../row-context';
+import { iterateWithoutBlocking } from '../../batches';
+import type { RowContext } from '../row-reader';
 import { findNpi, findRecordNumber } from './elements';
 import type { Entry } from './parse-entries';
 import type { Identifier, Reference, Resource } from './schemas';

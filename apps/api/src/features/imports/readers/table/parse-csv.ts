@@ -2,8 +2,8 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { CsvError, type Info, type Options, parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
-import { InvalidFileError } from '../errors';
-import { assertRowCount } from '../row-limits';
+import { InvalidFileError } from '../../errors';
+import { assertRowCount } from '../row-reader';
 
 export interface CsvSource {
   text: string;
@@ -22,7 +22,8 @@ export interface PreviewRow extends TableRow {
 
 const CHUNK_BYTES = 16 * 1024;
 const PREVIEW_LENGTH = 64 * 1024;
-const PREVIEW_ROW_COUNT = 50;
+/** The header must be among this many rows. */
+export const PREVIEW_ROW_COUNT = 50;
 
 function getParserOptions(delimiter: string) {
   return {

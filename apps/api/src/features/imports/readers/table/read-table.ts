@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { InvalidFileError } from '../errors';
+import { InvalidFileError } from '../../errors';
 import type { TableContent } from '../file-content';
 import { cleanText, toKeyword } from '../values/text';
 import { type CsvSource, parseCsv, previewCsv, type PreviewRow, type TableRow } from './parse-csv';
@@ -27,7 +27,7 @@ interface HeaderCandidate extends PreviewRow {
   rank: number;
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
+export const DELIMITERS = [',', ';', '\t', '|'];
 /** Excel's delimiter declaration, which it does not show as a row. */
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?:\r\n|\n|\r)/i;
 const NUMBER_OR_DATE = /^\d[\d\s/.:TZ-]*$/;
@@ -55,16 +55,19 @@ function listHeaderCandidates(source: TableSource, scoreHeader: HeaderScorer): H
   });
 }
 
+export function assertColumnCount(columnCount: number): void {
+  if (columnCount <= MAX_COLUMN_COUNT) return;
+  throw new InvalidFileError(
+    `The file has more than ${MAX_COLUMN_COUNT} columns. Delete those that are not needed.`,
+  );
+}
+
 function selectHeader(candidates: HeaderCandidate[]): HeaderCandidate {
   const [header, ...others] = candidates.toSorted((first, second) => second.rank - first.rank);
   if (!header || (header.score < 2 && header.cells.some((cell) => NUMBER_OR_DATE.test(cell)))) {
     throw new InvalidFileError('The file has no header row. Add a row that names the columns.');
   }
-  if (header.cells.length > MAX_COLUMN_COUNT) {
-    throw new InvalidFileError(
-      `The file has more than ${MAX_COLUMN_COUNT} columns. Delete those that are not needed.`,
-    );
-  }
+  assertColumnCount(header.cells.length);
   const { sheetName } = header.source;
   const tied = others.find(
     ({ source, rank }) => source.sheetName !== sheetName && rank === header.rank,
@@ -88,7 +91,7 @@ function nameColumns(headerCells: string[]): string[] {
 async function* readDataRows(header: HeaderCandidate): AsyncGenerator<TableRow> {
   const keywords = header.cells.map(toKeyword);
   for await (const { row, cells } of parseCsv(header.source, header)) {
-    if (row <= header.row || cells.every((cell) => cleanText(cell) === '')) continue;
+    if (cells.every((cell) => cleanText(cell) === '')) continue;
     const isHeader = keywords.every((keyword, index) => keyword === toKeyword(cells[index] ?? ''));
     if (!isHeader) yield { row, cells };
   }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { MINUTE_MS } from '@portal/domain';
 import * as v from 'valibot';
-import { InvalidFileError } from '../errors';
+import { InvalidFileError } from '../../errors';
 
 const MAX_DECOMPRESSED_MEGABYTES = 256;
 const MAX_HEAP_MEGABYTES = 2048;

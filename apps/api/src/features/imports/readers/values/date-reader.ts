@@ -9,8 +9,8 @@ import {
   type WallTime,
   type WrittenDate,
 } from '@portal/domain';
+import { InvalidRowError } from '../../errors';
 import type { ImportFileOptions } from '../../records';
-import { InvalidRowError } from '../errors';
 import { removeNumberFormatting } from './identifiers';
 import type { SourceValue } from './text';
 import { readTime, splitDateTime } from './written-time';

@@ -7,8 +7,9 @@ import {
 } from '@portal/domain';
 import * as v from 'valibot';
 import type { DemographicValues } from '../../records';
+import type { RowContext } from '../row-reader';
 import { isScientificNotation, removeNumberFormatting } from './identifiers';
-import { exceedsLength, isFormulaError, type SourceValue } from './text';
+import { exceedsLength, type FieldValues, isFormulaError } from './text';
 
 type DemographicField = keyof DemographicValues;
 
@@ -46,9 +47,8 @@ function normalizeValue(field: DemographicField, text: string, country: string) 
 
 /** Omits each invalid value and appends the cause to `warnings`, so that the patient still loads. */
 export function readDemographics(
-  values: Partial<Record<DemographicField, SourceValue>>,
-  country: string,
-  warnings: string[],
+  values: FieldValues,
+  { country, warnings }: RowContext,
 ): DemographicValues {
   const demographics: DemographicValues = {};
   for (const field of DEMOGRAPHIC_FIELDS) {

@@ -1,4 +1,4 @@
-import { InvalidRowError } from '../errors';
+import { InvalidRowError } from '../../errors';
 import { readText, type SourceValue } from './text';
 
 const MAX_RECORD_NUMBER_LENGTH = 64;

@@ -1,13 +1,11 @@
 import { MAX_NAME_LENGTH } from '@portal/domain';
-import { InvalidRowError } from '../errors';
-import { readText, type SourceValue } from './text';
+import { InvalidRowError } from '../../errors';
+import { type FieldValues, readText, type SourceValue } from './text';
 
 export interface PersonName {
   firstName: string;
   lastName: string;
 }
-
-export type NameValues = Partial<Record<keyof PersonName | 'fullName', SourceValue>>;
 
 const ABBREVIATION = /^(ii|iii|iv|md|np|rn|dds|dmd|dpm|fnp|aprn|ent|ob|gyn|obgyn|gi)$/;
 const TITLE = /^(mr|mrs|ms|miss|mx|dr)\.? /i;
@@ -55,7 +53,7 @@ function splitFullName(fullName: string): Partial<PersonName> {
   };
 }
 
-export function findPersonName(values: NameValues): PersonName | undefined {
+export function findPersonName(values: FieldValues): PersonName | undefined {
   const parts = {
     firstName: readText(values.firstName, MAX_NAME_LENGTH),
     lastName: readText(values.lastName, MAX_NAME_LENGTH),
@@ -68,7 +66,7 @@ export function findPersonName(values: NameValues): PersonName | undefined {
   return { firstName: toNameCase(firstName), lastName: toNameCase(lastName) };
 }
 
-export function readPersonName(values: NameValues): PersonName {
+export function readPersonName(values: FieldValues): PersonName {
   const name = findPersonName(values);
   if (name) return name;
   const emptyPart = [values.firstName, values.lastName].find((value) => value?.text === '');

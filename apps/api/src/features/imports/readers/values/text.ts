@@ -1,11 +1,13 @@
-import { countCharacters } from '@portal/domain';
-import { InvalidRowError } from '../errors';
+import { countCharacters, type ImportField } from '@portal/domain';
+import { InvalidRowError } from '../../errors';
 
 /** A cleaned value, with the column header or FHIR element that names it in messages. */
 export interface SourceValue {
   label: string;
   text: string;
 }
+
+export type FieldValues = Partial<Record<ImportField, SourceValue>>;
 
 // Joiners (U+200C and U+200D) stay, because Persian and Indic names are spelled with them.
 const INVISIBLE_CHARACTERS = /(?!\u200C|\u200D)[\p{Cf}\p{Cs}]/gu;

@@ -1,6 +1,6 @@
 import { MAX_REASON_LENGTH, MAX_VISIT_MINUTES, MINUTE_MS } from '@portal/domain';
+import { InvalidRowError } from '../../errors';
 import type { AppointmentRecord, SourceStatus } from '../../records';
-import { InvalidRowError } from '../errors';
 import { exceedsLength, type SourceValue, toKeyword } from './text';
 
 /** `unbooked` is a request or an empty slot, which is not imported. */

@@ -1,4 +1,4 @@
-import { InvalidRowError } from '../errors';
+import { InvalidRowError } from '../../errors';
 import { removeNumberFormatting } from './identifiers';
 import type { SourceValue } from './text';
 

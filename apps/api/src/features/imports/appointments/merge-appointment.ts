@@ -8,13 +8,14 @@ import {
 import { createId } from '../../../db/ids';
 import { getStatusChanges, type StatusAction } from '../../appointments/staff-actions';
 import { type AppointmentChanges, NO_PENDING_CHANGE } from '../../appointments/transition';
+import { InvalidRowError } from '../errors';
 import type { ImportContext } from '../planner';
 import type { SourceStatus } from '../records';
-import { type Outcome, RowRejection } from '../report';
+import type { Outcome } from '../report';
 import { hasValues, pickChanges } from '../source-values';
-import type { TrackedVisit, VisitValues } from './load-visits';
+import type { AppointmentValues, TrackedAppointment } from './load-appointments';
 
-type Draft = Pick<TrackedVisit, 'current' | 'actions'>;
+type Draft = Pick<TrackedAppointment, 'current' | 'actions'>;
 
 /** The action that a source's status asks for, and the statuses that already satisfy it. */
 const STATUS_ACTIONS: Partial<
@@ -35,7 +36,7 @@ const CONFLICT_REASONS: Partial<Record<AppointmentStatus, string>> = {
 };
 const PREMATURE_STATUS = 'The status does not fit a visit that is still to come.';
 
-export function isCancellation({ status }: Pick<VisitValues, 'status'>): boolean {
+export function isCancellation({ status }: Pick<AppointmentValues, 'status'>): boolean {
   return status === 'cancelled' || status === 'no_show';
 }
 
@@ -47,7 +48,7 @@ function applyAction(
 ): Draft {
   const verdict = evaluateAction(action, { ...current, practice }, scope.now);
   if (!verdict.allowed)
-    throw new RowRejection(CONFLICT_REASONS[current.status] ?? PREMATURE_STATUS);
+    throw new InvalidRowError(CONFLICT_REASONS[current.status] ?? PREMATURE_STATUS);
   const startsAt = changes.startsAt ?? current.startsAt;
   return {
     current: { ...current, ...NO_PENDING_CHANGE, ...changes, startsAt, status: verdict.nextStatus },
@@ -55,7 +56,11 @@ function applyAction(
   };
 }
 
-function applyDetails(context: ImportContext, draft: Draft, values: Partial<VisitValues>): Draft {
+function applyDetails(
+  context: ImportContext,
+  draft: Draft,
+  values: Partial<AppointmentValues>,
+): Draft {
   const { current, actions } = draft;
   const { providerId, startsAt, visitType, durationMinutes, reason } = values;
   const move = pickChanges({ providerId, startsAt, visitType }, current);
@@ -73,7 +78,7 @@ function applyStatus(context: ImportContext, draft: Draft, status: SourceStatus)
   const { now } = context.scope;
   const { current } = draft;
   if (status === 'booked' && current.status === 'cancelled') {
-    throw new RowRejection(CONFLICT_REASONS.cancelled);
+    throw new InvalidRowError(CONFLICT_REASONS.cancelled);
   }
   const hasLeft = status === 'arrived' && exceedsBackdatingLimit(current.startsAt, now);
   const target = STATUS_ACTIONS[hasLeft ? 'completed' : status];
@@ -83,29 +88,29 @@ function applyStatus(context: ImportContext, draft: Draft, status: SourceStatus)
 }
 
 /** Applies `changes` through the transition rules. A refusal rejects the row and changes nothing. */
-export function changeVisit(
+export function changeAppointment(
   context: ImportContext,
-  visit: TrackedVisit,
-  changes: Partial<VisitValues>,
+  appointment: TrackedAppointment,
+  changes: Partial<AppointmentValues>,
 ): Outcome {
   // The console may cancel after a check-in, but the file may have been exported before it.
   const isCheckedInHere =
-    visit.current.status === 'checked_in' && visit.imported?.status !== 'arrived';
+    appointment.current.status === 'checked_in' && appointment.imported?.status !== 'arrived';
   if (isCheckedInHere && isCancellation(changes))
-    throw new RowRejection(CONFLICT_REASONS.checked_in);
-  const moved = isCancellation(changes) ? visit : applyDetails(context, visit, changes);
+    throw new InvalidRowError(CONFLICT_REASONS.checked_in);
+  const moved = isCancellation(changes) ? appointment : applyDetails(context, appointment, changes);
   const result = changes.status ? applyStatus(context, moved, changes.status) : moved;
-  if (result === visit) return 'unchanged';
-  visit.current = result.current;
-  visit.actions = result.actions;
+  if (result === appointment) return 'unchanged';
+  appointment.current = result.current;
+  appointment.actions = result.actions;
   return 'updated';
 }
 
 /** Returns the values that have changed in the source since the last import of `visit`. */
 export function pickSourceChanges(
-  { imported, current }: TrackedVisit,
-  values: Partial<VisitValues>,
-): Partial<VisitValues> {
+  { imported, current }: TrackedAppointment,
+  values: Partial<AppointmentValues>,
+): Partial<AppointmentValues> {
   // A visit booked here keeps its details when it is linked, and a first reason replaces none.
   const reason = current.reason && values.reason;
   return pickChanges(values, {
@@ -115,11 +120,11 @@ export function pickSourceChanges(
   });
 }
 
-export function createVisit(
+export function createAppointment(
   context: ImportContext,
   chartId: string,
-  values: VisitValues,
-): TrackedVisit {
+  values: AppointmentValues,
+): TrackedAppointment {
   const { now } = context.scope;
   const booked: Draft['current'] = {
     status: 'confirmed',

@@ -8,7 +8,7 @@ import type { ImportContext } from '../planner';
 import type { AppointmentRecord } from '../records';
 import { isImportedKind, selectSourceColumns, type TrackedRecord } from '../source-values';
 
-export interface VisitValues extends Pick<
+export interface AppointmentValues extends Pick<
   AppointmentRecord,
   'durationMinutes' | 'status' | 'visitType' | 'reason'
 > {
@@ -34,23 +34,23 @@ const stateColumns = {
   staffNote: appointments.staffNote,
   updatedAt: appointments.updatedAt,
 };
-export type VisitState = Pick<typeof appointments.$inferSelect, keyof typeof stateColumns> & {
+export type AppointmentState = Pick<typeof appointments.$inferSelect, keyof typeof stateColumns> & {
   startsAt: string;
 };
 
 /** `update` changes only the length or the reason, which is no transition. */
-export type VisitAction = StaffAction | 'book' | 'update';
+export type AppointmentAction = StaffAction | 'book' | 'update';
 
-export interface TrackedVisit extends TrackedRecord<VisitValues> {
+export interface TrackedAppointment extends TrackedRecord<AppointmentValues> {
   chartId: string;
   version: number;
-  current: VisitState;
-  /** What this import does to the visit, in order. */
-  actions: VisitAction[];
+  current: AppointmentState;
+  /** What this import does to the appointment, in order. */
+  actions: AppointmentAction[];
 }
 
-/** Lists the visits that belong to one of `chartIds` or have one of `sourceIds`. */
-export async function listVisitIds(
+/** Lists the appointments that belong to one of `chartIds` or have one of `sourceIds`. */
+export async function listAppointmentIds(
   { transaction, scope }: ImportContext,
   chartIds: string[],
   sourceIds: (string | undefined)[],
@@ -68,25 +68,25 @@ export async function listVisitIds(
   return rows.map(({ id }) => id);
 }
 
-export async function loadVisits(
+export async function loadAppointments(
   { transaction }: ImportContext,
-  visitIds: string[],
-): Promise<TrackedVisit[]> {
+  appointmentIds: string[],
+): Promise<TrackedAppointment[]> {
   const { id, chartId, version } = appointments;
-  const visits: TrackedVisit[] = [];
-  for (const ids of splitIntoBatches(visitIds)) {
+  const loadedAppointments: TrackedAppointment[] = [];
+  for (const ids of splitIntoBatches(appointmentIds)) {
     const batch = await transaction
       .select({
         id,
         chartId,
         version,
         current: stateColumns,
-        ...selectSourceColumns<VisitValues>(),
+        ...selectSourceColumns<AppointmentValues>(),
       })
       .from(appointments)
       .leftJoin(importedRecords, eq(importedRecords.subjectId, id))
       .where(sql`${id} in (select value from ${buildTextSet(ids)})`);
-    visits.push(...batch.map((visit) => ({ ...visit, actions: [] })));
+    loadedAppointments.push(...batch.map((appointment) => ({ ...appointment, actions: [] })));
   }
-  return visits;
+  return loadedAppointments;
 }

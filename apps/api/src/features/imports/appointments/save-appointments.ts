@@ -16,11 +16,11 @@ import {
   buildInsertSteps,
   buildUpdateSteps,
 } from '../write-steps';
-import type { TrackedVisit } from './load-visits';
+import type { TrackedAppointment } from './load-appointments';
 
 /** Nobody is told of a past visit, or of one that is already closed when it is first imported. */
-function listNotices(visit: TrackedVisit, now: Date): ChartNotice[] {
-  const { id, chartId, isNew, current, actions } = visit;
+function listNotices(appointment: TrackedAppointment, now: Date): ChartNotice[] {
+  const { id, chartId, isNew, current, actions } = appointment;
   if (new Date(current.startsAt) <= now || (isNew && current.status !== 'confirmed')) return [];
   return actions.flatMap((action) => {
     const kind = action !== 'update' && findNoticeKind(action, current);
@@ -46,47 +46,56 @@ async function enqueueNotices(transaction: Database, notices: ChartNotice[]): Pr
 
 function buildNotificationSteps(
   { scope: { now }, practice }: ImportContext,
-  visits: TrackedVisit[],
+  allAppointments: TrackedAppointment[],
 ): WriteStep[] {
-  const withTransition = visits.filter(({ actions }) => actions.some((name) => name !== 'update'));
+  const withTransition = allAppointments.filter(({ actions }) =>
+    actions.some((name) => name !== 'update'),
+  );
   return splitIntoBatches(withTransition).map((batch) => async (transaction) => {
     const states = batch.map(({ id, current }) => ({ id, practice, ...current }));
-    const notices = batch.flatMap((visit) => listNotices(visit, now));
+    const notices = batch.flatMap((appointment) => listNotices(appointment, now));
     await rebuildReminders(transaction, states, now);
     await enqueueNotices(transaction, notices);
   });
 }
 
 /** Updates come last, so that their row locks delay a check-in only briefly. */
-export function buildVisitSteps(context: ImportContext, visits: TrackedVisit[]): WriteStep[] {
+export function buildAppointmentSteps(
+  context: ImportContext,
+  allAppointments: TrackedAppointment[],
+): WriteStep[] {
   const { scope } = context;
   const { practiceId } = scope;
   const now = scope.now.toISOString();
-  const newVisits = visits.filter(({ isNew }) => isNew);
-  const changedVisits = visits.filter(({ isNew, actions }) => !isNew && actions.length > 0);
-  const changes = visits.flatMap((visit) => visit.actions.map((action) => ({ visit, action })));
+  const newAppointments = allAppointments.filter(({ isNew }) => isNew);
+  const changedAppointments = allAppointments.filter(
+    ({ isNew, actions }) => !isNew && actions.length > 0,
+  );
+  const changes = allAppointments.flatMap((appointment) =>
+    appointment.actions.map((action) => ({ appointment, action })),
+  );
   return [
-    ...buildInsertSteps(appointments, newVisits, ({ id, chartId, current }) => ({
+    ...buildInsertSteps(appointments, newAppointments, ({ id, chartId, current }) => ({
       id,
       chartId,
       practiceId,
       createdAt: now,
       ...current,
     })),
-    ...buildAnalyzeSteps(appointments, newVisits.length),
-    ...buildNotificationSteps(context, newVisits),
-    ...buildSourceValueSteps(practiceId, 'appointments', visits),
-    ...buildAuditSteps(scope, changes, ({ visit, action }) => ({
+    ...buildAnalyzeSteps(appointments, newAppointments.length),
+    ...buildNotificationSteps(context, newAppointments),
+    ...buildSourceValueSteps(practiceId, 'appointments', allAppointments),
+    ...buildAuditSteps(scope, changes, ({ appointment, action }) => ({
       action: `appointment.${action}`,
-      chartId: visit.chartId,
-      subjectId: visit.id,
+      chartId: appointment.chartId,
+      subjectId: appointment.id,
     })),
-    ...buildUpdateSteps(appointments, 'id', changedVisits, ({ id, version, current }) => ({
+    ...buildUpdateSteps(appointments, 'id', changedAppointments, ({ id, version, current }) => ({
       id,
       version,
       ...current,
       updatedAt: now,
     })),
-    ...buildNotificationSteps(context, changedVisits),
+    ...buildNotificationSteps(context, changedAppointments),
   ];
 }
