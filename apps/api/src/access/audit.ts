@@ -1,5 +1,7 @@
 import { type AuditAction, MINUTE_MS } from '@portal/domain';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { defineBatch, prepareBatch } from '../db/batch/statement';
+import { updatedCalls } from '../db/batch/update';
 import type { Database } from '../db/database';
 import { auditEvents } from '../db/schema/audit';
 import { staffMembers } from '../db/schema/practices';
@@ -18,7 +20,6 @@ export function getActorValues({ actor, now }: ActorContext) {
   return { occurredAt: now.toISOString(), actorKind: actor.kind, actorId: actor.id };
 }
 
-/** The values of a change's audit row, which are also the parameters of `buildChangeAudit`. */
 export function getChangeAuditValues(
   scope: ChartScope | PracticeScope | NetworkScope,
   action: AuditAction,
@@ -65,46 +66,63 @@ export async function recordAccountEvent(
     .values({ ...getActorValues(context), action, practiceId, subjectId: accountId });
 }
 
-/** For a single-statement write: a CTE that records the change if `changedRows` has a row. */
-export function buildChangeAudit(db: Database, changedRows: SQLWrapper) {
-  return db.$with('change_audit', {}).as(sql`
-    insert into ${auditEvents}
-      (occurred_at, actor_kind, actor_id, action, practice_id, chart_id, subject_id)
-    select ${bind('occurredAt')}, ${bind('actorKind')}, ${bind('actorId')}, ${bind('action')},
-      ${bind('practiceId')}, ${bind('chartId')}, ${bind('subjectId')}
-    from ${changedRows}`);
+const EVENT_PARAMETER_TYPES = {
+  occurredAt: 'timestamptz',
+  actorKind: 'text',
+  actorId: 'text',
+  practiceId: 'text',
+  chartId: 'text',
+} as const;
+
+export const CHANGE_AUDIT_PARAMETER_TYPES = {
+  ...EVENT_PARAMETER_TYPES,
+  action: 'text',
+  subjectId: 'text',
+} as const;
+
+/** One of the `inserts` of a batched update. It takes the values of `getChangeAuditValues`. */
+export const changeAuditInsert = sql`
+  insert into ${auditEvents}
+    (occurred_at, actor_kind, actor_id, action, practice_id, chart_id, subject_id)
+  select ${bind('occurredAt')}, ${bind('actorKind')}, ${bind('actorId')}, ${bind('action')},
+    ${bind('practiceId')}, ${bind('chartId')}, ${bind('subjectId')}
+  from ${updatedCalls}`;
+
+/** Takes the parameters `actorId` and `readPeriod`. OFFSET keeps the subquery an index lookup. */
+export function isReadRecorded(chartId: SQLWrapper): SQL<boolean> {
+  return sql<boolean>`exists (
+    select from ${auditEvents}
+    where ${auditEvents.chartId} = ${chartId} and ${auditEvents.actorId} = ${bind('actorId')}
+      and ${auditEvents.readPeriod} = ${bind('readPeriod')}
+    offset 0)`;
 }
 
-/** The parameters of `buildReadAudit`. */
-export function getReadAuditValues(context: ActorContext) {
-  return { ...getActorValues(context), readPeriod: getPeriodStart(context.now) };
-}
+const insertRead = defineBatch((db) =>
+  prepareBatch(db, {
+    name: 'insert_read',
+    parameterTypes: { ...EVENT_PARAMETER_TYPES, readPeriod: 'timestamptz' },
+    writes: {
+      // ORDER BY keeps concurrent inserts from deadlocking.
+      read_audit: sql`
+      insert into ${auditEvents}
+        (occurred_at, actor_kind, actor_id, action, practice_id, chart_id, read_period)
+      select ${bind('occurredAt')}, ${bind('actorKind')}, ${bind('actorId')}, 'chart.read',
+        ${bind('practiceId')}, ${bind('chartId')}, ${bind('readPeriod')}
+      from input where not ${isReadRecorded(bind('chartId'))}
+      order by ${bind('chartId')}, ${bind('actorId')}, ${bind('readPeriod')}
+      on conflict do nothing`,
+    },
+    result: sql`null`,
+  }),
+);
 
-/**
- * A CTE that records one read per actor, chart and quarter hour. `reads` selects the columns of
- * `read` below. NOT EXISTS keeps a repeated read from writing anything, its OFFSET keeps it an
- * index lookup, and ORDER BY keeps concurrent inserts from deadlocking.
- */
-export function buildBatchReadAudit(db: Database, reads: SQL) {
-  const columns = sql`occurred_at, actor_kind, actor_id, read_period, practice_id, chart_id`;
-  return db.$with('read_audit', {}).as(sql`
-    insert into ${auditEvents} (action, ${columns})
-    select 'chart.read', read.* from (${reads}) as read (${columns})
-    where not exists (
-      select from ${auditEvents}
-      where ${auditEvents.chartId} = read.chart_id
-        and ${auditEvents.actorId} = read.actor_id
-        and ${auditEvents.readPeriod} = read.read_period
-      offset 0)
-    order by read.chart_id, read.actor_id, read.read_period
-    on conflict do nothing`);
-}
-
-/** The reads of one actor. `readCharts` selects `practice_id` and `chart_id`. */
-export function buildReadAudit(db: Database, readCharts: SQL) {
-  const reads = sql`
-    select ${bind('occurredAt')}::timestamptz, ${bind('actorKind')}::text, ${bind('actorId')}::text,
-      ${bind('readPeriod')}::timestamptz, chart.*
-    from (${readCharts}) as chart`;
-  return buildBatchReadAudit(db, reads);
+/** Records one read per actor, chart and quarter hour. Await it before sending the charts' data. */
+export async function recordReads(db: Database, charts: ChartScope[]): Promise<void> {
+  const reads = charts.map((chart) => ({
+    practiceId: chart.practiceId,
+    chartId: chart.chartId,
+    readPeriod: getPeriodStart(chart.now),
+    ...getActorValues(chart),
+  }));
+  await Promise.all(reads.map((read) => insertRead(db, read)));
 }

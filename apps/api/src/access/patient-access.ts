@@ -5,7 +5,7 @@ import { bind, defineStatement } from '../db/statements';
 import { ApiError } from '../http/api-error';
 import { isGrantActive } from './active-grant';
 import { createUnauthenticatedError } from './credentials';
-import { defineChartLoader, TARGET_ID } from './held-charts';
+import { defineChartLoader } from './held-charts';
 import {
   type AccessPolicy,
   type ChartItemTable,
@@ -41,7 +41,10 @@ export const familyAccess: AccessPolicy<FamilyScope> = {
   authorize: (db, caller) => loadFamilyCharts(db, caller),
 };
 
-const loadPatientCharts = defineChartLoader('authorize_patient', eq(grants.patientId, TARGET_ID));
+const loadPatientCharts = defineChartLoader(
+  'authorize_patient',
+  eq(grants.patientId, bind('targetId')),
+);
 
 /** The patient whom `patientId` names in the given part of the request. */
 export function requirePatient<Part extends 'params' | 'query' | 'body'>(
@@ -81,7 +84,7 @@ async function hasLostPatient(db: Database, { actor, now }: ActorContext, chartI
 export function requirePatientItem(table: ChartItemTable): AccessPolicy<ChartScope, ItemRequest> {
   const loadItemChart = defineChartLoader(
     `authorize_patient_${getTableName(table)}`,
-    eq(grants.chartId, selectItemChartId(table, TARGET_ID)),
+    eq(grants.chartId, selectItemChartId(table, bind('targetId'))),
   );
   return {
     audience: 'patient',

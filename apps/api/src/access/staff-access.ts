@@ -8,7 +8,7 @@ import { practiceKeys, practices, staffMembers } from '../db/schema/practices';
 import { twoStepCredentials } from '../db/schema/two-step';
 import { bind, defineStatement } from '../db/statements';
 import { ApiError } from '../http/api-error';
-import { buildReadAudit, getReadAuditValues } from './audit';
+import { getPeriodStart, isReadRecorded, recordReads } from './audit';
 import { createUnauthenticatedError } from './credentials';
 import { isSessionCurrent } from './held-charts';
 import {
@@ -41,7 +41,7 @@ const selectStaffMember = defineStatement((db) =>
     .innerJoin(staffMembers, eq(staffMembers.accountId, sessions.accountId))
     .innerJoin(practices, eq(practices.id, staffMembers.practiceId))
     .leftJoin(twoStepCredentials, eq(twoStepCredentials.accountId, sessions.accountId))
-    .where(and(isSessionCurrent(bind('sessionId'), bind('now')), eq(staffMembers.active, true)))
+    .where(and(isSessionCurrent, eq(staffMembers.active, true)))
     .prepare('authorize_staff_member'),
 );
 
@@ -133,27 +133,33 @@ function defineChartAuthorizer(
   table: PgTable,
   { id, chartId, practiceId }: Pick<ChartItemTable, 'id' | 'chartId' | 'practiceId'>,
 ) {
-  const selectItemChart = defineStatement((db) => {
-    const isOwnItem = and(eq(id, bind('targetId')), eq(practiceId, bind('practiceId')));
-    const readCharts = sql`select ${practiceId}, ${chartId} from ${table} where ${isOwnItem}`;
-    return db
-      .with(buildReadAudit(db, readCharts))
-      .select({ chartId })
+  const selectItemChart = defineStatement((db) =>
+    db
+      .select({
+        chartId,
+        // Nested, because Drizzle drops table names from top-level fragments in a query without joins.
+        isRecorded: sql<boolean>`${isReadRecorded(chartId)}`,
+      })
       .from(table)
-      .where(isOwnItem)
-      .prepare(`authorize_staff_${getTableName(table)}`);
-  });
+      .where(and(eq(id, bind('targetId')), eq(practiceId, bind('practiceId'))))
+      .prepare(`authorize_staff_${getTableName(table)}`),
+  );
 
   return async (db: Database, caller: Caller, targetId: string, parameterName: string) => {
     const scope = await authorizeStaff(db, caller, STAFF_ROLES);
     const [item] = await selectItemChart(db).execute({
-      ...getReadAuditValues(scope),
-      practiceId: scope.practiceId,
       targetId,
+      practiceId: scope.practiceId,
+      actorId: scope.actor.id,
+      readPeriod: getPeriodStart(scope.now),
     });
-    if (item) return narrowToChart(scope, item.chartId);
-    await recordStaffRefusal(db, scope, { action: 'refusal.chart', operation: caller.operation });
-    throw createNotFoundError(parameterName);
+    if (!item) {
+      await recordStaffRefusal(db, scope, { action: 'refusal.chart', operation: caller.operation });
+      throw createNotFoundError(parameterName);
+    }
+    const chart = narrowToChart(scope, item.chartId);
+    if (!item.isRecorded) await recordReads(db, [chart]);
+    return chart;
   };
 }
 
@@ -184,16 +190,6 @@ export const staffChartInBody: AccessPolicy<ChartScope, { body: { patientId: str
   authorize: (db, caller, { body }) => authorizeChart(db, caller, body.patientId, 'patientId'),
 };
 
-const insertListReads = defineStatement((db) => {
-  const readCharts = sql`select ${bind('practiceId')}::text, unnest(${bind('chartIds')}::text[])`;
-  return db
-    .with(buildReadAudit(db, readCharts))
-    .select({ id: practices.id })
-    .from(practices)
-    .where(sql`false`)
-    .prepare('insert_list_reads');
-});
-
 /** Every staff list that spans charts returns its page through this function. */
 export async function recordPageReads<Item>(
   db: Database,
@@ -201,12 +197,7 @@ export async function recordPageReads<Item>(
   page: Page<Item>,
   getChartId: (item: Item) => string,
 ): Promise<Page<Item>> {
-  if (page.items.length > 0) {
-    await insertListReads(db).execute({
-      ...getReadAuditValues(scope),
-      practiceId: scope.practiceId,
-      chartIds: page.items.map(getChartId),
-    });
-  }
+  const readCharts = page.items.map((item) => narrowToChart(scope, getChartId(item)));
+  await recordReads(db, readCharts);
   return page;
 }

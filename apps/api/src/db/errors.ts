@@ -37,3 +37,8 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   const cause = unwrapQueryError(error);
   return cause instanceof Error && CONNECTION_ERROR_MESSAGE.test(cause.message);
 }
+
+/** PostgreSQL is available and rolled the statement back, as for a violated constraint. */
+export function isStatementRefused(error: unknown): error is Error {
+  return unwrapQueryError(error) instanceof pg.DatabaseError && !isDatabaseUnavailable(error);
+}

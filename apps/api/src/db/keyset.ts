@@ -7,6 +7,7 @@ import {
 import { and, asc, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import * as v from 'valibot';
 import { InvalidInputError } from '../http/api-error';
+import type { ParameterTypes } from './batch/statement';
 import { bind } from './statements';
 
 const KEY_TYPES = {
@@ -29,6 +30,8 @@ export interface Keyset {
   isAfterCursor: SQL;
   orderBy: SQL[];
   limit: ReturnType<typeof sql.placeholder>;
+  parameterTypes: ParameterTypes;
+  getParameters(page: PageQuery): PageParameters;
   readPage<Row extends { position: string }>(
     page: PageQuery,
     runQuery: (parameters: PageParameters) => Promise<Row[]>,
@@ -37,6 +40,19 @@ export interface Keyset {
 
 function bindCursorKey(index: number, type: keyof typeof KEY_TYPES): SQL {
   return sql`${bind(`cursor${index}`)}::${sql.raw(type)}`;
+}
+
+export function buildPageClauses({ orderBy, limit }: Keyset): SQL {
+  return sql`order by ${sql.join(orderBy, sql`, `)} limit ${limit}`;
+}
+
+/** `rows` is the result of a query that ran with a keyset's parameters for `page`. */
+export function toPage<Row extends { position: string }>(rows: Row[], page: PageQuery): Page<Row> {
+  const lastItem = rows.length > page.limit ? rows[page.limit - 1] : undefined;
+  return {
+    items: rows.slice(0, page.limit),
+    nextCursor: lastItem ? Buffer.from(lastItem.position).toString('base64url') : null,
+  };
 }
 
 /** Keyset pagination: a deep page costs the same as the first. The last key must be unique. */
@@ -60,24 +76,25 @@ export function defineKeyset(direction: 'asc' | 'desc', ...keys: SortKey[]): Key
     return result.output;
   }
 
+  function getParameters({ cursor, limit }: PageQuery): PageParameters {
+    // One extra row shows whether another page follows.
+    const parameters: PageParameters = { limit: limit + 1 };
+    const values = cursor ? decodeCursor(cursor) : firstPageValues;
+    for (const [index, value] of values.entries()) parameters[`cursor${index}`] = value;
+    return parameters;
+  }
+
   return {
     position: sql<string>`json_build_array(${columns})::text`,
     isAfterCursor: sql`(${columns}) ${direction === 'asc' ? sql`>` : sql`<`} (${cursorParameters})`,
     orderBy: expressions.map(direction === 'asc' ? asc : desc),
     limit: sql.placeholder('limit'),
-    async readPage({ cursor, limit }, runQuery) {
-      const values = cursor ? decodeCursor(cursor) : firstPageValues;
-      const rows = await runQuery({
-        ...Object.fromEntries(values.map((value, index) => [`cursor${index}`, value])),
-        // One extra row shows whether another page follows.
-        limit: limit + 1,
-      });
-      const lastItem = rows.length > limit ? rows[limit - 1] : undefined;
-      return {
-        items: rows.slice(0, limit),
-        nextCursor: lastItem ? Buffer.from(lastItem.position).toString('base64url') : null,
-      };
+    parameterTypes: {
+      limit: 'bigint',
+      ...Object.fromEntries(keys.map(([, type], index) => [`cursor${index}`, type])),
     },
+    getParameters,
+    readPage: async (page, runQuery) => toPage(await runQuery(getParameters(page)), page),
   };
 }
 

@@ -16,26 +16,6 @@ export function defineStatement<Statement>(
   };
 }
 
-/**
- * Like `defineStatement`, for a query whose SQL depends on a `variant` of a few flags.
- * `buildStatement` must prepare it under the `name` that it receives.
- */
-export function defineStatementVariants<Variant, Statement>(
-  namePrefix: string,
-  buildStatement: (db: Database, variant: Variant, name: string) => Statement,
-): (db: Database, variant: Variant) => Statement {
-  const gettersByVariant = new Map<string, (db: Database) => Statement>();
-  return (db, variant) => {
-    const key = JSON.stringify(variant);
-    const name = `${namePrefix}_${gettersByVariant.size}`;
-    const getStatement =
-      gettersByVariant.get(key) ??
-      defineStatement((target) => buildStatement(target, variant, name));
-    gettersByVariant.set(key, getStatement);
-    return getStatement(db);
-  };
-}
-
 /** A named parameter of a prepared statement. Its value reaches the driver unconverted. */
 export function bind(name: string): SQL {
   return sql`${sql.placeholder(name)}`;

@@ -1,14 +1,14 @@
 import type { Appointment, AppointmentListQuery, Page } from '@portal/domain';
 import { and, not, type SQL, sql } from 'drizzle-orm';
 import type { ChartScope, PatientScope } from '../../access/scopes';
-import { defineBatchedStatement } from '../../db/batch';
+import { defineBatchedQuery } from '../../db/batch/query';
 import type { Database } from '../../db/database';
-import { buildJsonObject } from '../../db/json';
-import { defineKeyset, type Keyset } from '../../db/keyset';
+import { selectJson } from '../../db/json';
+import { buildPageClauses, defineKeyset, type Keyset } from '../../db/keyset';
 import { appointments } from '../../db/schema/appointments';
 import { practices } from '../../db/schema/practices';
 import { providers } from '../../db/schema/providers';
-import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
+import { bind, getOnlyRow, isAnyOf } from '../../db/statements';
 import { practiceColumns } from '../practices/practices';
 import { decodeQueueFields, queueColumns } from '../queue/columns';
 
@@ -38,39 +38,25 @@ export const appointmentColumns = {
   practice: practiceColumns,
 };
 
-/** By default, takes the parameter `patientId`. */
-export function buildAppointmentJson(
-  patientId = sql<string>`${bind('patientId')}::text`,
-): SQL<Appointment> {
-  const json: SQL<Appointment> = buildJsonObject({ ...appointmentColumns, patientId });
-  return json.mapWith(decodeQueueFields<Appointment>);
-}
+/** Takes the parameter `patientId`. */
+export const patientAppointmentColumns = {
+  ...appointmentColumns,
+  patientId: sql<string>`${bind('patientId')}`,
+};
 
-/** The tables that `buildAppointmentJson` reads. */
+/** The tables that `appointmentColumns` reads. */
 export const appointmentTables = sql`${appointments}
   join ${providers} on ${providers.id} = ${appointments.providerId}
   join ${practices} on ${practices.id} = ${appointments.practiceId}`;
 
-type AppointmentKey = Pick<ChartScope, 'chartId' | 'patientId'> & { id: string };
-
-// OFFSET 0 keeps the subquery an index lookup per key, whatever the batch size.
-const appointmentsByKey = sql`
-  json_to_recordset(${bind('inputs')})
-    as input (index int, id text, "chartId" text, "patientId" text)
-  cross join lateral (
-    select ${buildAppointmentJson(sql`input."patientId"`)} as appointment from ${appointmentTables}
-    where ${appointments.id} = input.id and ${appointments.chartId} = input."chartId"
-    offset 0) as found`;
-
-const selectAppointment = defineBatchedStatement<AppointmentKey, { appointment: Appointment }>(
-  (db) =>
-    db
-      .select({
-        inputIndex: sql<number>`index`,
-        appointment: sql`appointment`.mapWith(decodeQueueFields<Appointment>),
-      })
-      .from(appointmentsByKey)
-      .prepare('select_appointment'),
+const selectAppointment = defineBatchedQuery(
+  'select_appointment',
+  { id: 'text', chartId: 'text', patientId: 'text' },
+  selectJson(
+    patientAppointmentColumns,
+    sql`from ${appointmentTables}
+      where ${appointments.id} = ${bind('id')} and ${appointments.chartId} = ${bind('chartId')}`,
+  ),
 );
 
 export async function getAppointment(
@@ -78,7 +64,7 @@ export async function getAppointment(
   { chartId, patientId }: ChartScope,
   id: string,
 ): Promise<Appointment> {
-  return getOnlyRow(await selectAppointment(db, { id, chartId, patientId })).appointment;
+  return decodeQueueFields(getOnlyRow(await selectAppointment(db, { id, chartId, patientId })));
 }
 
 /**
@@ -106,14 +92,15 @@ const requestsThenSoonest = defineKeyset(
 );
 
 function defineList(statementName: string, keyset: Keyset, filter?: SQL) {
-  const selectPage = defineStatement((db) =>
-    db
-      .select({ appointment: buildAppointmentJson(), position: keyset.position })
-      .from(appointmentTables)
-      .where(and(isAnyOf(appointments.chartId, bind('chartIds')), filter, keyset.isAfterCursor))
-      .orderBy(...keyset.orderBy)
-      .limit(keyset.limit)
-      .prepare(statementName),
+  const selectPage = defineBatchedQuery(
+    statementName,
+    { chartIds: 'text[]', patientId: 'text', now: 'timestamptz', ...keyset.parameterTypes },
+    selectJson(
+      { ...patientAppointmentColumns, position: keyset.position },
+      sql`from ${appointmentTables}
+        where ${and(isAnyOf(appointments.chartId, bind('chartIds')), filter, keyset.isAfterCursor)}
+        ${buildPageClauses(keyset)}`,
+    ),
   );
   return { keyset, selectPage };
 }
@@ -131,7 +118,7 @@ export async function listAppointments(
 ): Promise<Page<Appointment>> {
   const { keyset, selectPage } = LISTS_BY_PERIOD[query.period];
   const { items, nextCursor } = await keyset.readPage(query, (page) =>
-    selectPage(db).execute({ ...page, chartIds, patientId, now }),
+    selectPage(db, { chartIds, patientId, now, ...page }),
   );
-  return { items: items.map((row) => row.appointment), nextCursor };
+  return { items: items.map(decodeQueueFields), nextCursor };
 }

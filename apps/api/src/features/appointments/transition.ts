@@ -4,18 +4,25 @@ import {
   type AppointmentRefusal,
   evaluateAction,
 } from '@portal/domain';
-import { and, eq } from 'drizzle-orm';
-import { buildChangeAudit, getChangeAuditValues } from '../../access/audit';
+import { eq, sql } from 'drizzle-orm';
+import {
+  CHANGE_AUDIT_PARAMETER_TYPES,
+  changeAuditInsert,
+  getChangeAuditValues,
+} from '../../access/audit';
 import type { ChartScope } from '../../access/scopes';
+import { defineBatchedUpdate } from '../../db/batch/update';
 import type { Database } from '../../db/database';
+import { selectJson, toObject } from '../../db/json';
 import { appointments } from '../../db/schema/appointments';
 import { practices } from '../../db/schema/practices';
 import { providers } from '../../db/schema/providers';
-import { bind, defineStatement } from '../../db/statements';
+import { bind } from '../../db/statements';
 import { ApiError } from '../../http/api-error';
+import { assertVersion } from '../../http/version-check';
 import type { LiveHub } from '../../live/live-hub';
 import { getPracticeTopic } from '../../live/topics';
-import { queueColumns } from '../queue/columns';
+import { decodeQueueFields, queueColumns } from '../queue/columns';
 import { getAppointment } from './queries';
 
 const MUTABLE_FIELDS = [
@@ -51,35 +58,28 @@ export interface Transition {
   expectedVersion?: number;
 }
 
-const updateIfUnchanged = defineStatement((db) => {
-  const updated = db.$with('updated').as(
-    db
-      .update(appointments)
-      .set({
-        ...Object.fromEntries(MUTABLE_FIELDS.map((field) => [field, bind(field)])),
-        status: bind('status'),
-        version: bind('version'),
-        updatedAt: bind('updatedAt'),
-      })
-      .from(providers)
-      .innerJoin(practices, eq(practices.id, providers.practiceId))
-      .where(
-        and(
-          eq(appointments.id, bind('id')),
-          eq(appointments.version, bind('readVersion')),
-          eq(providers.id, bind('providerId')),
-        ),
-      )
-      .returning({
-        peopleAhead: queueColumns.peopleAhead.as('people_ahead'),
-        delayMinutes: queueColumns.delayMinutes.as('delay_minutes'),
-      }),
-  );
-  return db
-    .with(updated, buildChangeAudit(db, updated))
-    .select()
-    .from(updated)
-    .prepare('update_appointment');
+const WRITTEN_FIELDS = [...MUTABLE_FIELDS, 'status', 'version', 'updatedAt'] as const;
+
+const queueFieldsJson = selectJson(
+  queueColumns,
+  sql`from ${providers} join ${practices} on ${practices.id} = ${providers.practiceId}
+    where ${providers.id} = ${appointments.providerId}`,
+);
+
+const updateIfUnchanged = defineBatchedUpdate({
+  name: 'update_appointment',
+  parameterTypes: {
+    ...CHANGE_AUDIT_PARAMETER_TYPES,
+    ...Object.fromEntries(WRITTEN_FIELDS.map((field) => [field, appointments[field].getSQLType()])),
+    id: 'text',
+    readVersion: 'integer',
+  },
+  table: appointments,
+  rowId: bind('id'),
+  condition: eq(appointments.version, bind('readVersion')),
+  changes: Object.fromEntries(WRITTEN_FIELDS.map((field) => [field, bind(field)])),
+  returning: { queueFields: toObject(queueFieldsJson) },
+  inserts: { changeAuditInsert },
 });
 
 function describeRefusal(refusal: AppointmentRefusal, { status }: Appointment): string {
@@ -115,12 +115,7 @@ export async function applyTransition(
 ): Promise<Appointment> {
   const { action, getChanges, expectedVersion } = transition;
   const current = await getAppointment(db, scope, id);
-  if (expectedVersion !== undefined && expectedVersion !== current.version) {
-    throw new ApiError(
-      'version_conflict',
-      `expectedVersion is outdated: version is ${current.version} and status is ${current.status}.`,
-    );
-  }
+  if (expectedVersion !== undefined) assertVersion(current, { expectedVersion });
   const verdict = evaluateAction(action, current, scope.now);
   if (!verdict.allowed) throw new ApiError(verdict.reason, describeRefusal(verdict, current));
 
@@ -132,15 +127,14 @@ export async function applyTransition(
     version: current.version + 1,
     updatedAt: scope.now.toISOString(),
   };
-  const [queueFields] = await updateIfUnchanged(db).execute({
-    ...next,
-    preferredWindows: JSON.stringify(next.preferredWindows),
+  const updated = await updateIfUnchanged(db, {
     readVersion: current.version,
+    ...next,
     ...getChangeAuditValues(scope, `appointment.${action}`, id),
   });
-  if (!queueFields) return applyTransition(db, scope, id, transition);
+  if (!updated) return applyTransition(db, scope, id, transition);
   return next.providerId === current.providerId
-    ? { ...next, ...queueFields }
+    ? { ...next, ...decodeQueueFields(updated.queueFields) }
     : getAppointment(db, scope, id);
 }
 

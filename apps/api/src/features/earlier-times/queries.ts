@@ -2,7 +2,7 @@ import type { EarlierOffer, EarlierTimes } from '@portal/domain';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
-import { buildJsonObject } from '../../db/json';
+import { selectJson } from '../../db/json';
 import { appointments } from '../../db/schema/appointments';
 import { earlierOffers, waitlistEntries } from '../../db/schema/earlier-times';
 import { practices } from '../../db/schema/practices';
@@ -16,7 +16,7 @@ const offerStatus = sql`case
   when ${providers.active} and ${practices.subscribed} and ${isSlotVacant(earlierOffers)} then 'open'
   else 'unavailable' end`;
 
-const offerJson = buildJsonObject({
+const offerJson = selectJson({
   id: earlierOffers.id,
   appointmentId: earlierOffers.appointmentId,
   status: offerStatus,
@@ -29,7 +29,7 @@ const offerJson = buildJsonObject({
 
 /** Earliest first, or null without any. Takes the parameters `chartIds` and `now`. */
 export const unansweredOffers = sql`(
-  select json_agg(${offerJson} order by ${earlierOffers.startsAt}, ${earlierOffers.id})
+  select json_agg((${offerJson}) order by ${earlierOffers.startsAt}, ${earlierOffers.id})
   from ${earlierOffers}
   join ${appointments} on ${isOfferedVisit}
   join ${providers} on ${providers.id} = ${earlierOffers.providerId}

@@ -2,59 +2,52 @@ import {
   addMilliseconds,
   type Appointment,
   type Family,
-  type FamilyMember,
   LATE_ARRIVAL_LIMIT_MS,
   MAX_AGENDA_LENGTH,
 } from '@portal/domain';
-import { and, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { FamilyScope } from '../../access/scopes';
+import { defineBatchedQuery } from '../../db/batch/query';
 import type { Database } from '../../db/database';
+import { selectJson, toArray } from '../../db/json';
 import { appointments } from '../../db/schema/appointments';
-import { threads } from '../../db/schema/messages';
-import { bind, defineStatement, isAnyOf } from '../../db/statements';
-import { countUnreadBroadcasts } from '../alerts/queries';
-import { appointmentTables, buildAppointmentJson, isUpcoming } from '../appointments/queries';
-import { countUnreadDocuments } from '../documents/queries';
-import { nextAppointmentFirst } from '../home/queries';
-import { accountUnreadCount } from '../messages/thread-queries';
+import { bind, getOnlyRow, isAnyOf } from '../../db/statements';
+import { appointmentColumns, appointmentTables, isUpcoming } from '../appointments/queries';
+import { buildUnreadColumns, nextAppointmentFirst } from '../home/queries';
+import { decodeQueueFields } from '../queue/columns';
 
 // Parallel arrays: each chart belongs to the patient at the same index.
-const chartIds = sql`${bind('chartIds')}::text[]`;
-const patientIds = sql`${bind('patientIds')}::text[]`;
+const chartIds = bind('chartIds');
+const patientIds = bind('patientIds');
 
 const visitPatientId = sql<string>`(${patientIds})[array_position(${chartIds}, ${appointments.chartId})]`;
 
-const selectUpcomingVisits = defineStatement((db) =>
-  db
-    .select({ visit: buildAppointmentJson(visitPatientId) })
-    .from(appointmentTables)
-    .where(and(isAnyOf(appointments.chartId, chartIds), isUpcoming))
-    .orderBy(...nextAppointmentFirst, appointments.id)
-    .prepare('select_family_visits'),
+const upcomingVisitsJson = selectJson(
+  { ...appointmentColumns, patientId: visitPatientId },
+  sql`from ${appointmentTables}
+    where ${isAnyOf(appointments.chartId, chartIds)} and ${isUpcoming}
+    order by ${nextAppointmentFirst}`,
 );
 
-const memberChartIds = sql`member.chart_ids`;
-const unreadMessageCount = sql`(
-  select coalesce(sum(${accountUnreadCount}), 0) from ${threads}
-  where ${isAnyOf(threads.chartId, memberChartIds)})`;
+const unreadCountsJson = selectJson(
+  { patientId: sql<string>`member.patient_id`, unread: buildUnreadColumns(sql`member.chart_ids`) },
+  sql`from (
+      select patient_id, array_agg(chart_id) as chart_ids, min(ordinality) as first_index
+      from unnest(${patientIds}, ${chartIds}) with ordinality as chart (patient_id, chart_id)
+      group by patient_id) as member
+    order by member.first_index`,
+);
 
-const selectUnreadCounts = defineStatement((db) =>
-  db
-    .select({
-      patientId: sql<string>`member.patient_id`,
-      unread: sql<FamilyMember['unread']>`json_build_object(
-        'messages', ${unreadMessageCount},
-        'alerts', ${countUnreadBroadcasts(memberChartIds)},
-        'documents', ${countUnreadDocuments(memberChartIds)})`,
-    })
-    .from(
-      sql`(
-        select patient_id, array_agg(chart_id) as chart_ids, min(ordinality) as first_index
-        from unnest(${patientIds}, ${chartIds}) with ordinality as chart (patient_id, chart_id)
-        group by patient_id) as member`,
-    )
-    .orderBy(sql`member.first_index`)
-    .prepare('select_family_unread_counts'),
+const selectFamily = defineBatchedQuery(
+  'select_family',
+  {
+    chartIds: 'text[]',
+    patientIds: 'text[]',
+    accountId: 'text',
+    now: 'timestamptz',
+    lateCutoff: 'timestamptz',
+  },
+  selectJson({ visitRows: toArray(upcomingVisitsJson), unreadCounts: toArray(unreadCountsJson) }),
 );
 
 function getSortKey({ startsAt }: Appointment): number {
@@ -69,12 +62,9 @@ export async function getFamily(db: Database, scope: FamilyScope): Promise<Famil
     chartIds: scope.charts.map(({ chartId }) => chartId),
     patientIds: scope.charts.map(({ patientId }) => patientId),
   };
-  const [visitRows, unreadCounts] = await Promise.all([
-    selectUpcomingVisits(db).execute(parameters),
-    selectUnreadCounts(db).execute(parameters),
-  ]);
+  const { visitRows, unreadCounts } = getOnlyRow(await selectFamily(db, parameters));
 
-  const upcomingVisits = visitRows.map((row) => row.visit);
+  const upcomingVisits = visitRows.map(decodeQueueFields);
   const members = unreadCounts.map((member) => ({
     ...member,
     nextVisitId: upcomingVisits.find(({ patientId }) => patientId === member.patientId)?.id ?? null,

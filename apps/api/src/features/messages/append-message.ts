@@ -1,53 +1,60 @@
 import { isPossibleEmergency, type Message, type NewMessage } from '@portal/domain';
-import { and, eq, notExists, sql } from 'drizzle-orm';
-import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { buildChangeAudit, getChangeAuditValues } from '../../access/audit';
+import { sql } from 'drizzle-orm';
+import {
+  CHANGE_AUDIT_PARAMETER_TYPES,
+  changeAuditInsert,
+  getChangeAuditValues,
+} from '../../access/audit';
 import type { ChartScope } from '../../access/scopes';
+import { type ColumnChanges, defineBatchedUpdate, updatedCalls } from '../../db/batch/update';
 import type { Database } from '../../db/database';
 import { isConstraintViolation } from '../../db/errors';
 import { messages, threads } from '../../db/schema/messages';
-import { bind, defineStatement } from '../../db/statements';
+import { bind } from '../../db/statements';
 import { getSenderSide } from './message-queries';
+
+const PARAMETER_TYPES = {
+  ...CHANGE_AUDIT_PARAMETER_TYPES,
+  id: 'text',
+  threadId: 'text',
+  sender: 'text',
+  staffName: 'text',
+  kind: 'text',
+  body: 'text',
+  possibleEmergency: 'boolean',
+} as const;
+
+const isStored = sql`exists (
+  select from ${messages}
+  where ${messages.threadId} = ${bind('threadId')} and ${messages.id} = ${bind('id')}
+  offset 0)`;
+
+const messageInsert = sql`
+  insert into ${messages}
+    (thread_id, sequence, sent_at, id, sender, actor_id, staff_name, kind, body, possible_emergency)
+  select ${bind('threadId')}, ${bind('sequence')}, ${bind('sentAt')}::timestamptz,
+    ${bind('id')}, ${bind('sender')}, ${bind('actorId')}, ${bind('staffName')},
+    ${bind('kind')}, ${bind('body')}, ${bind('possibleEmergency')}
+  from ${updatedCalls}`;
 
 /**
  * One statement numbers, stores and audits a message. The thread's row lock makes sequences
  * commit in order, so a reader who has seen a sequence has seen all lower ones.
  */
-function defineAppend(statementName: string, inboxChanges: PgUpdateSetSource<typeof threads>) {
-  return defineStatement((db) => {
-    const storedMessage = db
-      .select({ id: messages.id })
-      .from(messages)
-      .where(and(eq(messages.threadId, bind('threadId')), eq(messages.id, bind('id'))));
-    const thread = db.$with('thread').as(
-      db
-        .update(threads)
-        .set({
-          lastSequence: sql`${threads.lastSequence} + 1`,
-          lastMessageAt: sql`greatest(${threads.lastMessageAt}, ${bind('occurredAt')})`,
-          ...inboxChanges,
-        })
-        .where(
-          and(
-            eq(threads.id, bind('threadId')),
-            eq(threads.chartId, bind('chartId')),
-            notExists(storedMessage),
-          ),
-        )
-        .returning({ id: threads.id, sequence: threads.lastSequence, sentAt: threads.sortAt }),
-    );
-    const message = db.$with('message', {}).as(sql`
-      insert into ${messages} (thread_id, sequence, sent_at,
-        id, sender, actor_id, staff_name, kind, body, possible_emergency)
-      select ${thread.id}, ${thread.sequence}, ${thread.sentAt},
-        ${bind('id')}, ${bind('sender')}, ${bind('actorId')}, ${bind('staffName')},
-        ${bind('kind')}, ${bind('body')}, ${bind('possibleEmergency')}
-      from ${thread}`);
-    return db
-      .with(thread, message, buildChangeAudit(db, thread))
-      .select({ sequence: thread.sequence, sentAt: thread.sentAt })
-      .from(thread)
-      .prepare(statementName);
+function defineAppend(name: string, inboxChanges: ColumnChanges<typeof threads>) {
+  return defineBatchedUpdate({
+    name,
+    parameterTypes: PARAMETER_TYPES,
+    table: threads,
+    rowId: bind('threadId'),
+    condition: sql`${threads.chartId} = ${bind('chartId')} and not ${isStored}`,
+    changes: {
+      lastSequence: sql`${threads.lastSequence} + 1`,
+      lastMessageAt: sql`greatest(${threads.lastMessageAt}, ${bind('occurredAt')})`,
+      ...inboxChanges,
+    },
+    returning: { sequence: threads.lastSequence, sentAt: threads.sortAt },
+    inserts: { messageInsert, changeAuditInsert },
   });
 }
 
@@ -90,11 +97,11 @@ export async function appendMessage(
     possibleEmergency: sender === 'patient' && isPossibleEmergency(body),
   };
   try {
-    const [appended] = await selectAppendStatement(message)(db).execute({
+    const appended = await selectAppendStatement(message)(db, {
       ...message,
       ...getChangeAuditValues(scope, 'message.send', id),
     });
-    return appended && { ...message, ...appended, state: 'sent' };
+    return appended ? { state: 'sent', ...message, ...appended } : undefined;
   } catch (error) {
     // A concurrent resend is invisible to the statement's NOT EXISTS check.
     if (isConstraintViolation(error, 'messages_id_unique')) return undefined;

@@ -4,13 +4,14 @@ import {
   type MessagePage,
   RETRACTED_MESSAGE_BODY,
 } from '@portal/domain';
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { ActorContext, ChartScope } from '../../access/scopes';
+import { defineBatchedQuery } from '../../db/batch/query';
 import type { Database } from '../../db/database';
-import { buildJsonObject } from '../../db/json';
-import { defineKeyset } from '../../db/keyset';
+import { selectJson, toArray } from '../../db/json';
+import { buildPageClauses, defineKeyset, toPage } from '../../db/keyset';
 import { messages, threadReads, threads } from '../../db/schema/messages';
-import { bind, defineStatement, getOnlyRow } from '../../db/statements';
+import { bind, getOnlyRow } from '../../db/statements';
 import { retractedSequences } from './thread-queries';
 
 export function getSenderSide({ actor }: ActorContext): Message['sender'] {
@@ -19,76 +20,67 @@ export function getSenderSide({ actor }: ActorContext): Message['sender'] {
 
 const newestFirst = defineKeyset('desc', [messages.sequence, 'bigint']);
 
-const isScopedThread = and(eq(threads.id, bind('threadId')), eq(threads.chartId, bind('chartId')));
-
-/** Staff see every account's activity. An account sees only its own. */
-function isVisibleAccount(accountId: typeof messages.actorId | typeof threadReads.accountId): SQL {
-  return sql`(${bind('isStaff')} or ${accountId} = ${bind('actorId')})`;
-}
-
-const staffReadSequence = sql`(
-  select ${threads.staffReadSequence} from ${threads} where ${isScopedThread})`;
-
-const patientReadSequence = sql`(
-  select max(${threadReads.readSequence}) from ${threadReads}
-  where ${threadReads.threadId} = ${bind('threadId')} and ${isVisibleAccount(threadReads.accountId)})`;
-
-const threadRetractions = sql<number[] | null>`(
-  select nullif(${retractedSequences}, '{}') from ${threads} where ${isScopedThread})`;
-
-const isFromPatient = sql`${messages.sender} = 'patient'`;
-
-function selectMessages(db: Database, filter: SQL | undefined) {
-  const recipientReadSequence = sql`
-    case when ${isFromPatient} then ${staffReadSequence} else ${patientReadSequence} end`;
-  const scopedThreadId = db.select({ id: threads.id }).from(threads).where(isScopedThread);
-  return db
-    .select({
-      message: buildJsonObject({
-        id: messages.id,
-        threadId: messages.threadId,
-        sequence: messages.sequence,
-        sender: messages.sender,
-        senderAccountId: sql<string | null>`
-        case when ${isFromPatient} and ${isVisibleAccount(messages.actorId)}
-        then ${messages.actorId} end`,
-        staffName: messages.staffName,
-        kind: sql<Message['kind']>`
-        case when ${messages.retractedAt} is null then ${messages.kind} else 'retracted' end`,
-        body: sql<string>`
-        case when ${messages.retractedAt} is null or ${bind('isStaff')}
-        then ${messages.body} else ${RETRACTED_MESSAGE_BODY} end`,
-        sentAt: messages.sentAt,
-        state: sql<Message['state']>`
-        case when ${messages.sequence} <= ${recipientReadSequence} then 'read' else 'sent' end`,
-        possibleEmergency: messages.possibleEmergency,
-      }),
-      position: newestFirst.position,
-      // The same in every row, which is cheaper than a second query.
-      retractedSequences: threadRetractions,
-    })
-    .from(messages)
-    .where(and(eq(messages.threadId, scopedThreadId), filter));
-}
+const VIEWER_PARAMETER_TYPES = {
+  threadId: 'text',
+  chartId: 'text',
+  actorId: 'text',
+  isStaff: 'boolean',
+} as const;
 
 function getViewerParameters(scope: ChartScope, threadId: string) {
   const isStaff = getSenderSide(scope) === 'staff';
   return { threadId, chartId: scope.chartId, actorId: scope.actor.id, isStaff };
 }
 
-const selectMessagePage = defineStatement((db) =>
-  selectMessages(db, and(gt(messages.sequence, bind('afterSequence')), newestFirst.isAfterCursor))
-    .orderBy(...newestFirst.orderBy)
-    .limit(newestFirst.limit)
-    .prepare('select_message_page'),
+/** Staff see every account's activity. An account sees only its own. */
+function isVisibleAccount(accountId: typeof messages.actorId | typeof threadReads.accountId): SQL {
+  return sql`(${bind('isStaff')} or ${accountId} = ${bind('actorId')})`;
+}
+
+const fromScopedThread = sql`
+  from ${threads}, lateral (
+    select max(${threadReads.readSequence}) as sequence from ${threadReads}
+    where ${threadReads.threadId} = ${threads.id} and ${isVisibleAccount(threadReads.accountId)}
+  ) as patient_read
+  where ${threads.id} = ${bind('threadId')} and ${threads.chartId} = ${bind('chartId')}`;
+
+const isFromPatient = sql`${messages.sender} = 'patient'`;
+const recipientReadSequence = sql`
+  case when ${isFromPatient} then ${threads.staffReadSequence} else patient_read.sequence end`;
+
+const messageColumns = {
+  id: messages.id,
+  threadId: messages.threadId,
+  sequence: messages.sequence,
+  sender: messages.sender,
+  senderAccountId: sql<string | null>`
+    case when ${isFromPatient} and ${isVisibleAccount(messages.actorId)}
+    then ${messages.actorId} end`,
+  staffName: messages.staffName,
+  kind: sql<Message['kind']>`
+    case when ${messages.retractedAt} is null then ${messages.kind} else 'retracted' end`,
+  body: sql<string>`
+    case when ${messages.retractedAt} is null or ${bind('isStaff')}
+    then ${messages.body} else ${RETRACTED_MESSAGE_BODY} end`,
+  sentAt: messages.sentAt,
+  state: sql<Message['state']>`
+    case when ${messages.sequence} <= ${recipientReadSequence} then 'read' else 'sent' end`,
+  possibleEmergency: messages.possibleEmergency,
+};
+
+const fromThreadMessages = sql`from ${messages} where ${messages.threadId} = ${threads.id}`;
+
+const pageMessages = selectJson(
+  { ...messageColumns, position: newestFirst.position },
+  sql`${fromThreadMessages}
+    and ${messages.sequence} > ${bind('afterSequence')} and ${newestFirst.isAfterCursor}
+    ${buildPageClauses(newestFirst)}`,
 );
 
-const selectRetractions = defineStatement((db) =>
-  db
-    .select({ retractedSequences: threadRetractions })
-    .from(threads)
-    .where(isScopedThread)
-    .prepare('select_retractions'),
+const selectMessagePage = defineBatchedQuery(
+  'select_message_page',
+  { ...VIEWER_PARAMETER_TYPES, ...newestFirst.parameterTypes, afterSequence: 'bigint' },
+  selectJson({ rows: toArray(pageMessages), retractedSequences }, fromScopedThread),
 );
 
 export async function listMessages(
@@ -97,17 +89,31 @@ export async function listMessages(
   threadId: string,
   query: MessageListQuery,
 ): Promise<MessagePage> {
-  const viewer = getViewerParameters(scope, threadId);
-  const { items, nextCursor } = await newestFirst.readPage(query, (page) =>
-    selectMessagePage(db).execute({ ...page, ...viewer, afterSequence: query.afterSequence }),
+  const thread = getOnlyRow(
+    await selectMessagePage(db, {
+      afterSequence: query.afterSequence,
+      ...getViewerParameters(scope, threadId),
+      ...newestFirst.getParameters(query),
+    }),
   );
-  const thread = items[0] ?? getOnlyRow(await selectRetractions(db).execute(viewer));
+  const hasRetractions = thread.retractedSequences.length > 0;
   return {
-    items: items.map((row) => row.message),
-    nextCursor,
-    retractedSequences: thread.retractedSequences ?? undefined,
+    retractedSequences: hasRetractions ? thread.retractedSequences : undefined,
+    ...toPage(thread.rows, query),
   };
 }
+
+const ownMessage = selectJson(
+  messageColumns,
+  sql`${fromThreadMessages}
+    and ${messages.id} = ${bind('messageId')} and ${messages.actorId} = ${bind('actorId')}`,
+);
+
+const selectOwnMessage = defineBatchedQuery(
+  'select_own_message',
+  { ...VIEWER_PARAMETER_TYPES, messageId: 'text' },
+  selectJson({ rows: toArray(ownMessage) }, fromScopedThread),
+);
 
 /** Finds a message that the scope's own actor sent. */
 export async function findOwnMessage(
@@ -116,9 +122,6 @@ export async function findOwnMessage(
   threadId: string,
   messageId: string,
 ): Promise<Message | undefined> {
-  const [row] = await selectMessages(
-    db,
-    and(eq(messages.id, messageId), eq(messages.actorId, scope.actor.id)),
-  ).execute(getViewerParameters(scope, threadId));
-  return row?.message;
+  const parameters = { messageId, ...getViewerParameters(scope, threadId) };
+  return getOnlyRow(await selectOwnMessage(db, parameters)).rows[0];
 }

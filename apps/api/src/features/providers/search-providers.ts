@@ -1,11 +1,12 @@
 import type { Page, ProviderSearch, StaffProvider } from '@portal/domain';
-import { and, eq, getTableColumns, type SQL, sql, Subquery } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { defineBatchedQueryVariants } from '../../db/batch/query';
 import type { Database } from '../../db/database';
-import { buildJsonObject } from '../../db/json';
-import { defineKeyset } from '../../db/keyset';
+import { selectJson } from '../../db/json';
+import { buildPageClauses, defineKeyset } from '../../db/keyset';
 import { practices } from '../../db/schema/practices';
 import { providers } from '../../db/schema/providers';
-import { bind, defineStatementVariants } from '../../db/statements';
+import { bind } from '../../db/statements';
 import { buildWordPatterns, foldText } from '../../db/text-search';
 import { isListed, isSubscribed, providerColumns } from './queries';
 
@@ -37,13 +38,16 @@ const byName = defineKeyset('asc', [providers.sortName, 'text'], [providers.id, 
 const nameOrder = sql.join(byName.orderBy, sql`, `);
 
 // As subqueries, these are folded once instead of once per row, and do not influence the plan.
-const patternArray = sql`(${bind('patterns')}::text[])`;
+const patternArray = bind('patterns');
 const foldedPatterns = sql`array(select fold_text(unnest(${patternArray})))`;
 const specialtyKey = sql`(select ${foldText(bind('specialty'))})`;
 
+/** A second statement costs about as much as scanning this many rows. */
+const MIN_SCANNED_ROWS = 500;
+
 /** Balances the scan's cost against that of the index for a word that the scan barely misses. */
 const maxScannedRows = sql`(
-  select 2 * sqrt(greatest(reltuples, 0) * ${bind('limit')})
+  select ${MIN_SCANNED_ROWS} + 2 * sqrt(greatest(reltuples, 0) * ${bind('limit')})
   from pg_class where oid = 'providers'::regclass)`;
 
 /** Unlike LIMIT ALL, this makes the planner optimize for the first rows instead of sorting all. */
@@ -72,68 +76,60 @@ function selectCandidates(variant: SearchVariant) {
   const { strategy } = variant;
   const condition =
     strategy === 'trigramIndex' ? buildTrigramCondition(variant) : buildScanCondition(variant);
-  const query = sql`
+  return sql`
     select * from ${providers} where ${and(condition, byName.isAfterCursor)}
     order by ${nameOrder}
     limit ${strategy === 'boundedScan' ? maxScannedRows : noLimit}`;
-  return new Subquery(query, getTableColumns(providers), 'providers');
 }
 
-/** Its LIMIT forces a nested loop, which keeps the candidates' order and stops at a full page. */
-function selectPractice(db: Database) {
-  return db
-    .select()
-    .from(practices)
-    .where(eq(practices.id, providers.practiceId))
-    .limit(1)
-    .as('practices');
-}
+const PARAMETER_TYPES = {
+  patterns: 'text[]',
+  specialty: 'text',
+  practiceId: 'text',
+  ...byName.parameterTypes,
+} as const;
 
-const selectPage = defineStatementVariants('search_providers', (db, variant: SearchVariant, name) =>
-  db
-    .select({ provider: buildJsonObject(providerColumns), position: byName.position })
-    .from(selectCandidates(variant))
-    .crossJoinLateral(selectPractice(db))
-    .where(
-      and(
-        sql`${providers.searchText} like all(${foldedPatterns})`,
-        variant.subscribed ? isSubscribed : undefined,
-        variant.includeInactive ? undefined : isListed,
-      ),
-    )
-    .orderBy(...byName.orderBy)
-    .limit(byName.limit)
-    .prepare(name),
+const selectPage = defineBatchedQueryVariants(
+  'search_providers',
+  PARAMETER_TYPES,
+  (variant: SearchVariant) => {
+    const isMatch = and(
+      sql`${providers.searchText} like all(${foldedPatterns})`,
+      variant.subscribed ? isSubscribed : undefined,
+      variant.includeInactive ? undefined : isListed,
+    );
+    // LIMIT 1 forces a nested loop, which keeps the candidates' order and stops at a full page.
+    return selectJson(
+      { ...providerColumns, position: byName.position },
+      sql`from (${selectCandidates(variant)}) as providers, lateral (
+          select * from ${practices} where ${practices.id} = ${providers.practiceId} limit 1
+        ) as practices
+        where ${isMatch} ${buildPageClauses(byName)}`,
+    );
+  },
 );
 
 /** Returns no row if a bounded scan reaches the end of the directory. */
-const selectFirstUnscanned = defineStatementVariants(
+const selectFirstUnscanned = defineBatchedQueryVariants(
   'select_unscanned',
-  (db, filters: Filters, name) =>
-    db
-      .select({ id: sql`id` })
-      .from(
-        sql`(
-        select id from ${providers} where ${and(buildScanCondition(filters), byName.isAfterCursor)}
-        order by ${nameOrder} offset ${maxScannedRows} limit 1) as unscanned`,
-      )
-      .prepare(name),
+  PARAMETER_TYPES,
+  (filters: Filters) =>
+    selectJson(
+      { id: providers.id },
+      sql`from ${providers} where ${and(buildScanCondition(filters), byName.isAfterCursor)}
+        order by ${nameOrder} offset ${maxScannedRows} limit 1`,
+    ),
 );
 
-export async function searchProviders(db: Database, search: Search): Promise<Page<StaffProvider>> {
+export function searchProviders(db: Database, search: Search): Promise<Page<StaffProvider>> {
   const { q, specialty, subscribed, practiceId, includeInactive = false } = search;
   const patterns = buildWordPatterns(q);
   const hasPractice = practiceId !== undefined;
   const filters = { hasSpecialty: specialty !== '', hasPractice, subscribed, includeInactive };
 
-  const { items, nextCursor } = await byName.readPage(search, async (page) => {
-    const runQuery = (strategy: Strategy) =>
-      selectPage(db, { ...filters, strategy }).execute({
-        ...page,
-        patterns,
-        specialty,
-        practiceId,
-      });
+  return byName.readPage(search, async (page) => {
+    const parameters = { patterns, specialty, practiceId, ...page };
+    const runQuery = (strategy: Strategy) => selectPage({ strategy, ...filters })(db, parameters);
 
     if (patterns.length === 0 || subscribed || hasPractice) return runQuery('scan');
     // Text without a trigram would make the index return every row.
@@ -142,10 +138,9 @@ export async function searchProviders(db: Database, search: Search): Promise<Pag
     if (rows.length > search.limit) return rows;
     if (search.cursor) {
       // The last page of a common word is not full either.
-      const [unscanned] = await selectFirstUnscanned(db, filters).execute({ ...page, specialty });
+      const [unscanned] = await selectFirstUnscanned(filters)(db, parameters);
       if (!unscanned) return rows;
     }
     return runQuery('trigramIndex');
   });
-  return { items: items.map((row) => row.provider), nextCursor };
 }
