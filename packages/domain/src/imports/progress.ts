@@ -4,7 +4,7 @@ export const ImportProgressSchema = v.object({
   stage: v.picklist(['reading', 'matching', 'saving']),
   /** The number of rows read so far. */
   rowCount: v.number(),
-  /** Of the stage. It is 0 while reading, because the number of rows is not yet known. */
+  /** Of the stage. */
   percent: v.number(),
 });
 export type ImportProgress = v.InferOutput<typeof ImportProgressSchema>;

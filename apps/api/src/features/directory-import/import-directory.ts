@@ -5,6 +5,7 @@ import type { Database } from '../../db/database';
 import { findErrorCode } from '../../db/errors';
 import { StartupError } from '../../startup-error';
 import { InvalidFileError } from '../imports/errors';
+import { toProgress } from '../imports/report';
 import { detachManagedPractices, mergePractices } from './merge/merge-practices';
 import { countProviders, mergeProviders } from './merge/merge-providers';
 import { mergeRecords } from './merge/merge-records';
@@ -32,8 +33,6 @@ export async function importDirectory(
   if (stats.size > MAX_FILE_GIGABYTES * 2 ** 30) {
     throw new InvalidFileError(`The file is larger than ${MAX_FILE_GIGABYTES} GB. Split it.`);
   }
-  const reportProgress = (stage: ImportProgress['stage'], rowCount: number, fraction: number) =>
-    onProgress?.({ stage, rowCount, percent: Math.floor(100 * Math.min(fraction, 1)) });
 
   async function runSteps(transaction: Database): Promise<ImportResult> {
     // Waits for another import. Unlike an advisory lock, this precedes the transaction's snapshot.
@@ -44,15 +43,16 @@ export async function importDirectory(
     const chunks = file.createReadStream({ highWaterMark: CHUNK_BYTES });
     const report = await stageRows(transaction, chunks, {
       ...options,
-      onProgress: (rowCount) => reportProgress('reading', rowCount, chunks.bytesRead / stats.size),
+      onProgress: (rowCount) =>
+        onProgress?.(toProgress('reading', rowCount, chunks.bytesRead / stats.size)),
     });
-    reportProgress('matching', report.rowCount, 0);
+    onProgress?.(toProgress('matching', report.rowCount, 0));
     const changedCount = await mergeRecords(transaction);
-    reportProgress('matching', report.rowCount, 0.5);
+    onProgress?.(toProgress('matching', report.rowCount, 0.5));
     await detachManagedPractices(transaction);
     await mergePractices(transaction);
     await mergeProviders(transaction, changedCount, (fraction) =>
-      reportProgress('saving', report.rowCount, fraction),
+      onProgress?.(toProgress('saving', report.rowCount, fraction)),
     );
     return report.toResult(await countProviders(transaction));
   }

@@ -4,6 +4,7 @@ import type {
   ImportFormat,
   ImportKind,
   ImportMapping,
+  ImportProgress,
 } from '@portal/domain';
 
 // The contract between the readers and the import logic.
@@ -115,6 +116,7 @@ export interface ImportInput {
   mapping: ImportMapping;
   /** Keeps each row's `cells` in memory. */
   keepCells?: boolean;
+  onProgress?: (progress: ImportProgress) => void;
 }
 
 export interface ImportFileOptions extends ImportInput {

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { ImportResult, RowIssue } from '@portal/domain';
+import type { ImportProgress, ImportResult, RowIssue } from '@portal/domain';
 import { createCsvStream, type CsvColumns } from '../../http/csv';
 import { BATCH_SIZE, iterateWithoutBlocking } from './batches';
 import { InvalidRowError } from './errors';
@@ -85,6 +85,14 @@ export class ImportReport {
     this.finishedCount += 1;
     if (this.finishedCount % BATCH_SIZE === 0) this.onProgress(this.finishedCount);
   }
+}
+
+export function toProgress(
+  stage: ImportProgress['stage'],
+  rowCount: number,
+  fraction: number,
+): ImportProgress {
+  return { stage, rowCount, percent: Math.floor(100 * Math.min(fraction, 1)) };
 }
 
 export function sortByRow<Issue extends RowIssue>(issues: Issue[]): Issue[] {

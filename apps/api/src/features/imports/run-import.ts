@@ -1,4 +1,4 @@
-import type { ImportKind, ImportProgress } from '@portal/domain';
+import type { ImportKind } from '@portal/domain';
 import { sql } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import type { PracticeScope } from '../../access/scopes';
@@ -8,14 +8,13 @@ import { sendHint } from '../../live/live-hub';
 import { getPracticeTopic } from '../../live/topics';
 import { getPractice } from '../practices/practices';
 import { planAppointments } from './appointments/plan-appointments';
-import { BATCH_SIZE } from './batches';
 import { ConcurrentChangeError } from './errors';
 import { openPracticeFile, rememberMapping } from './mappings';
 import { planPatients } from './patients/plan-patients';
 import type { Planner } from './planner';
 import { planProviders } from './providers/plan-providers';
 import type { ImportInput, ImportRow } from './records';
-import { ImportReport } from './report';
+import { ImportReport, toProgress } from './report';
 
 const MAX_ATTEMPTS = 3;
 
@@ -27,20 +26,6 @@ const PLANNERS: Record<ImportKind, Planner> = {
 
 export interface ImportOptions extends ImportInput {
   dryRun: boolean;
-  onProgress?: (progress: ImportProgress) => void;
-}
-
-/** Reads to the end first, so that a fault anywhere in the file refuses it before any change. */
-async function readRows(db: Database, scope: PracticeScope, options: ImportOptions) {
-  const file = await openPracticeFile(db, scope, options);
-  const rows: ImportRow[] = [];
-  for await (const row of file.rows) {
-    rows.push(row);
-    if (rows.length % BATCH_SIZE === 0) {
-      options.onProgress?.({ stage: 'reading', rowCount: rows.length, percent: 0 });
-    }
-  }
-  return rows;
 }
 
 /** Waits for the practice's running import, and blocks its others until the transaction ends. */
@@ -56,18 +41,17 @@ async function importRows(
   options: ImportOptions,
 ): Promise<ImportReport> {
   const { kind, dryRun, onProgress } = options;
-  const reportProgress = (stage: ImportProgress['stage'], fraction: number) =>
-    onProgress?.({ stage, rowCount: rows.length, percent: Math.floor(100 * fraction) });
-
   if (!dryRun) await lockImports(transaction, scope.practiceId);
   const practice = await getPractice(transaction, scope.practiceId);
-  const report = new ImportReport(rows, (count) => reportProgress('matching', count / rows.length));
+  const report = new ImportReport(rows, (count) =>
+    onProgress?.(toProgress('matching', rows.length, count / rows.length)),
+  );
   const writeSteps = await PLANNERS[kind]({ transaction, scope, practice }, rows, report);
   if (dryRun) return report;
 
   for (const [index, writeStep] of writeSteps.entries()) {
     await writeStep(transaction);
-    reportProgress('saving', (index + 1) / writeSteps.length);
+    onProgress?.(toProgress('saving', rows.length, (index + 1) / writeSteps.length));
   }
   await rememberMapping(transaction, scope, options);
   await recordChange(transaction, scope, `import.${kind}`, scope.practiceId);
@@ -95,7 +79,11 @@ export async function runImport(
   scope: PracticeScope,
   options: ImportOptions,
 ): Promise<ImportReport> {
-  const rows = await readRows(db, scope, options);
+  const file = await openPracticeFile(db, scope, options);
+  // Reads to the end first, so that a fault anywhere in the file refuses it before any change.
+  const rows: ImportRow[] = [];
+  for await (const row of file.rows) rows.push(row);
+
   const accessMode = options.dryRun ? 'read only' : 'read write';
   const report = await retryAfterConflict(() =>
     db.transaction((transaction) => importRows(transaction, scope, rows, options), { accessMode }),

@@ -11,7 +11,6 @@ export function ProgressBar({ progressId }: { progressId: string }) {
     queryKey: ['importProgress', progressId],
     queryFn: skipToken,
   });
-  const isIndeterminate = !progress || progress.stage === 'reading';
   return (
     <Stack gap={6}>
       <Text role="status" size="sm">
@@ -21,10 +20,10 @@ export function ProgressBar({ progressId }: { progressId: string }) {
       </Text>
       <Progress
         aria-label="Import progress"
-        aria-hidden={isIndeterminate}
+        aria-hidden={!progress}
         size="lg"
-        animated={isIndeterminate}
-        value={isIndeterminate ? 100 : progress.percent}
+        animated={!progress}
+        value={progress?.percent ?? 100}
       />
     </Stack>
   );

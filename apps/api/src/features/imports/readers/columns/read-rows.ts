@@ -1,6 +1,8 @@
 import { getDateOrder, IMPORT_FIELDS, type ImportField, type ImportMapping } from '@portal/domain';
+import { BATCH_SIZE } from '../../batches';
 import { InvalidFileError } from '../../errors';
 import type { ImportFileOptions, ImportRow } from '../../records';
+import { toProgress } from '../../report';
 import { createFileContext, type FileContext, readRow } from '../row-reader';
 import type { Table } from '../table/read-table';
 import { cleanText, type FieldValues } from '../values/text';
@@ -72,15 +74,18 @@ export async function* readRows(
   mapping: ImportMapping,
   options: ImportFileOptions,
 ): AsyncGenerator<ImportRow> {
-  const { kind, keepCells } = options;
+  const { kind, keepCells, onProgress } = options;
   const fileContext = createFileContext(options);
   const columns = table.columns.flatMap((header, index) =>
     IMPORT_FIELDS[kind]
       .filter((field) => mapping[field] === header)
       .map((field) => ({ field, header, index })),
   );
-  for await (const { row, cells } of table.rows) {
+  let rowCount = 0;
+  for await (const { row, cells, readFraction } of table.rows) {
     if (isFooter(cells)) continue;
+    rowCount += 1;
+    if (rowCount % BATCH_SIZE === 0) onProgress?.(toProgress('reading', rowCount, readFraction));
     const values = getFieldValues(cells, columns);
     assertDateOrder(row, values, fileContext);
     if (cells.slice(table.columns.length).some((cell) => cell.trim() !== '')) {

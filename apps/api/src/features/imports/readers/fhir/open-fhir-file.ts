@@ -1,7 +1,8 @@
 import { FHIR_REASON_ELEMENTS, type FhirReasonElement, type ImportKind } from '@portal/domain';
-import { iterateWithoutBlocking } from '../../batches';
+import { BATCH_SIZE, iterateWithoutBlocking } from '../../batches';
 import { InvalidFileError, InvalidRowError } from '../../errors';
 import type { ImportFile, ImportFileOptions, ImportRecord, ImportRow } from '../../records';
+import { toProgress } from '../../report';
 import { createFileContext, readRow } from '../row-reader';
 import { readAppointment } from './appointment-record';
 import { readCoverage } from './coverage-record';
@@ -16,6 +17,8 @@ const RESOURCE_TYPES: Record<ImportKind, string[]> = {
   appointments: ['Appointment'],
 };
 const MAX_LISTED_TYPE_COUNT = 5;
+/** Of the reading stage. An entry can refer to a later one, so all are parsed first. */
+const PARSING_SHARE = 0.5;
 
 function assertResourceTypes(entries: Entry[], kind: ImportKind): void {
   const types = [...new Set(entries.flatMap(({ resourceType }) => resourceType ?? []))];
@@ -60,7 +63,13 @@ async function* readRows(
 ): AsyncGenerator<ImportRow> {
   const fileContext = createFileContext(options);
   const index = await indexResources(entries);
+  let readCount = 0;
   for await (const entry of iterateWithoutBlocking(entries)) {
+    readCount += 1;
+    if (readCount % BATCH_SIZE === 0) {
+      const fraction = PARSING_SHARE + ((1 - PARSING_SHARE) * readCount) / entries.length;
+      options.onProgress?.(toProgress('reading', entries.length, fraction));
+    }
     const { row, resourceType, contained } = entry;
     yield readRow({ row }, fileContext, (rowContext) => {
       if (resourceType && !RESOURCE_TYPES[options.kind].includes(resourceType)) return undefined;
@@ -75,7 +84,9 @@ async function* readRows(
 
 export async function openFhirFile(text: string, options: ImportFileOptions): Promise<ImportFile> {
   const reasonElement = getReasonElement(options);
-  const entries = await parseEntries(text);
+  const entries = await parseEntries(text, (entryCount, fraction) =>
+    options.onProgress?.(toProgress('reading', entryCount, PARSING_SHARE * fraction)),
+  );
   assertResourceTypes(entries, options.kind);
   return {
     format: 'fhir',

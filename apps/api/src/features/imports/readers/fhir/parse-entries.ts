@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { iterateWithoutBlocking } from '../../batches';
+import { BATCH_SIZE, iterateWithoutBlocking } from '../../batches';
 import { InvalidFileError } from '../../errors';
 import { assertRowCount, MAX_ROW_COUNT } from '../row-reader';
 import { EnvelopeSchema, type Resource, ResourceSchema } from './schemas';
@@ -18,6 +18,8 @@ interface JsonItem {
   row: number;
   fullUrl?: string;
   json: unknown;
+  /** The number of lines or entries of the whole file. */
+  rowCount: number;
 }
 
 const JsonSchema = v.fallback(v.pipe(v.string(), v.trim(), v.parseJson()), undefined);
@@ -45,8 +47,9 @@ function parseEntry({ row, fullUrl, json }: JsonItem): Entry {
 function listBundleItems(json: unknown): JsonItem[] | undefined {
   const envelope = v.safeParse(EnvelopeSchema, json);
   if (!envelope.success || envelope.output.resourceType !== 'Bundle') return undefined;
-  return envelope.output.entry.map(({ fullUrl, resource }, index) => ({
+  return envelope.output.entry.map(({ fullUrl, resource }, index, entries) => ({
     row: index + 1,
+    rowCount: entries.length,
     fullUrl,
     json: resource,
   }));
@@ -58,7 +61,9 @@ function* parseLines(text: string): Generator<JsonItem> {
   for (const [index, line] of lines.entries()) {
     if (line.trim() === '') continue;
     const json = v.parse(JsonSchema, line);
-    for (const item of listBundleItems(json) ?? [{ json }]) yield { ...item, row: index + 1 };
+    for (const item of listBundleItems(json) ?? [{ json }]) {
+      yield { ...item, row: index + 1, rowCount: lines.length };
+    }
   }
 }
 
@@ -66,19 +71,27 @@ function listJsonItems(text: string): Iterable<JsonItem> {
   const json = v.parse(JsonSchema, text);
   if (Array.isArray(json)) {
     assertRowCount(json.length);
-    return json.map((item: unknown, index) => ({ row: index + 1, json: item }));
+    return json.map((item: unknown, index) => ({
+      row: index + 1,
+      rowCount: json.length,
+      json: item,
+    }));
   }
-  if (json !== undefined) return listBundleItems(json) ?? [{ row: 1, json }];
+  if (json !== undefined) return listBundleItems(json) ?? [{ row: 1, rowCount: 1, json }];
   if (/^[ \t]*\{.*\}[ \t]*$/m.test(text)) return parseLines(text);
   throw new InvalidFileError('The file is not valid JSON, and may be cut short. Export it again.');
 }
 
 /** Reads one resource, a Bundle, an array of resources or NDJSON. */
-export async function parseEntries(text: string): Promise<Entry[]> {
+export async function parseEntries(
+  text: string,
+  onProgress: (entryCount: number, fraction: number) => void,
+): Promise<Entry[]> {
   const entries: Entry[] = [];
   for await (const item of iterateWithoutBlocking(listJsonItems(text))) {
     entries.push(parseEntry(item));
     assertRowCount(entries.length);
+    if (entries.length % BATCH_SIZE === 0) onProgress(entries.length, item.row / item.rowCount);
   }
   return entries;
 }

@@ -20,6 +20,11 @@ export interface PreviewRow extends TableRow {
   endByteOffset: number;
 }
 
+export interface DataRow extends TableRow {
+  /** The share of the table that has been read with this row, from 0 to 1. */
+  readFraction: number;
+}
+
 const CHUNK_BYTES = 16 * 1024;
 const PREVIEW_LENGTH = 64 * 1024;
 /** The header must be among this many rows. */
@@ -67,14 +72,16 @@ async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
 export async function* parseCsv(
   { text, delimiter }: CsvSource,
   header: PreviewRow,
-): AsyncGenerator<TableRow> {
-  const chunks = splitIntoChunks(Buffer.from(text).subarray(header.endByteOffset));
+): AsyncGenerator<DataRow> {
+  const bytes = Buffer.from(text).subarray(header.endByteOffset);
+  const chunks = splitIntoChunks(bytes);
   const parser = Readable.from(chunks).pipe(parse({ ...getParserOptions(delimiter), info: true }));
   const records: AsyncIterable<{ record: string[]; info: Info }> = parser;
   try {
     for await (const { record, info } of records) {
       assertRowCount(info.records);
-      yield { row: header.row + countRows(info), cells: record };
+      const row = header.row + countRows(info);
+      yield { row, cells: record, readFraction: info.bytes / bytes.length };
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

@@ -2,7 +2,14 @@ import { setImmediate } from 'node:timers/promises';
 import { InvalidFileError } from '../../errors';
 import type { TableContent } from '../file-content';
 import { cleanText, toKeyword } from '../values/text';
-import { type CsvSource, parseCsv, previewCsv, type PreviewRow, type TableRow } from './parse-csv';
+import {
+  type CsvSource,
+  type DataRow,
+  parseCsv,
+  previewCsv,
+  type PreviewRow,
+  type TableRow,
+} from './parse-csv';
 import { readWorkbook } from './read-workbook';
 
 export interface Table {
@@ -11,7 +18,7 @@ export interface Table {
   /** The first few rows below the header. */
   sampleRows: TableRow[];
   /** The rows below the header, without empty rows and repeated headers. Iterable once. */
-  rows: AsyncIterable<TableRow>;
+  rows: AsyncIterable<DataRow>;
 }
 
 /** Rates `cells` as the expected header row: 0 if none is recognized, and 1 or more for each. */
@@ -88,12 +95,13 @@ function nameColumns(headerCells: string[]): string[] {
   });
 }
 
-async function* readDataRows(header: HeaderCandidate): AsyncGenerator<TableRow> {
+async function* readDataRows(header: HeaderCandidate): AsyncGenerator<DataRow> {
   const keywords = header.cells.map(toKeyword);
-  for await (const { row, cells } of parseCsv(header.source, header)) {
+  for await (const dataRow of parseCsv(header.source, header)) {
+    const { cells } = dataRow;
     if (cells.every((cell) => cleanText(cell) === '')) continue;
     const isHeader = keywords.every((keyword, index) => keyword === toKeyword(cells[index] ?? ''));
-    if (!isHeader) yield { row, cells };
+    if (!isHeader) yield dataRow;
   }
 }
 
