@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { createChart } from '../../../apps/api/test/support/factories';
+import { postImport } from '../../../apps/api/test/support/imports';
 import { expectAccessibleScreen } from '../../support/accessibility';
 import { test } from '../../support/fixtures';
 import { dropImportFile } from '../../support/imports';
@@ -56,4 +57,21 @@ test('a second schedule reuses the mapping and asks about a move', async ({
     await desk.openPage('Today');
     await expect(desk.getRow('Maya Reyes')).toContainText(/^3:00\sPM/);
   });
+});
+
+test('a file removes a deceased mark only when staff choose that', async ({ desk, clinic }) => {
+  const buildRoster = (deceased) => ['Name,DOB,Deceased', `Maya Reyes,2018-01-01,${deceased}`];
+  await createChart(clinic);
+  await postImport(clinic, 'patients', buildRoster('yes'));
+  await desk.signIn({ path: 'import', role: 'manager' });
+  await dropImportFile(desk, 'Patients', buildRoster('no'));
+  await desk.pressButton('Preview');
+  await expect(desk.getRow('The patient is marked as deceased')).toBeVisible();
+
+  await desk.pressButton('Back');
+  await desk.getField('Remove deceased marks').check();
+  await expectAccessibleScreen(desk.page, 'import-patient-mapping');
+  await desk.pressButton('Preview');
+
+  await expect(desk.getRow('The deceased mark is removed')).toBeVisible();
 });

@@ -25,6 +25,7 @@ import type { CommandContext, PracticeOption } from './command-context';
 interface ImportCommandOptions extends PracticeOption {
   map?: ImportMapping;
   dryRun?: boolean;
+  unmarkDeceased?: boolean;
 }
 
 function parseMappingOption(kind: ImportKind, option: string): ImportMapping {
@@ -109,35 +110,39 @@ function registerDirectoryCommand(importCommand: Command, context: CommandContex
     });
 }
 
-export function registerImportCommands(context: CommandContext): void {
-  const { program, clock, runOperation } = context;
-  const importCommand = program.command('import').description('load records from a file');
-  registerDirectoryCommand(importCommand, context);
-  for (const kind of IMPORT_KINDS) {
-    importCommand
-      .command(kind)
-      .description(`import a practice's ${kind}`)
-      .argument('<file>', 'CSV, xlsx or FHIR R4')
-      .requiredOption('--practice <id>')
-      .option(
-        '--map <field=Column>',
-        `repeatable; the fields are ${IMPORT_FIELDS[kind].join(', ')}`,
-        (option, previous?: ImportMapping) => ({
-          ...previous,
-          ...parseMappingOption(kind, option),
-        }),
-      )
-      .option('--dry-run', 'print the result without changing anything')
-      .action(async (path: string, options: ImportCommandOptions) => {
-        const { practice, map: mapping = {}, dryRun = false } = options;
-        const bytes = await readImportFile(path);
-        await runOperation(async (db) => {
-          const scope = await authorizeOperator(db, practice, clock.now());
-          return importWithProgressBar(async (onProgress) => {
-            const report = await runImport(db, scope, { kind, bytes, mapping, dryRun, onProgress });
-            return report.toResult();
-          });
-        });
-      });
+function registerPracticeFileCommand(
+  importCommand: Command,
+  kind: ImportKind,
+  { clock, runOperation }: CommandContext,
+): void {
+  const command = importCommand
+    .command(kind)
+    .description(`import a practice's ${kind}`)
+    .argument('<file>', 'CSV, xlsx or FHIR R4')
+    .requiredOption('--practice <id>')
+    .option(
+      '--map <field=Column>',
+      `repeatable; the fields are ${IMPORT_FIELDS[kind].join(', ')}`,
+      (option, previous?: ImportMapping) => ({ ...previous, ...parseMappingOption(kind, option) }),
+    )
+    .option('--dry-run', 'print the result without changing anything');
+  if (kind === 'patients') {
+    command.option('--unmark-deceased', 'remove the deceased marks of patients listed as alive');
   }
+  command.action(async (path: string, options: ImportCommandOptions) => {
+    const { practice, map: mapping = {}, dryRun = false, unmarkDeceased } = options;
+    const input = { kind, bytes: await readImportFile(path), mapping, dryRun, unmarkDeceased };
+    await runOperation(async (db) => {
+      const scope = await authorizeOperator(db, practice, clock.now());
+      return importWithProgressBar(async (onProgress) =>
+        (await runImport(db, scope, { ...input, onProgress })).toResult(),
+      );
+    });
+  });
+}
+
+export function registerImportCommands(context: CommandContext): void {
+  const importCommand = context.program.command('import').description('load records from a file');
+  registerDirectoryCommand(importCommand, context);
+  for (const kind of IMPORT_KINDS) registerPracticeFileCommand(importCommand, kind, context);
 }

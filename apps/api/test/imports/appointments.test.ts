@@ -107,10 +107,22 @@ test.for(['Booked', 'Arrived', 'No show', ''])(
 
 describe('a change in the source', () => {
   test('moves the visit and tells the patient', async ({ schedule, visit, device }) => {
-    expect(await schedule.importRows({ start: MONDAY })).toEqual(buildResult({ updated: 1 }));
+    const notableChanges = [{ row: 2, reason: 'The visit moves to a later time.' }];
+
+    expect(await schedule.importRows({ start: MONDAY })).toEqual(
+      buildResult({ updated: 1, notableChanges }),
+    );
 
     expect(await schedule.listVisits()).toMatchObject([{ id: visit.id, startsAt: MONDAY }]);
     expect(await device.receiveTitles()).toEqual([NOTICE_WORDING.en.appointment_moved.title]);
+  });
+
+  test('that moves a visit back shows in the preview', async ({ clinic, schedule }) => {
+    await schedule.importRows({ start: MONDAY });
+
+    const preview = await postImport(clinic, 'appointments/preview', [HEADER, buildRow()]);
+
+    expect(preview.notableChanges).toEqual([{ row: 2, reason: expect.stringMatching(/earlier/) }]);
   });
 
   test('moves the reminders', async ({ api, schedule, visit }) => {

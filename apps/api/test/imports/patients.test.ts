@@ -238,6 +238,24 @@ describe('a deceased patient', () => {
     expect(await device.receivePushes()).toEqual([]);
   });
 
+  test('stays marked when a later file lists them as alive', async ({ clinic }) => {
+    await importRoster(clinic, MAYA);
+    await importRoster(clinic, DECEASED_MAYA);
+
+    expectRejections(await importRoster(clinic, MAYA), [2], /marked as deceased/);
+    expect(await listCharts(clinic)).toMatchObject([{ deceased: true }]);
+  });
+
+  test('is unmarked on request', async ({ clinic }) => {
+    await importRoster(clinic, MAYA);
+    await importRoster(clinic, DECEASED_MAYA);
+
+    const result = await postImport(clinic, 'patients', [HEADER, MAYA], { unmarkDeceased: 'true' });
+
+    expect(result.notableChanges).toEqual([{ row: 2, reason: expect.stringMatching(/removed/) }]);
+    expect(await listCharts(clinic)).toMatchObject([{ deceased: false }]);
+  });
+
   test('cannot be invited', async ({ clinic, account }) => {
     await importRoster(clinic, DECEASED_MAYA);
 

@@ -1,10 +1,10 @@
 import { buildForm } from './documents';
 
 /** `lines` are the lines of a CSV file, or the resources of an NDJSON file. */
-export function buildImportForm(lines, { mapping, progressId } = {}) {
+export function buildImportForm(lines, { mapping, ...fields } = {}) {
   const text = lines.map((line) => (typeof line === 'string' ? line : JSON.stringify(line)));
   const file = new Blob([text.join('\n')]);
-  return buildForm({ file, mapping: JSON.stringify(mapping), progressId });
+  return buildForm({ file, mapping: JSON.stringify(mapping), ...fields });
 }
 
 /** `path` is a kind, optionally followed by a step, as in `patients/preview`. */

@@ -27,6 +27,13 @@ export const ImportUploadSchema = v.object({
     ),
     '{}',
   ),
+  unmarkDeceased: v.optional(
+    v.pipe(
+      v.picklist(['true', 'false']),
+      v.description('Lets a row remove a deceased mark. Otherwise such a row is rejected.'),
+      v.transform((text) => text === 'true'),
+    ),
+  ),
   progressId: v.optional(
     v.pipe(IdSchema, v.description('The `id` of the `importProgress` events on /staff/live.')),
   ),
@@ -54,6 +61,12 @@ export const ImportResultSchema = v.object({
   rejected: v.array(RowIssueSchema),
   warnings: v.optional(
     v.pipe(v.array(RowIssueSchema), v.description('Notes on rows that were not rejected.')),
+  ),
+  notableChanges: v.optional(
+    v.pipe(
+      v.array(RowIssueSchema),
+      v.description('The rows that move a visit or remove a deceased mark.'),
+    ),
   ),
   likelyMoves: v.optional(
     v.pipe(v.number(), v.description('How many of the skipped rows await an answer from staff.')),

@@ -8,6 +8,7 @@ export interface ImportContext {
   transaction: Database;
   scope: PracticeScope | ChartScope;
   practice: Practice;
+  unmarkDeceased?: boolean;
 }
 
 /** Writes at most one batch. */

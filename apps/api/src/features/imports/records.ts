@@ -82,11 +82,20 @@ export interface AppointmentRecord {
 /** A `patients` file yields patient and coverage records. The other kinds yield their own. */
 export type ImportRecord = PatientRecord | CoverageRecord | ProviderRecord | AppointmentRecord;
 
+/** When the source last changed a FHIR resource. Times of different resources do not compare. */
+export interface Revision {
+  /** The type and id, as in `Patient/12`. */
+  resource: string;
+  /** As `Date.toISOString` writes it. */
+  updatedAt: string;
+}
+
 export interface RowOrigin {
   /** 1-based: the row as a spreadsheet shows it, the NDJSON line or the Bundle entry. */
   row: number;
   /** The original text of the mapped columns only, by header, for the rejected rows' download. */
   cells?: Record<string, string>;
+  revision?: Revision;
 }
 
 export interface RecordRow<Value extends ImportRecord = ImportRecord> extends RowOrigin {

@@ -11,6 +11,7 @@ export type Outcome = 'created' | 'updated' | 'unchanged' | 'skipped' | 'likelyM
 export class ImportReport {
   private readonly counts = { created: 0, updated: 0, unchanged: 0, skipped: 0, likelyMove: 0 };
   private readonly warnings: RowIssue[] = [];
+  private readonly notableChanges: RowIssue[] = [];
   private readonly rejectedRows: RejectedRow[];
   private finishedCount: number;
 
@@ -45,6 +46,11 @@ export class ImportReport {
     return deferredRows;
   }
 
+  /** Lists a change that would do harm if the file were outdated, which few files can tell. */
+  addNotableChange(row: number, reason: string): void {
+    this.notableChanges.push({ row, reason });
+  }
+
   /** Keeps the file's own headers, so that the corrected download can be imported in turn. */
   exportRejectedRows(): Readable {
     const rows = sortByRow(this.rejectedRows);
@@ -66,6 +72,7 @@ export class ImportReport {
       skipped: skipped + likelyMove,
       rejected: sortByRow(this.rejectedRows).map(({ row, reason }) => ({ row, reason })),
       ...(this.warnings.length > 0 && { warnings: sortByRow(this.warnings) }),
+      ...(this.notableChanges.length > 0 && { notableChanges: sortByRow(this.notableChanges) }),
       ...(likelyMove > 0 && { likelyMoves: likelyMove }),
     };
   }

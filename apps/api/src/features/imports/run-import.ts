@@ -26,6 +26,8 @@ const PLANNERS: Record<ImportKind, Planner> = {
 
 export interface ImportOptions extends ImportInput {
   dryRun: boolean;
+  /** Lets a row remove a deceased mark. Otherwise such a row is rejected. */
+  unmarkDeceased?: boolean;
 }
 
 /** Waits for the practice's running import, and blocks its others until the transaction ends. */
@@ -40,13 +42,14 @@ async function importRows(
   rows: ImportRow[],
   options: ImportOptions,
 ): Promise<ImportReport> {
-  const { kind, dryRun, onProgress } = options;
+  const { kind, dryRun, unmarkDeceased, onProgress } = options;
   if (!dryRun) await lockImports(transaction, scope.practiceId);
   const practice = await getPractice(transaction, scope.practiceId);
   const report = new ImportReport(rows, (count) =>
     onProgress?.(toProgress('matching', rows.length, count / rows.length)),
   );
-  const writeSteps = await PLANNERS[kind]({ transaction, scope, practice }, rows, report);
+  const context = { transaction, scope, practice, unmarkDeceased };
+  const writeSteps = await PLANNERS[kind](context, rows, report);
   if (dryRun) return report;
 
   for (const [index, writeStep] of writeSteps.entries()) {

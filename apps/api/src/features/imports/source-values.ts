@@ -3,6 +3,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { importedRecords } from '../../db/schema/imports';
 import { InvalidRowError } from './errors';
 import type { WriteStep } from './planner';
+import type { Revision, RowOrigin } from './records';
 import { buildInsertSteps } from './write-steps';
 
 /** A chart, provider or visit in memory, with what its source has said of it. */
@@ -13,6 +14,8 @@ export interface TrackedRecord<Values> {
   sourceId: string | null;
   /** The last imported values. Null for a record that no import has matched. */
   imported: Partial<Values> | null;
+  /** The `updatedAt` of the newest imported Revision, by `resource`. Stored with `imported`. */
+  revisions?: Record<string, string> | null;
   hasSourceChanged?: boolean;
   /** The first row of this file that matched the record, and the values of all such rows. */
   claim?: { row: number; values: Partial<Values> };
@@ -23,6 +26,7 @@ export function selectSourceColumns<Values>() {
   return {
     sourceId: importedRecords.sourceId,
     imported: sql<Partial<Values> | null>`${importedRecords.sourceValues}`,
+    revisions: sql<Record<string, string> | null>`${importedRecords.sourceValues} -> 'revisions'`,
   };
 }
 
@@ -61,18 +65,26 @@ export function pickChanges<Values>(
   );
 }
 
+/** Rejects a row that is older than one that has been imported for `record`. */
+export function assertNotOutdated<Values>(record: TrackedRecord<Values>, { revision }: RowOrigin) {
+  if (revision && revision.updatedAt < (record.revisions?.[revision.resource] ?? '')) {
+    throw new InvalidRowError('A newer version of this has already been imported.');
+  }
+}
+
 /**
  * Returns the values that no earlier row of this file gave, and rejects a row that contradicts one.
  * Otherwise two rows would overwrite each other, and a patient's correction, on every import.
  */
 export function claimValues<Values>(
   record: TrackedRecord<Values>,
-  row: number,
+  origin: RowOrigin,
   values: Partial<NoInfer<Values>>,
 ): Partial<Values> {
+  assertNotOutdated(record, origin);
   const { claim } = record;
   if (!claim) {
-    record.claim = { row, values: pickValues(values, () => true) };
+    record.claim = { row: origin.row, values: pickValues(values, () => true) };
     return record.claim.values;
   }
   const contradictions = pickValues(
@@ -90,9 +102,13 @@ export function claimValues<Values>(
 export function rememberValues<Values>(
   record: TrackedRecord<Values>,
   values: Partial<NoInfer<Values>>,
-  sourceId = record.sourceId,
+  { sourceId = record.sourceId, revision }: { sourceId?: string | null; revision?: Revision } = {},
 ): void {
-  const { imported } = record;
+  const { imported, revisions } = record;
+  if (revision && revision.updatedAt !== revisions?.[revision.resource]) {
+    record.revisions = { ...revisions, [revision.resource]: revision.updatedAt };
+    record.hasSourceChanged = true;
+  }
   if (imported && sourceId === record.sourceId && !hasValues(pickChanges(values, imported))) return;
   record.sourceId = sourceId;
   record.imported = imported ? { ...imported, ...values } : values;
@@ -104,12 +120,12 @@ export function buildSourceValueSteps<Values>(
   kind: ImportKind,
   records: TrackedRecord<Values>[],
 ): WriteStep[] {
-  const toRow = ({ id, sourceId, imported }: TrackedRecord<Values>) => ({
+  const toRow = ({ id, sourceId, imported, revisions }: TrackedRecord<Values>) => ({
     subjectId: id,
     practiceId,
     kind,
     sourceId,
-    sourceValues: imported,
+    sourceValues: revisions ? { ...imported, revisions } : imported,
   });
   const replaceValues = sql`on conflict (subject_id) do update
     set source_id = excluded.source_id, source_values = excluded.source_values`;

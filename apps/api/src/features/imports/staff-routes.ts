@@ -48,10 +48,11 @@ function importUpload(
   options: Pick<ImportOptions, 'dryRun' | 'keepCells'>,
 ) {
   const topic = getPracticeTopic(request.scope.practiceId);
-  const { progressId } = request.body;
+  const { progressId, unmarkDeceased } = request.body;
   return runImport(db, request.scope, {
     ...toImportInput(request),
     ...options,
+    unmarkDeceased,
     onProgress(progress) {
       if (progressId) live.publish(topic, { event: 'importProgress', id: progressId, progress });
     },

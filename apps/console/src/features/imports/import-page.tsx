@@ -31,7 +31,7 @@ function ImportSteps() {
       <MappingStep
         upload={upload}
         layout={draft.layout}
-        onChange={(mapping) => setDraft({ ...draft, upload: { ...upload, mapping } })}
+        onChange={(changes) => setDraft({ ...draft, upload: { ...upload, ...changes } })}
         onBack={clearDraft}
         onPreviewed={(preview) => setDraft({ ...draft, preview })}
       />

@@ -56,7 +56,7 @@ interface ImportSummaryProps {
 export function ImportSummary({ upload, result, isApplied }: ImportSummaryProps) {
   const staff = useStaff();
   const download = useAction({ submit: () => downloadRejectedRows(staff, upload) });
-  const { rejected, warnings = [], likelyMoves = 0 } = result;
+  const { rejected, warnings = [], notableChanges = [], likelyMoves = 0 } = result;
   const counts = [
     { label: isApplied ? 'Added' : 'To add', count: result.created },
     { label: isApplied ? 'Updated' : 'To update', count: result.updated },
@@ -111,6 +111,7 @@ export function ImportSummary({ upload, result, isApplied }: ImportSummaryProps)
           )}
         </Alert>
       )}
+      <IssueTable title="Changes to check" issues={notableChanges} />
       <IssueTable title="Rejected rows" issues={rejected} action={downloadButton} />
       <IssueTable title="Rows with a warning" issues={warnings} />
     </>

@@ -1,4 +1,4 @@
-import { Alert, Button, Fieldset, Group, Stack, Text } from '@mantine/core';
+import { Alert, Button, Checkbox, Fieldset, Group, Stack, Text } from '@mantine/core';
 import {
   type ImportField,
   type ImportLayout,
@@ -19,7 +19,7 @@ import { getFieldLabel } from './wording';
 interface MappingStepProps {
   upload: Upload;
   layout: ImportLayout;
-  onChange: (mapping: ImportMapping) => void;
+  onChange: (changes: Partial<Upload>) => void;
   onBack: () => void;
   onPreviewed: (preview: ImportResult) => void;
 }
@@ -44,7 +44,20 @@ export function MappingStep({ upload, layout, onChange, onBack, onPreviewed }: M
     <StepCard title="Check the mapping" caption={`Step 2 of 3 · ${file.name}`}>
       <Fieldset variant="unstyled" disabled={previewing.isPending}>
         <Stack>
-          <MappingFields kind={kind} layout={layout} mapping={mapping} onChange={onChange} />
+          <MappingFields
+            kind={kind}
+            layout={layout}
+            mapping={mapping}
+            onChange={(editedMapping) => onChange({ mapping: editedMapping })}
+          />
+          {kind === 'patients' && (
+            <Checkbox
+              label="Remove deceased marks"
+              description="From patients whom this file lists as alive. Use it only to correct a mistake."
+              checked={upload.unmarkDeceased ?? false}
+              onChange={(event) => onChange({ unmarkDeceased: event.currentTarget.checked })}
+            />
+          )}
         </Stack>
       </Fieldset>
       {unmetRequirements.map(({ description, alternatives }) => (

@@ -13,12 +13,14 @@ export interface Upload {
   kind: ImportKind;
   file: File;
   mapping: ImportMapping;
+  unmarkDeceased?: boolean;
   progressId?: string;
 }
 
-function buildRequest({ kind, file, mapping, progressId }: Upload) {
+function buildRequest({ kind, file, mapping, unmarkDeceased, progressId }: Upload) {
   const formData = new FormData();
   formData.set('mapping', JSON.stringify(mapping));
+  if (unmarkDeceased) formData.set('unmarkDeceased', 'true');
   if (progressId) formData.set('progressId', progressId);
   formData.set('file', file);
   return {

@@ -36,7 +36,7 @@ export class AppointmentIndex {
   }
 
   releaseSourceId(appointment: TrackedAppointment): void {
-    rememberValues(appointment, {}, null);
+    rememberValues(appointment, {}, { sourceId: null });
   }
 
   /** Finds the visit with this time and provider, unless it has another id than `sourceId`. */

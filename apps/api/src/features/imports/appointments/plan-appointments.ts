@@ -5,9 +5,9 @@ import type { ChartIndex } from '../patients/chart-index';
 import { loadChartIndex } from '../patients/load-charts';
 import { filterRecordRows, type ImportContext, type Planner } from '../planner';
 import { loadProviderIndex, type ProviderIndex } from '../providers/provider-index';
-import type { AppointmentRecord, RecordRow } from '../records';
-import type { Outcome } from '../report';
-import { claimValues, rememberValues } from '../source-values';
+import type { AppointmentRecord, RecordRow, RowOrigin } from '../records';
+import type { ImportReport, Outcome } from '../report';
+import { assertNotOutdated, claimValues, rememberValues } from '../source-values';
 import { AppointmentIndex, isScheduled } from './appointment-index';
 import { buildLikelyMoveSteps, type NewLikelyMove } from './likely-moves';
 import {
@@ -31,11 +31,11 @@ interface Schedule extends ImportContext {
   providers: ProviderIndex;
   appointments: AppointmentIndex;
   likelyMoves: NewLikelyMove[];
+  report: ImportReport;
 }
 
 /** A row whose references are resolved. */
-interface ResolvedRow {
-  row: number;
+interface ResolvedRow extends RowOrigin {
   sourceId: string | undefined;
   chartId: string;
   values: AppointmentValues;
@@ -46,7 +46,10 @@ interface ResolvedRow {
 }
 
 /** Returns undefined for a cancellation that has no time and names no known appointment. */
-function resolveRow(schedule: Schedule, { row, record }: AppointmentRow): ResolvedRow | undefined {
+function resolveRow(
+  schedule: Schedule,
+  { row, revision, record }: AppointmentRow,
+): ResolvedRow | undefined {
   const { sourceId, durationMinutes, status, visitType, reason } = record;
   const startsAt =
     record.startsAt ?? schedule.appointments.findBySourceId(sourceId)?.imported?.startsAt;
@@ -55,6 +58,7 @@ function resolveRow(schedule: Schedule, { row, record }: AppointmentRow): Resolv
   const provider = schedule.providers.getProvider(record.provider);
   return {
     row,
+    revision,
     sourceId,
     chartId: chart.id,
     values: { providerId: provider.id, startsAt, durationMinutes, status, visitType, reason },
@@ -98,6 +102,7 @@ function findAppointment(
     if (linked.chartId !== chartId) {
       throw new InvalidRowError('The appointment ID belongs to a visit of a different patient.');
     }
+    assertNotOutdated(linked, resolved);
     if (!isRebooked(schedule, linked, resolved)) return linked;
     schedule.appointments.releaseSourceId(linked);
   }
@@ -109,11 +114,16 @@ function updateAppointment(
   appointment: TrackedAppointment,
   resolved: ResolvedRow,
 ): Outcome {
-  const incoming = claimValues(appointment, resolved.row, resolved.values);
+  const incoming = claimValues(appointment, resolved, resolved.values);
   const changes = pickSourceChanges(appointment, incoming);
   if (changes.startsAt || changes.providerId) assertProviderBookable(resolved);
+  const previousStart = appointment.current.startsAt;
   const outcome = changeAppointment(schedule, appointment, changes);
-  rememberValues(appointment, incoming, resolved.sourceId);
+  if (appointment.current.startsAt !== previousStart) {
+    const direction = appointment.current.startsAt < previousStart ? 'an earlier' : 'a later';
+    schedule.report.addNotableChange(resolved.row, `The visit moves to ${direction} time.`);
+  }
+  rememberValues(appointment, incoming, resolved);
   schedule.appointments.addAppointment(appointment);
   return outcome;
 }
@@ -133,7 +143,7 @@ function planRemainingRow(schedule: Schedule, resolved: ResolvedRow): Outcome {
   if (outcome !== 'deferred') return outcome;
 
   const { appointments } = schedule;
-  const { row, chartId, values, sourceId, isUpcoming } = resolved;
+  const { chartId, values, sourceId, isUpcoming } = resolved;
   const bookedHere = !isCancellation(values) && appointments.findBookedHere(chartId, values);
   if (bookedHere) return updateAppointment(schedule, bookedHere, resolved);
   if (isUpcoming && resolved.isPatientDeceased) return 'skipped';
@@ -145,12 +155,16 @@ function planRemainingRow(schedule: Schedule, resolved: ResolvedRow): Outcome {
     return 'likelyMove';
   }
   const appointment = createAppointment(schedule, chartId, values);
-  rememberValues(appointment, claimValues(appointment, row, values), sourceId);
+  rememberValues(appointment, claimValues(appointment, resolved, values), resolved);
   appointments.addAppointment(appointment);
   return 'created';
 }
 
-async function loadSchedule(context: ImportContext, rows: AppointmentRow[]): Promise<Schedule> {
+async function loadSchedule(
+  context: ImportContext,
+  rows: AppointmentRow[],
+  report: ImportReport,
+): Promise<Schedule> {
   const patients = rows.map(({ record }) => record.patient);
   const sourceIds = rows.map(({ record }) => record.sourceId);
   const charts = await loadChartIndex(context, patients);
@@ -164,13 +178,13 @@ async function loadSchedule(context: ImportContext, rows: AppointmentRow[]): Pro
     appointments.addAppointment(appointment);
   }
   const providers = await loadProviderIndex(context);
-  return { ...context, charts, providers, appointments, likelyMoves: [] };
+  return { ...context, charts, providers, appointments, likelyMoves: [], report };
 }
 
 export const planAppointments: Planner = async (context, allRows, report) => {
   assertSubscribed(context.scope);
   const rows = filterRecordRows(allRows, 'appointment');
-  const schedule = await loadSchedule(context, rows);
+  const schedule = await loadSchedule(context, rows, report);
   const planPass = (passRows: AppointmentRow[], planRow: typeof planMatchingRow) =>
     report.planRows(passRows, (row) => {
       const resolved = resolveRow(schedule, row);

@@ -1,4 +1,5 @@
-import type { DemographicValues } from '../records';
+import { InvalidRowError } from '../errors';
+import type { DemographicValues, RowOrigin } from '../records';
 import type { Outcome } from '../report';
 import { claimValues, hasValues, isSameValue, pickChanges, rememberValues } from '../source-values';
 import type { ChartValues, TrackedChart } from './chart-index';
@@ -46,16 +47,21 @@ function getBaseline(chart: TrackedChart, incoming: Partial<ChartValues>) {
 /** Applies to `chart` the values that have changed in the source since the last import. */
 export function mergeChart(
   chart: TrackedChart,
-  row: number,
+  row: RowOrigin,
   values: Partial<ChartValues>,
-  sourceId?: string,
+  { sourceId, unmarkDeceased }: { sourceId?: string; unmarkDeceased?: boolean } = {},
 ): Outcome {
   const incoming = claimValues(chart, row, values);
   const differences = pickChanges(incoming, chart.current);
   const changes = hasValues(differences)
     ? pickChanges(differences, getBaseline(chart, incoming))
     : differences;
-  rememberValues(chart, incoming, sourceId);
+  if (changes.deceased === false && !unmarkDeceased) {
+    throw new InvalidRowError(
+      'The patient is marked as deceased, so the file may be out of date. If the mark is wrong, import again and choose to remove deceased marks.',
+    );
+  }
+  rememberValues(chart, incoming, { sourceId, revision: row.revision });
   if (chart.isNew && chart.current.deceased) return 'skipped';
   if (!hasValues(changes)) return 'unchanged';
   Object.assign(chart.current, changes);

@@ -2,7 +2,7 @@ import { createId } from '../../../db/ids';
 import { iterateWithoutBlocking } from '../batches';
 import { InvalidRowError } from '../errors';
 import { createSeparateListingCheck, pickOnlyMatch } from '../matching';
-import { filterRecordRows, type Planner } from '../planner';
+import { filterRecordRows, type ImportContext, type Planner } from '../planner';
 import type { CoverageRecord, PatientRecord, RecordRow } from '../records';
 import type { ImportReport } from '../report';
 import {
@@ -78,7 +78,12 @@ async function findSharedPersonKeys(rows: PatientRow[]) {
   return sharedKeys;
 }
 
-async function planPatientRows(index: ChartIndex, rows: PatientRow[], report: ImportReport) {
+async function planPatientRows(
+  { unmarkDeceased }: ImportContext,
+  index: ChartIndex,
+  rows: PatientRow[],
+  report: ImportReport,
+) {
   const identifiedRows = rows.filter(({ record }) => getIdentifier(record));
   const otherRows = rows.filter(({ record }) => !getIdentifier(record));
   const sharedPersonKeys = await findSharedPersonKeys(identifiedRows);
@@ -97,11 +102,17 @@ async function planPatientRows(index: ChartIndex, rows: PatientRow[], report: Im
   }
 
   // Identified rows go first, so that the result does not depend on the order of the file.
-  await report.planRows([...identifiedRows, ...otherRows], ({ row, record }) => {
+  await report.planRows([...identifiedRows, ...otherRows], (row) => {
+    const { record } = row;
     const match = index.findByIdentifier(record) ?? findByName(record);
     // A deceased person is indexed too, although never saved, so that no other row adds them.
     const chart = match ?? createChart(record);
-    const outcome = mergeChart(chart, row, toChartValues(record, chart), record.sourceId);
+    const wasDeceased = chart.current.deceased;
+    const values = toChartValues(record, chart);
+    const outcome = mergeChart(chart, row, values, { sourceId: record.sourceId, unmarkDeceased });
+    if (wasDeceased && !chart.current.deceased) {
+      report.addNotableChange(row.row, 'The deceased mark is removed, and notifications resume.');
+    }
     if (chart.hasSourceChanged) index.addChart(chart);
     return match || record.deceased ? outcome : 'created';
   });
@@ -115,11 +126,11 @@ async function planCoverageRows(
   const getOrder = ({ record }: RecordRow<CoverageRecord>) => record.order ?? Number.MAX_VALUE;
   const primaryFirst = rows.toSorted((first, second) => getOrder(first) - getOrder(second));
   const coveredCharts = new Set<TrackedChart>();
-  await report.planRows(primaryFirst, ({ row, record }) => {
-    const chart = index.getChart(record.patient);
+  await report.planRows(primaryFirst, (row) => {
+    const chart = index.getChart(row.record.patient);
     if (coveredCharts.has(chart)) return 'skipped';
     coveredCharts.add(chart);
-    return mergeChart(chart, row, record.demographics);
+    return mergeChart(chart, row, row.record.demographics);
   });
 }
 
@@ -130,7 +141,7 @@ export const planPatients: Planner = async (context, rows, report) => {
     ...patientRows.map(({ record }) => record),
     ...coverageRows.map(({ record }) => record.patient),
   ]);
-  await planPatientRows(index, patientRows, report);
+  await planPatientRows(context, index, patientRows, report);
   await planCoverageRows(index, coverageRows, report);
   return buildChartSteps(context, [...index.charts]);
 };

@@ -42,15 +42,13 @@ function toProviderValues(record: ProviderRecord, { claim }: TrackedProvider) {
   return { npi, specialty: claim?.values.specialty ?? specialty };
 }
 
-function mergeProvider(
-  provider: TrackedProvider,
-  { row, record }: RecordRow<ProviderRecord>,
-): Outcome {
+function mergeProvider(provider: TrackedProvider, row: RecordRow<ProviderRecord>): Outcome {
+  const { record, revision } = row;
   const incoming = claimValues(provider, row, toProviderValues(record, provider));
   // A first import neither renames nor reactivates a provider whom staff entered.
   const baseline = { name: incoming.name, active: true, ...provider.imported };
   const changes = pickChanges(incoming, baseline, provider.current);
-  rememberValues(provider, incoming, record.sourceId);
+  rememberValues(provider, incoming, { sourceId: record.sourceId, revision });
 
   const roleSourceIds = provider.imported?.roleSourceIds ?? [];
   if (record.roleSourceId && !roleSourceIds.includes(record.roleSourceId)) {

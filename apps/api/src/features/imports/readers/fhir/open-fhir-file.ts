@@ -1,7 +1,13 @@
 import { FHIR_REASON_ELEMENTS, type FhirReasonElement, type ImportKind } from '@portal/domain';
 import { BATCH_SIZE, iterateWithoutBlocking } from '../../batches';
 import { InvalidFileError, InvalidRowError } from '../../errors';
-import type { ImportFile, ImportFileOptions, ImportRecord, ImportRow } from '../../records';
+import type {
+  ImportFile,
+  ImportFileOptions,
+  ImportRecord,
+  ImportRow,
+  Revision,
+} from '../../records';
 import { toProgress } from '../../report';
 import { createFileContext, readRow } from '../row-reader';
 import { readAppointment } from './appointment-record';
@@ -33,6 +39,12 @@ function getReasonElement({ mapping }: ImportFileOptions): FhirReasonElement | u
   const element = FHIR_REASON_ELEMENTS.find((name) => name === mapping.reason);
   if (element || !mapping.reason) return element;
   throw new InvalidFileError(`In a FHIR file, map reason to ${FHIR_REASON_ELEMENTS.join(' or ')}.`);
+}
+
+function getRevision({ resource }: Entry): Revision | undefined {
+  if (!resource?.meta) return undefined;
+  const { resourceType, id = '', meta } = resource;
+  return { resource: `${resourceType}/${id}`, updatedAt: meta.lastUpdated };
 }
 
 function readResource(
@@ -71,7 +83,7 @@ async function* readRows(
       options.onProgress?.(toProgress('reading', entries.length, fraction));
     }
     const { row, resourceType, contained } = entry;
-    yield readRow({ row }, fileContext, (rowContext) => {
+    yield readRow({ row, revision: getRevision(entry) }, fileContext, (rowContext) => {
       if (resourceType && !RESOURCE_TYPES[options.kind].includes(resourceType)) return undefined;
       const context: FhirContext = {
         resolveReference: (reference) => resolveReference(reference, index, contained),

@@ -33,6 +33,12 @@ const DateSchema = v.pipe(
   TextSchema,
   v.check((text) => !text || /^\d{4}(-|$)/.test(text)),
 );
+const InstantSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.toDate(),
+  v.transform((date) => date.toISOString()),
+);
 const PeriodSchema = allowAbsent(v.object({ start: DateSchema, end: DateSchema }));
 
 const ConceptSchema = v.object({
@@ -86,7 +92,12 @@ const AddressSchema = v.object({
   period: PeriodSchema,
 }) satisfies FhirSchema<fhir.Address>;
 
-const IDENTITY_ENTRIES = { id: TextSchema, identifier: createListSchema(IdentifierSchema) };
+const IDENTITY_ENTRIES = {
+  id: TextSchema,
+  identifier: createListSchema(IdentifierSchema),
+  // An invalid time does not lose the resource, which is then read like one without a time.
+  meta: v.fallback(v.optional(v.object({ lastUpdated: InstantSchema })), undefined),
+};
 
 const PatientSchema = v.object({
   resourceType: v.literal('Patient'),
