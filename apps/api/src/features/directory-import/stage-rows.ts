@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { nppesRecords } from '../../db/schema/directory';
@@ -15,6 +16,8 @@ export interface StagingOptions extends RecordContext {
   states: string[];
   onProgress: (rowCount: number) => void;
 }
+
+type StagedRow = NppesRecord & { row: number };
 
 interface ParsedRow {
   row: number;
@@ -67,7 +70,15 @@ async function filterByState(db: Database, rows: ParsedRow[], states: string[]) 
   );
 }
 
-async function insertStagedRows(transaction: Database, records: (NppesRecord & { row: number })[]) {
+function readRecords(rows: ParsedRow[], report: RowReport, context: RecordContext): StagedRow[] {
+  return mapValidRows(rows, report, ({ row, npi, getCell }) => {
+    const record = readRecord(npi, getCell, context);
+    if (record.unknownTaxonomyCode) report.addUnknownTaxonomyCode(row, record.unknownTaxonomyCode);
+    return { row, ...record };
+  });
+}
+
+async function insertStagedRows(transaction: Database, records: StagedRow[]) {
   await transaction.execute(sql`
     insert into staged_rows (
       row_number, npi, revision, kind, name, specialty,
@@ -78,7 +89,7 @@ async function insertStagedRows(transaction: Database, records: (NppesRecord & {
       "timeZone" text)`);
 }
 
-/** Streams the file into the temporary table `staged_rows`, holding one chunk at a time. */
+/** Streams the file into the temporary table `staged_rows`, holding two chunks at a time. */
 export async function stageRows(
   transaction: Database,
   chunks: AsyncIterable<Buffer>,
@@ -88,22 +99,19 @@ export async function stageRows(
     create temporary table staged_rows (like nppes_records, row_number integer) on commit drop`);
   const report = new RowReport();
   let parser: RowParser | undefined;
+  let records: StagedRow[] = [];
   for await (const lines of readLineBatches(chunks)) {
     if (lines.length === 0) continue;
     parser ??= createRowParser(lines);
-    const rows = await filterByState(
-      transaction,
-      parseLines(lines, parser, report),
-      options.states,
-    );
-    const records = mapValidRows(rows, report, ({ row, getCell }) => {
-      const record = readRecord(getCell, options);
-      if (record.unknownTaxonomyCode)
-        report.addUnknownTaxonomyCode(row, record.unknownTaxonomyCode);
-      return { row, ...record };
-    });
-    await insertStagedRows(transaction, records);
+    const allRows = parseLines(lines, parser, report);
+    const rows = await filterByState(transaction, allRows, options.states);
+    // PostgreSQL inserts the previous chunk while this one is read.
+    [, records] = await Promise.all([
+      insertStagedRows(transaction, records),
+      setImmediate().then(() => readRecords(rows, report, options)),
+    ]);
     options.onProgress(report.rowCount);
   }
+  await insertStagedRows(transaction, records);
   return report;
 }

@@ -22,20 +22,28 @@ export async function mergeProviders(
 
   for (let offset = 0; offset < changedCount; offset += RECORDS_PER_STATEMENT) {
     onProgress(offset / changedCount);
-    await transaction.execute(sql`
-      insert into providers (id, practice_id, npi, name, specialty, subscribed, source, search_text)
-      select coalesce(provider_id, ${buildIdExpression('provider')}), practice.id,
-        npi, person.name, specialty, false, 'directory',
-        build_provider_search_text(person.name, specialty, practice.name, practice.city)
+    const changedPeople = sql`(
+      select person.*, practice.id as practice_id, practice.name as practice_name,
+        practice.city as practice_city
       from changed_records as person, lateral (
         select id, name, city from practices where location_key = person.location_key limit 1
       ) as practice
       where kind = 'person' and has_new_content
-        and sort_index between ${offset + 1} and ${offset + RECORDS_PER_STATEMENT}
-      order by sort_index
-      on conflict (id) do update
+        and sort_index between ${offset + 1} and ${offset + RECORDS_PER_STATEMENT}) as person`;
+    // An upsert would build the search text and the generated columns of an updated row twice.
+    await transaction.execute(sql`
+      update providers
       set (practice_id, name, specialty, active) =
-        (excluded.practice_id, excluded.name, excluded.specialty, true)`);
+        (person.practice_id, person.name, person.specialty, true)
+      from ${changedPeople}
+      where person.provider_id is not null and providers.id = person.provider_id`);
+    await transaction.execute(sql`
+      insert into providers (id, practice_id, npi, name, specialty, subscribed, source, search_text)
+      select ${buildIdExpression('provider')}, practice_id, npi, name, specialty, false, 'directory',
+        build_provider_search_text(name, specialty, practice_name, practice_city)
+      from ${changedPeople}
+      where provider_id is null
+      order by sort_index`);
   }
   // Until autovacuum ran, every search would scan the pending list and use outdated statistics.
   await transaction.execute(sql`select gin_clean_pending_list('providers_search')`);

@@ -1,4 +1,4 @@
-import { parseWrittenDate } from '@portal/domain';
+import { isValidPlainDate, parseWrittenDate } from '@portal/domain';
 import type { nppesRecords } from '../../../db/schema/directory';
 import { InvalidRowError } from '../../imports/errors';
 import { UNKNOWN_SPECIALTY } from '../../imports/providers/plan-providers';
@@ -30,6 +30,9 @@ export function readNpi(getCell: CellReader): string {
 function readDate(getCell: CellReader, header: string, today: string): string {
   const text = getCell(header);
   if (text === '') return EARLIEST_DATE;
+  // Nearly every row has this form, and `parseWrittenDate` is slow for millions of calls.
+  const date = text.replace(/^(\d\d)\/(\d\d)\/(\d{4})$/, '$3-$1-$2');
+  if (isValidPlainDate(date)) return date;
   const result = parseWrittenDate(text, { country: 'US', latestDate: today });
   if (result.status === 'valid') return result.date;
   throw new InvalidRowError(`${header} is not a date in the form MM/DD/YYYY.`);
@@ -71,8 +74,11 @@ function readSpecialty(getCell: CellReader, taxonomy: Taxonomy) {
 }
 
 /** Throws InvalidRowError for a bad row. */
-export function readRecord(getCell: CellReader, { taxonomy, today }: RecordContext): NppesRecord {
-  const npi = readNpi(getCell);
+export function readRecord(
+  npi: string,
+  getCell: CellReader,
+  { taxonomy, today }: RecordContext,
+): NppesRecord {
   const { revision, isDeactivated } = readStatus(getCell, today);
   if (isDeactivated) return { npi, revision, kind: 'deactivated' };
 
