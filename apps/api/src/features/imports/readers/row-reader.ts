@@ -1,6 +1,7 @@
 import { InvalidFileError, InvalidRowError } from '../errors';
 import type { ImportFileOptions, ImportRecord, ImportRow, RowOrigin } from '../records';
 import { DateReader } from './values/date-reader';
+import { createDemographicsReader, type DemographicsReader } from './values/demographics';
 
 /** The row count of a full worksheet, which some programs export with all its empty rows. */
 export const MAX_ROW_COUNT = 1_048_576;
@@ -9,6 +10,7 @@ export const MAX_ROW_COUNT = 1_048_576;
 export interface FileContext {
   country: string;
   dates: DateReader;
+  readDemographics: DemographicsReader;
 }
 
 export interface RowContext extends FileContext {
@@ -17,7 +19,12 @@ export interface RowContext extends FileContext {
 }
 
 export function createFileContext({ practice, now }: ImportFileOptions): FileContext {
-  return { country: practice.country, dates: new DateReader(practice, now) };
+  const { country } = practice;
+  return {
+    country,
+    dates: new DateReader(practice, now),
+    readDemographics: createDemographicsReader(country),
+  };
 }
 
 export function assertRowCount(rowCount: number): void {

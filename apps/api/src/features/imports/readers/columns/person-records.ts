@@ -2,7 +2,6 @@ import { InvalidRowError } from '../../errors';
 import type { PatientRecord, ProviderRecord } from '../../records';
 import type { RowContext } from '../row-reader';
 import type { DateReader } from '../values/date-reader';
-import { readDemographics } from '../values/demographics';
 import {
   readNpi,
   readRecordNumber,
@@ -40,8 +39,10 @@ function readActive({ label, text }: SourceValue): boolean | undefined {
   return flag;
 }
 
-export function readPatient(values: FieldValues, context: RowContext): PatientRecord {
-  const { dates } = context;
+export function readPatient(
+  values: FieldValues,
+  { dates, readDemographics, warnings }: RowContext,
+): PatientRecord {
   return {
     type: 'patient',
     recordNumber: readRecordNumber(values.recordNumber),
@@ -49,7 +50,7 @@ export function readPatient(values: FieldValues, context: RowContext): PatientRe
     ...readPersonName(values),
     dateOfBirth: dates.readBirthDate(values.dateOfBirth),
     deceased: values.deceased && readDeceased(values.deceased, dates),
-    demographics: readDemographics(values, context),
+    demographics: readDemographics(values, warnings),
   };
 }
 

@@ -1,5 +1,4 @@
 import type { CoverageRecord } from '../../records';
-import { readDemographics } from '../values/demographics';
 import {
   formatName,
   getConceptText,
@@ -54,6 +53,6 @@ export function readCoverage(coverage: Coverage, context: FhirContext): Coverage
     type: 'coverage',
     patient: readPatientReference(context.resolveReference(coverage.beneficiary), context),
     order: coverage.order,
-    demographics: readDemographics(values, context),
+    demographics: context.readDemographics(values, context.warnings),
   };
 }

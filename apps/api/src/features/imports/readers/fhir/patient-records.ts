@@ -1,6 +1,5 @@
 import { InvalidRowError } from '../../errors';
 import type { PatientRecord, PatientReference } from '../../records';
-import { readDemographics } from '../values/demographics';
 import { readRecordNumber, readSourceId } from '../values/identifiers';
 import { findPersonName, readPersonName } from '../values/names';
 import type { FieldValues } from '../values/text';
@@ -45,8 +44,10 @@ function getContactValues(patient: Patient, today: string) {
   };
 }
 
-export function readPatient(patient: Patient, context: FhirContext): PatientRecord {
-  const { dates } = context;
+export function readPatient(
+  patient: Patient,
+  { dates, readDemographics, warnings }: FhirContext,
+): PatientRecord {
   const values = {
     ...getAddressValues(patient, dates.today),
     ...getContactValues(patient, dates.today),
@@ -58,7 +59,7 @@ export function readPatient(patient: Patient, context: FhirContext): PatientReco
     ...readPersonName(getNameValues(patient, dates.today)),
     dateOfBirth: dates.readBirthDate(toValue('Patient.birthDate', patient.birthDate)),
     deceased: patient.deceasedDateTime ? true : patient.deceasedBoolean,
-    demographics: readDemographics(values, context),
+    demographics: readDemographics(values, warnings),
   };
 }
 

@@ -9,6 +9,7 @@ import {
   type WallTime,
   type WrittenDate,
 } from '@portal/domain';
+import { memoize } from 'es-toolkit/function';
 import { InvalidRowError } from '../../errors';
 import type { ImportFileOptions } from '../../records';
 import { removeNumberFormatting } from './identifiers';
@@ -25,47 +26,57 @@ function getDateText(text: string): string {
   return removeNumberFormatting(splitDateTime(text).dateText.replace(WEEKDAY, ''));
 }
 
+type DateParser = (text: string) => WrittenDate;
+
+function createDateParser(country: string, latestDate: string): DateParser {
+  return memoize((text: string) => parseWrittenDate(getDateText(text), { country, latestDate }));
+}
+
 /** Reads one file's dates and times by the practice's country and time zone. */
 export class DateReader {
   readonly today: string;
-  private readonly latestVisitDate: string;
   private readonly zoneNameFormatter: Intl.DateTimeFormat;
   // Parsing and time zone conversion are slow, and a file repeats its dates and times.
-  private readonly datesByText = new Map<string, WrittenDate>();
-  private readonly instantsByWallTime = new Map<string, string[]>();
+  private readonly parsePastDate: DateParser;
+  private readonly parseVisitDate: DateParser;
+  private readonly listInstants: (wallTime: WallTime) => string[];
 
   constructor(
     private readonly practice: ImportFileOptions['practice'],
     now: Date,
   ) {
-    const { timeZone } = practice;
+    const { country, timeZone } = practice;
     this.today = toWallTime(now, timeZone).date;
-    this.latestVisitDate = addDays(this.today, MAX_DAYS_AHEAD);
+    this.parsePastDate = createDateParser(country, this.today);
+    this.parseVisitDate = createDateParser(country, addDays(this.today, MAX_DAYS_AHEAD));
+    this.listInstants = memoize((wallTime: WallTime) => listInstants(wallTime, timeZone), {
+      getCacheKey: ({ date, time }) => date + time,
+    });
     this.zoneNameFormatter = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' });
   }
 
   /** True if `text` is a date only with its day and month in the other order. */
   contradictsDateOrder(text: string): boolean {
-    if (!text || this.parseDate(text, this.today).status !== 'impossible') return false;
+    if (!text || this.parsePastDate(text).status !== 'impossible') return false;
     const conventions = { country: this.practice.country, latestDate: this.today };
     const dateOrder = getDateOrder(conventions.country) === 'mdy' ? 'dmy' : 'mdy';
     return parseWrittenDate(getDateText(text), { ...conventions, dateOrder }).status === 'valid';
   }
 
   isDate(text: string): boolean {
-    return this.parseDate(text, this.today).status === 'valid';
+    return this.parsePastDate(text).status === 'valid';
   }
 
   readBirthDate(value: SourceValue | undefined): string {
     if (!value) throw new InvalidRowError('The date of birth is missing.');
-    const date = this.readDate(value, this.today);
+    const date = this.readDate(value, this.parsePastDate);
     if (date > this.today) throw new InvalidRowError(`${value.label} is in the future.`);
     return date;
   }
 
   /** Combines the date of `dateValue` with the time of `timeValue` into an ISO 8601 instant. */
   readInstant(dateValue: SourceValue, timeValue = dateValue): string {
-    const date = this.readDate(dateValue, this.latestVisitDate);
+    const date = this.readDate(dateValue, this.parseVisitDate);
     const { time, seconds, zone } = readTime(timeValue);
     const instant =
       zone && /^[+-]/.test(zone)
@@ -77,18 +88,9 @@ export class DateReader {
     return addMilliseconds(instant, seconds * SECOND_MS);
   }
 
-  private parseDate(text: string, latestDate: string): WrittenDate {
-    const cacheKey = latestDate + text;
-    const date =
-      this.datesByText.get(cacheKey) ??
-      parseWrittenDate(getDateText(text), { country: this.practice.country, latestDate });
-    this.datesByText.set(cacheKey, date);
-    return date;
-  }
-
-  private readDate({ label, text }: SourceValue, latestDate: string): string {
+  private readDate({ label, text }: SourceValue, parseDate: DateParser): string {
     if (text === '') throw new InvalidRowError(`${label} is empty.`);
-    const parsed = this.parseDate(text, latestDate);
+    const parsed = parseDate(text);
     if (parsed.status === 'valid') return parsed.date;
     if (SERIAL_DATE.test(text)) {
       throw new InvalidRowError(`${label} is a number. Format the column as dates and save again.`);
@@ -102,9 +104,7 @@ export class DateReader {
 
   private resolveWallTime(wallTime: WallTime, zoneName: string | undefined, label: string): string {
     const { timeZone } = this.practice;
-    const cacheKey = wallTime.date + wallTime.time;
-    const instants = this.instantsByWallTime.get(cacheKey) ?? listInstants(wallTime, timeZone);
-    this.instantsByWallTime.set(cacheKey, instants);
+    const instants = this.listInstants(wallTime);
     if (instants.length === 0) {
       throw new InvalidRowError(
         `${label} is a time that does not exist in ${timeZone}, because the clocks go forward.`,
