@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@portal/domain';
-import { expect } from 'vitest';
+import pg from 'pg';
+import { expect, onTestFinished, vi } from 'vitest';
 import { bookVisit, createChart } from '../support/factories';
 import { failInserts } from '../support/faults';
 import { test as baseTest } from '../support/fixtures';
@@ -93,6 +94,30 @@ test.for([
     expect(await listCanceledVisits(clinic)).toEqual([]);
   },
 );
+
+test('the number of statements does not grow with the visits', async ({
+  clinic,
+  account,
+  visits,
+}) => {
+  const query = vi.spyOn(pg.Client.prototype, 'query');
+  onTestFinished(() => query.mockRestore());
+  async function countStatements(dayVisits) {
+    query.mockClear();
+    await cancelDay(clinic, dayVisits);
+    return query.mock.calls.filter(([{ text }]) =>
+      /appointments|audit_events|reminders|add_jobs/.test(text),
+    ).length;
+  }
+
+  const twoVisitCount = await countStatements(visits);
+  const oneVisitCount = await countStatements([
+    await bookVisit(clinic, account.patientId, HOUR_MS),
+  ]);
+
+  expect(oneVisitCount).toBeGreaterThan(0);
+  expect(twoVisitCount).toBe(oneVisitCount);
+});
 
 test('a failure on one visit rolls back the others', async ({ api, clinic, visits }) => {
   await failInserts(api, 'audit_events', `new.subject_id = '${visits[1].id}'`);

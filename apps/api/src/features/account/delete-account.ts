@@ -1,9 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { recordAccountEvent, recordChange } from '../../access/audit';
+import { getChangeAuditValues, recordAccountEvent } from '../../access/audit';
 import type { FamilyScope } from '../../access/scopes';
 import { createRandomToken } from '../../access/secrets';
 import type { Database } from '../../db/database';
 import { emailCodes } from '../../db/schema/account';
+import { auditEvents } from '../../db/schema/audit';
 import { accounts, sessions } from '../../db/schema/auth';
 import { notificationPrefs } from '../../db/schema/notifications';
 import { grants } from '../../db/schema/patients';
@@ -23,10 +24,11 @@ async function revokeOwnGrants(transaction: Database, scope: FamilyScope): Promi
     .set({ revokedAt: scope.now.toISOString() })
     .where(and(eq(grants.accountId, scope.actor.id), isNull(grants.revokedAt)))
     .returning({ id: grants.id, chartId: grants.chartId });
-  for (const grant of revokedGrants) {
+  const auditRows = revokedGrants.flatMap((grant) => {
     const chart = scope.charts.find(({ chartId }) => chartId === grant.chartId);
-    if (chart) await recordChange(transaction, chart, 'grant.revoke', grant.id);
-  }
+    return chart ? [getChangeAuditValues(chart, 'grant.revoke', grant.id)] : [];
+  });
+  if (auditRows.length > 0) await transaction.insert(auditEvents).values(auditRows);
 }
 
 /** Charts, visits, messages and the audit trail stay. The address becomes free for a new account. */

@@ -1,27 +1,36 @@
-import { type Appointment, type DayCancellation, isCanceledWithDay } from '@portal/domain';
-import { and, eq } from 'drizzle-orm';
+import { type DayCancellation, isCanceledWithDay } from '@portal/domain';
+import { and, eq, inArray } from 'drizzle-orm';
+import { getChangeAuditValues } from '../../access/audit';
 import { createNotFoundError } from '../../access/policy';
 import type { PracticeScope } from '../../access/scopes';
 import { narrowToChart } from '../../access/staff-access';
+import { buildVersionedUpdate } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
+import { auditEvents } from '../../db/schema/audit';
+import { reminders } from '../../db/schema/notifications';
 import { ApiError } from '../../http/api-error';
+import { enqueueJobs } from '../../jobs/queue';
 import type { Services } from '../../services';
 import { discardDaySlots } from '../earlier-times/slot-offers';
+import type { ChartNotice } from '../notifications/chart-notice-schema';
+import { JOB_PRIORITIES } from '../notifications/job-priorities';
 import { lockProvider } from './provider-slots';
-import { applyStatusAction } from './staff-actions';
+import { getStatusChanges } from './staff-actions';
 import { startsOnDate } from './staff-queries';
-import { publishAppointmentChange } from './transition';
+import { NO_PENDING_CHANGE, publishAppointmentChange } from './transition';
 
-async function listVisitsToCancel(
-  db: Database,
+type Visit = typeof appointments.$inferSelect;
+
+/** The locks keep each visit at the version that `assertScheduleUnchanged` compares. */
+async function lockVisitsToCancel(
+  transaction: Database,
   scope: PracticeScope,
   providerId: string,
   date: string,
-) {
-  const { id, chartId, status, calledAt, version } = appointments;
-  const visits = await db
-    .select({ id, chartId, status, calledAt, version })
+): Promise<Visit[]> {
+  const visits = await transaction
+    .select()
     .from(appointments)
     .where(
       and(
@@ -29,14 +38,13 @@ async function listVisitsToCancel(
         eq(appointments.providerId, providerId),
         startsOnDate(date, scope.timeZone),
       ),
-    );
+    )
+    .orderBy(appointments.id)
+    .for('no key update');
   return visits.filter(isCanceledWithDay);
 }
 
-function assertScheduleUnchanged(
-  visits: Pick<Appointment, 'id' | 'version'>[],
-  expectedVisits: DayCancellation['visits'],
-): void {
+function assertScheduleUnchanged(visits: Visit[], expectedVisits: DayCancellation['visits']): void {
   const expectedVersions = new Map(
     expectedVisits.map((visit) => [visit.id, visit.expectedVersion]),
   );
@@ -48,6 +56,36 @@ function assertScheduleUnchanged(
   }
 }
 
+/** Applies `cancelByStaff` with the same number of statements for any number of visits. */
+async function cancelVisits(
+  transaction: Database,
+  scope: PracticeScope,
+  visits: Visit[],
+  note: string,
+): Promise<void> {
+  const now = scope.now.toISOString();
+  const updates = visits.map((visit) => ({
+    ...NO_PENDING_CHANGE,
+    ...getStatusChanges('cancelByStaff', visit, note || null, now),
+    id: visit.id,
+    version: visit.version,
+    status: 'cancelled' as const,
+    updatedAt: now,
+  }));
+  const auditRows = visits.map(({ id, chartId }) =>
+    getChangeAuditValues(narrowToChart(scope, chartId), 'appointment.cancelByStaff', id),
+  );
+  const visitIds = visits.map(({ id }) => id);
+  await transaction.execute(buildVersionedUpdate(appointments, 'id', updates));
+  await transaction.insert(auditEvents).values(auditRows);
+  await transaction.delete(reminders).where(inArray(reminders.appointmentId, visitIds));
+  await enqueueJobs(
+    transaction,
+    { task: 'send_chart_notice', priority: JOB_PRIORITIES.chartNotice },
+    visits.map(({ id, chartId }): ChartNotice => ({ kind: 'appointment_cancelled', chartId, id })),
+  );
+}
+
 export async function cancelProviderDay(
   { db, live }: Pick<Services, 'db' | 'live'>,
   scope: PracticeScope,
@@ -57,17 +95,11 @@ export async function cancelProviderDay(
   const canceledVisits = await db.transaction(async (transaction) => {
     const provider = await lockProvider(transaction, scope, providerId);
     if (!provider) throw createNotFoundError('id');
-    const visits = await listVisitsToCancel(transaction, scope, providerId, date);
+    const visits = await lockVisitsToCancel(transaction, scope, providerId, date);
     assertScheduleUnchanged(visits, expectedVisits);
-
-    const results: Appointment[] = [];
-    for (const { id, chartId, version } of visits) {
-      const chartScope = narrowToChart(scope, chartId);
-      const input = { note, expectedVersion: version };
-      results.push(await applyStatusAction(transaction, chartScope, id, 'cancelByStaff', input));
-    }
+    if (visits.length > 0) await cancelVisits(transaction, scope, visits, note);
     await discardDaySlots(transaction, scope, providerId, date);
-    return results;
+    return visits;
   });
   for (const visit of canceledVisits) publishAppointmentChange(live, visit);
 }

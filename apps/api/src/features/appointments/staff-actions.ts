@@ -23,9 +23,43 @@ export type SchedulingAction = Extract<StaffAction, 'confirm' | 'move'>;
 export type ReopeningAction = Extract<StaffAction, 'undoComplete' | 'undoNoShow'>;
 export type StatusAction = Exclude<StaffAction, SchedulingAction | ReopeningAction>;
 
-/** Gives an appointment its time. Confirming also applies what a reschedule request asked for. */
-export async function scheduleAppointment(
+interface StaffTransition {
+  action: StaffAction;
+  expectedVersion: number | undefined;
+  getChanges: (
+    current: Appointment,
+    transaction: Database,
+  ) => AppointmentChanges | Promise<AppointmentChanges>;
+}
+
+/** Commits the transition together with its notifications. A call also posts its message. */
+async function applyStaffAction(
   { db, live }: ActionServices,
+  scope: ChartScope,
+  id: string,
+  { action, expectedVersion, getChanges }: StaffTransition,
+): Promise<StaffAppointment> {
+  const { appointment, message } = await db.transaction(async (transaction) => {
+    const changed = await applyTransition(transaction, scope, id, {
+      action,
+      expectedVersion,
+      getChanges: (current) => getChanges(current, transaction),
+    });
+    await notifyStaffAction(transaction, scope, action, changed);
+    const appended =
+      action === 'callIn'
+        ? await appendYourTurnMessage(transaction, scope, changed.staffNote ?? '')
+        : undefined;
+    return { appointment: changed, message: appended };
+  });
+  publishAppointmentChange(live, appointment);
+  if (message) publishMessage(live, scope, message);
+  return toStaffAppointment(db, scope, appointment);
+}
+
+/** Gives an appointment its time. Confirming also applies what a reschedule request asked for. */
+export function scheduleAppointment(
+  services: ActionServices,
   scope: ChartScope,
   id: string,
   action: SchedulingAction,
@@ -34,52 +68,40 @@ export async function scheduleAppointment(
   if (exceedsBackdatingLimit(input.startsAt, scope.now)) {
     throw new ApiError('too_late', `startsAt is more than ${MAX_BACKDATING_HOURS} hours ago.`);
   }
-  const appointment = await db.transaction(async (transaction) => {
-    const scheduled = await applyTransition(transaction, scope, id, {
-      action,
-      expectedVersion: input.expectedVersion,
-      async getChanges(current) {
-        const requested = { ...current, ...current.requestedChange };
-        const slot = {
-          providerId: input.providerId ?? requested.providerId,
-          startsAt: input.startsAt,
-          durationMinutes: input.durationMinutes ?? current.durationMinutes,
-        };
-        await reserveSlot(transaction, scope, id, { ...slot, allowOverlap: input.allowOverlap });
-        return { ...current.requestedChange, ...slot, staffNote: input.note || null };
-      },
-    });
-    await notifyStaffAction(transaction, scope, action, scheduled);
-    return scheduled;
+  return applyStaffAction(services, scope, id, {
+    action,
+    expectedVersion: input.expectedVersion,
+    async getChanges(current, transaction) {
+      const requested = { ...current, ...current.requestedChange };
+      const slot = {
+        providerId: input.providerId ?? requested.providerId,
+        startsAt: input.startsAt,
+        durationMinutes: input.durationMinutes ?? current.durationMinutes,
+      };
+      await reserveSlot(transaction, scope, id, { ...slot, allowOverlap: input.allowOverlap });
+      return { ...current.requestedChange, ...slot, staffNote: input.note || null };
+    },
   });
-  publishAppointmentChange(live, appointment);
-  return toStaffAppointment(db, scope, appointment);
 }
 
 /** Closing a visit released its slot, so reopening it must reserve the slot again. */
-export async function reopenAppointment(
-  { db, live }: ActionServices,
+export function reopenAppointment(
+  services: ActionServices,
   scope: ChartScope,
   id: string,
   action: ReopeningAction,
   { note, allowOverlap, expectedVersion }: Reopening,
 ): Promise<StaffAppointment> {
-  const appointment = await db.transaction(async (transaction) => {
-    const reopened = await applyTransition(transaction, scope, id, {
-      action,
-      expectedVersion,
-      async getChanges({ providerId, startsAt, durationMinutes }) {
-        if (startsAt === null) throw new Error(`${action} requires an appointment with startsAt`);
-        const slot = { providerId, startsAt, durationMinutes, allowOverlap };
-        await reserveSlot(transaction, scope, id, slot);
-        return { staffNote: note || null };
-      },
-    });
-    await notifyStaffAction(transaction, scope, action, reopened);
-    return reopened;
+  return applyStaffAction(services, scope, id, {
+    action,
+    expectedVersion,
+    async getChanges({ providerId, startsAt, durationMinutes }, transaction) {
+      if (startsAt === null) throw new Error(`${action} requires an appointment with startsAt`);
+      const slot = { providerId, startsAt, durationMinutes, allowOverlap };
+      await reserveSlot(transaction, scope, id, slot);
+      return { staffNote: note || null };
+    },
   });
-  publishAppointmentChange(live, appointment);
-  return toStaffAppointment(db, scope, appointment);
 }
 
 function getPendingChange({ status }: Pick<Appointment, 'status'>): Appointment['refusedChange'] {
@@ -115,38 +137,17 @@ export function getStatusChanges(
   }
 }
 
-/** Applies the transition and enqueues its notifications. The caller publishes the hint. */
-export async function applyStatusAction(
-  transaction: Database,
+export function changeAppointmentStatus(
+  services: ActionServices,
   scope: ChartScope,
   id: string,
   action: StatusAction,
   { note, expectedVersion }: StaffActionInput,
-): Promise<Appointment> {
-  const changed = await applyTransition(transaction, scope, id, {
+): Promise<StaffAppointment> {
+  return applyStaffAction(services, scope, id, {
     action,
     expectedVersion,
     getChanges: (current) =>
       getStatusChanges(action, current, note || null, scope.now.toISOString()),
   });
-  await notifyStaffAction(transaction, scope, action, changed);
-  return changed;
-}
-
-export async function changeAppointmentStatus(
-  { db, live }: ActionServices,
-  scope: ChartScope,
-  id: string,
-  action: StatusAction,
-  input: StaffActionInput,
-): Promise<StaffAppointment> {
-  const { appointment, message } = await db.transaction(async (transaction) => {
-    const changed = await applyStatusAction(transaction, scope, id, action, input);
-    const appended =
-      action === 'callIn' ? await appendYourTurnMessage(transaction, scope, input.note) : null;
-    return { appointment: changed, message: appended };
-  });
-  publishAppointmentChange(live, appointment);
-  if (message) publishMessage(live, scope, message);
-  return toStaffAppointment(db, scope, appointment);
 }

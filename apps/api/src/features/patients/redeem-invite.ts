@@ -15,6 +15,7 @@ import { charts, grants, invites } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
+import { lockAccount } from '../auth/accounts';
 import { isSamePerson } from './chart-identity';
 import { getChart } from './charts';
 import { choosePatientId } from './patient-grouping';
@@ -83,11 +84,7 @@ export async function redeemInvite(
 ): Promise<string> {
   const { accountId, now } = redemption;
   // Serializes an account's redemptions, so that two charts of one person cannot miss each other.
-  await transaction
-    .select({ id: accounts.id })
-    .from(accounts)
-    .where(eq(accounts.id, accountId))
-    .for('no key update');
+  await lockAccount(transaction, accountId);
 
   const { scope, inviteId, relationship } = await claimInvite(transaction, redemption);
   const { chartId, practiceId } = scope;
