@@ -7,7 +7,7 @@ import {
   MAX_BULK_INVITES,
   toWallTime,
 } from '@portal/domain';
-import { and, count, eq, gte, inArray, lt, min, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, lte, min, not, type SQL, sql } from 'drizzle-orm';
 import { isGrantActive } from '../../access/active-grant';
 import type { PracticeScope } from '../../access/scopes';
 import { recordPageReads } from '../../access/staff-access';
@@ -69,30 +69,40 @@ export function selectCandidates(
     .as('candidates');
 }
 
-type Candidates = ReturnType<typeof selectCandidates>;
-
-/** Returns at most MAX_BULK_INVITES charts, in the order of their next visit. */
-export function listCandidates(db: Database, candidates: Candidates, group: CandidateGroup) {
-  return db
-    .select(chartColumns)
+/** Returns each group's size and its first MAX_BULK_INVITES charts, in the order of their next visit. */
+export async function listCandidateGroups(
+  db: Database,
+  scope: PracticeScope,
+  filter: BulkInviteFilter,
+) {
+  const candidates = selectCandidates(db, scope, filter);
+  const { chartId, group, nextVisitAt } = candidates;
+  const ranked = db
+    .select({
+      chartId,
+      group,
+      groupSize: sql<number>`count(*) over (partition by ${group})::int`.as('group_size'),
+      rank: sql`row_number() over (partition by ${group} order by ${nextVisitAt}, ${chartId})`.as(
+        'rank',
+      ),
+    })
     .from(candidates)
-    .innerJoin(charts, eq(charts.id, candidates.chartId))
-    .where(eq(candidates.group, group))
-    .orderBy(candidates.nextVisitAt, charts.id)
-    .limit(MAX_BULK_INVITES);
-}
-
-export async function countCandidates(db: Database, candidates: Candidates) {
+    .as('ranked');
   const rows = await db
-    .select({ group: candidates.group, chartCount: count() })
-    .from(candidates)
-    .groupBy(candidates.group);
-  const getCount = (group: CandidateGroup) =>
-    rows.find((row) => row.group === group)?.chartCount ?? 0;
+    .select({ group: ranked.group, groupSize: ranked.groupSize, chart: chartColumns })
+    .from(ranked)
+    .innerJoin(charts, eq(charts.id, ranked.chartId))
+    .where(lte(ranked.rank, MAX_BULK_INVITES))
+    .orderBy(ranked.rank);
+
+  function getGroup(name: CandidateGroup) {
+    const members = rows.filter((row) => row.group === name);
+    return { size: members[0]?.groupSize ?? 0, charts: members.map(({ chart }) => chart) };
+  }
   return {
-    eligibleCount: getCount('eligible'),
-    invitedCount: getCount('invited'),
-    reviewCount: getCount('review'),
+    eligible: getGroup('eligible'),
+    invited: getGroup('invited'),
+    review: getGroup('review'),
   };
 }
 
@@ -101,8 +111,12 @@ export async function summarizeCandidates(
   scope: PracticeScope,
   filter: BulkInviteFilter,
 ): Promise<BulkInviteSummary> {
-  const candidates = selectCandidates(db, scope, filter);
-  const reviewPatients = await listCandidates(db, candidates, 'review');
-  await recordPageReads(db, scope, { items: reviewPatients, nextCursor: null }, ({ id }) => id);
-  return { ...(await countCandidates(db, candidates)), reviewPatients };
+  const { eligible, invited, review } = await listCandidateGroups(db, scope, filter);
+  await recordPageReads(db, scope, { items: review.charts, nextCursor: null }, ({ id }) => id);
+  return {
+    eligibleCount: eligible.size,
+    invitedCount: invited.size,
+    reviewCount: review.size,
+    reviewPatients: review.charts,
+  };
 }

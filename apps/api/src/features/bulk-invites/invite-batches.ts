@@ -10,7 +10,7 @@ import { auditEvents } from '../../db/schema/audit';
 import { invites } from '../../db/schema/patients';
 import { isAnyOf } from '../../db/statements';
 import { generateInvite, type InviteServices } from '../patients/issue-invite';
-import { countCandidates, listCandidates, selectCandidates } from './candidates';
+import { listCandidateGroups, selectCandidates } from './candidates';
 
 /** Makes a concurrent batch wait, so that it sees the codes of this one. */
 async function lockBatches(transaction: Database, { practiceId }: PracticeScope): Promise<void> {
@@ -27,11 +27,10 @@ export function issueInviteBatch(
   assertSubscribed(scope);
   return services.db.transaction(async (transaction) => {
     await lockBatches(transaction, scope);
-    const candidates = selectCandidates(transaction, scope, filter);
-    const eligibleCharts = await listCandidates(transaction, candidates, 'eligible');
-    if (eligibleCharts.length === 0) return { slips: [], remainingCount: 0 };
+    const { eligible } = await listCandidateGroups(transaction, scope, filter);
+    if (eligible.size === 0) return { slips: [], remainingCount: 0 };
 
-    const slips = eligibleCharts.map((chart) => {
+    const slips = eligible.charts.map((chart) => {
       const chartScope = narrowToChart(scope, chart.id);
       const relationship = getDefaultRelationship(
         { ...chart, timeZone: scope.timeZone },
@@ -44,10 +43,9 @@ export function issueInviteBatch(
     await transaction.insert(invites).values(slips.map(({ row }) => row));
     await transaction.insert(auditEvents).values(slips.map(({ auditRow }) => auditRow));
 
-    const { eligibleCount } = await countCandidates(transaction, candidates);
     return {
       slips: slips.map(({ chart, invite }) => ({ chart, invite })),
-      remainingCount: eligibleCount,
+      remainingCount: eligible.size - slips.length,
     };
   });
 }
