@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { createAccount, createStaffMember } from '../support/factories';
 import { test } from '../support/fixtures';
+import { listAllItems } from '../support/responses';
 
 async function listViewerNames(account, viewerKind) {
   const { items } = await account.get(`/record-views?patientId=${account.patientId}`);
@@ -13,6 +14,17 @@ test('a staff member who viewed the record is named', async ({ clinic, account }
   await member.get(`/staff/patients/${account.patientId}`);
 
   expect(await listViewerNames(account, 'staff')).toEqual(['Dana Whitfield']);
+});
+
+test('paging returns each view once, newest first', async ({ clinic, account }) => {
+  for (const name of ['Ben', 'Amara', 'Chloe']) {
+    const member = await createStaffMember(clinic, { name });
+    await member.get(`/staff/patients/${account.patientId}`);
+  }
+
+  const views = await listAllItems(account, `/record-views?patientId=${account.patientId}&limit=1`);
+
+  expect(views.flatMap((view) => view.viewerName ?? [])).toEqual(['Chloe', 'Amara', 'Ben']);
 });
 
 test('an adult sees another account named on their own record', async ({ clinic }) => {

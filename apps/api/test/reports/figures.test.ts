@@ -190,6 +190,27 @@ describe('messages', () => {
     });
   });
 
+  test.for([
+    { state: 'unanswered', action: 'read', expectedCount: 0 },
+    { state: 'answered', action: 'messages', expectedCount: 1 },
+    { state: 'marked as done', action: 'done', expectedCount: 1 },
+  ])(
+    'a message starts $expectedCount exchanges if the last one before the range is $state',
+    async ({ action, expectedCount }, { api, clinic, account, getSummary }) => {
+      await sendPatientMessage(account, 'Hello');
+      await clinic.staff.post(`/staff/threads/${account.threadId}/${action}`, {
+        id: 'reply',
+        body: 'Hi',
+      });
+      api.clock.advanceBy(DAY_MS);
+      await sendPatientMessage(await signInAgain(api, account), 'Are you open?');
+
+      const summary = await getSummary({ from: '2027-02-02', to: '2027-02-02' });
+
+      expect(summary.messages.unansweredCount).toBe(expectedCount);
+    },
+  );
+
   test('an automatic message is no answer', async ({ account, addVisit, getSummary }) => {
     await sendPatientMessage(account, 'Hello');
     await addVisit('checkin', 'call');

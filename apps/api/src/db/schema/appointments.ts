@@ -6,7 +6,6 @@ import {
   MAX_PREFERRED_WINDOWS,
   MAX_REASON_LENGTH,
   MAX_VISIT_MINUTES,
-  OPEN_REQUEST_STATUSES,
   type PreferredWindow,
   PREREG_STATUSES,
   type RequestedChange,
@@ -14,6 +13,7 @@ import {
 } from '@portal/domain';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   foreignKey,
   index,
@@ -47,6 +47,8 @@ export const appointments = pgTable(
     cancelCause: text({ enum: CANCEL_CAUSES }),
     cancelReason: text(),
     staffNote: text(),
+    /** The patient wants offers of earlier times. Changing it does not increment `version`. */
+    waitlisted: boolean().notNull().default(false),
     /** Hash of the request or booking form. Null for an imported visit. */
     requestHash: text(),
     idempotencyKey: text(),
@@ -67,9 +69,19 @@ export const appointments = pgTable(
     index('appointments_by_chart').on(table.chartId, table.sortAt, table.id),
     index('appointments_by_practice').on(table.practiceId, table.sortAt, table.id),
     index('appointments_by_provider').on(table.providerId, table.startsAt),
-    index('appointments_awaiting_answer')
-      .on(table.practiceId)
-      .where(isOneOf(table.status, OPEN_REQUEST_STATUSES)),
+    // Most of a practice's history is completed, so `appointments_by_practice` finds that status.
+    index('appointments_by_status')
+      .on(table.practiceId, table.status, table.sortAt, table.id)
+      .where(sql`${table.status} <> 'completed'`),
+    index('appointments_by_practice_provider').on(
+      table.practiceId,
+      table.providerId,
+      table.sortAt,
+      table.id,
+    ),
+    index('appointments_waitlisted')
+      .on(table.providerId, table.startsAt)
+      .where(sql`${table.waitlisted}`),
     uniqueIndex('appointments_idempotency_key')
       .on(table.chartId, table.idempotencyKey)
       .where(sql`${table.idempotencyKey} is not null`),

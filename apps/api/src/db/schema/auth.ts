@@ -53,6 +53,7 @@ export const sessions = pgTable(
     isBrowser: boolean().notNull().default(false),
     refreshedAt: instant(),
     createdAt: instant().notNull(),
+    /** Not indexed: an index would cost the refreshes more than it saves the hourly cleanup. */
     expiresAt: instant().notNull(),
   },
   (table) => [index('sessions_by_account').on(table.accountId)],

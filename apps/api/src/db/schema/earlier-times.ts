@@ -23,10 +23,6 @@ function createSlotColumns() {
   };
 }
 
-export const waitlistEntries = pgTable('waitlist_entries', {
-  appointmentId: createAppointmentReference().primaryKey(),
-});
-
 /** The trigger `appointments_record_freed_slot` inserts these rows. A slot may be rebooked since. */
 export const freedSlots = pgTable(
   'freed_slots',

@@ -54,6 +54,7 @@ export const reminders = pgTable(
   },
   (table) => [
     unique('reminders_unique').on(table.appointmentId, table.kind, table.sendAt),
+    index('reminders_by_age').on(table.sendAt),
     index('reminders_unsent')
       .on(table.sendAt)
       .where(sql`not ${table.sent}`),

@@ -48,7 +48,7 @@ export const charts = pgTable(
     index('charts_deceased')
       .on(table.id)
       .where(sql`${table.deceased}`),
-    index('charts_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    index('charts_search').using('gin', sql`hash_trigrams(practice_id, search_text)`),
     check('charts_first_name_length', hasLengthBetween(table.firstName, 1, MAX_NAME_LENGTH)),
     check('charts_last_name_length', hasLengthBetween(table.lastName, 1, MAX_NAME_LENGTH)),
   ],
@@ -84,6 +84,7 @@ export const invites = pgTable(
   (table) => [
     createChartForeignKey('invites_chart', table),
     index('invites_by_chart').on(table.chartId),
+    index('invites_by_expiry').on(table.expiresAt),
     check('invites_relationship', isOneOf(table.relationship, RELATIONSHIPS)),
   ],
 );
@@ -114,6 +115,10 @@ export const grants = pgTable(
     createChartForeignKey('grants_chart', table),
     index('grants_by_account').on(table.accountId),
     index('grants_by_chart').on(table.chartId),
+    // Holds every column that a count of a practice's active grants reads.
+    index('grants_by_practice')
+      .on(table.practiceId, table.accountId, table.chartId, table.endsAt)
+      .where(sql`${table.revokedAt} is null`),
     index('grants_by_end')
       .on(table.endsAt)
       .where(sql`${table.endsAt} is not null and ${table.revokedAt} is null`),

@@ -60,7 +60,7 @@ export const staffMembers = pgTable(
     version: integer().notNull().default(1),
   },
   (table) => [
-    index('staff_members_by_practice').on(table.practiceId),
+    index('staff_members_by_practice').on(table.practiceId, table.name, table.accountId),
     check('staff_members_role', isOneOf(table.role, STAFF_ROLES)),
   ],
 );

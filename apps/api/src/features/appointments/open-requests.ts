@@ -13,7 +13,6 @@ import { appointments } from '../../db/schema/appointments';
 import { bind } from '../../db/statements';
 import { readStaffAppointmentPage } from './staff-queries';
 
-/** The predicate of the index `appointments_awaiting_answer`. */
 export const isOpenRequest = isOneOf(appointments.status, OPEN_REQUEST_STATUSES);
 
 /** A request to cancel still holds the windows of an earlier request, which no longer apply. */

@@ -8,7 +8,7 @@ import {
   type StaffAppointment,
   type StaffAppointmentQuery,
 } from '@portal/domain';
-import { and, eq, gte, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
 import type { ChartScope, PracticeScope } from '../../access/scopes';
 import { recordPageReads } from '../../access/staff-access';
 import type { Database } from '../../db/database';
@@ -53,6 +53,13 @@ export async function readStaffAppointmentPage(
   { keyset, filter }: { keyset: Keyset; filter: SQL | undefined },
   query: PageQuery,
 ): Promise<Page<StaffAppointment>> {
+  // An order that no index provides would otherwise join every matching row before the sort.
+  const pageIds = db
+    .select({ id: appointments.id })
+    .from(appointments)
+    .where(and(eq(appointments.practiceId, scope.practiceId), filter, keyset.isAfterCursor))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit);
   const { items, nextCursor } = await keyset.readPage(query, (page) =>
     db
       .select({
@@ -66,9 +73,8 @@ export async function readStaffAppointmentPage(
       .innerJoin(providers, eq(providers.id, appointments.providerId))
       .innerJoin(practices, eq(practices.id, appointments.practiceId))
       .innerJoin(charts, eq(charts.id, appointments.chartId))
-      .where(and(eq(appointments.practiceId, scope.practiceId), filter, keyset.isAfterCursor))
+      .where(inArray(appointments.id, pageIds))
       .orderBy(...keyset.orderBy)
-      .limit(keyset.limit)
       .execute({ ...page, now: scope.now }),
   );
   const results = {

@@ -1,13 +1,33 @@
 import type { Page, PageQuery, RecordView } from '@portal/domain';
-import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, Subquery } from 'drizzle-orm';
 import { listOwnChartIds } from '../../access/own-record-access';
 import type { PatientScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
+import { defineKeyset } from '../../db/keyset';
 import { auditEvents } from '../../db/schema/audit';
 import { accounts } from '../../db/schema/auth';
+import { charts } from '../../db/schema/patients';
 import { practices, staffMembers } from '../../db/schema/practices';
 import { bind, defineStatement, isAnyOf } from '../../db/statements';
-import { newestFirst } from './search';
+
+/** `readPeriod` does not change the order, but lets `audit_events_by_chart` provide it. */
+const newestFirst = defineKeyset(
+  'desc',
+  [auditEvents.readPeriod, 'timestamptz'],
+  [auditEvents.occurredAt, 'timestamptz'],
+  [auditEvents.id, 'bigint'],
+);
+
+/** Replaces `auditEvents` with the newest periods of the current chart, enough to fill a page. */
+const reads = new Subquery(
+  sql`
+    select * from ${auditEvents}
+    where ${auditEvents.chartId} = ${charts.id} and ${auditEvents.readPeriod} is not null
+      and ${auditEvents.actorId} <> ${bind('accountId')} and ${newestFirst.isAfterCursor}
+    order by ${auditEvents.readPeriod} desc fetch first (${newestFirst.limit}) rows with ties`,
+  getTableColumns(auditEvents),
+  'audit_events',
+);
 
 const selectRecordViews = defineStatement((db) =>
   db
@@ -21,21 +41,15 @@ const selectRecordViews = defineStatement((db) =>
       viewerName: sql<string | null>`coalesce(${staffMembers.name}, ${accounts.email})`,
       position: newestFirst.position,
     })
-    .from(auditEvents)
-    .innerJoin(practices, eq(practices.id, auditEvents.practiceId))
+    .from(charts)
+    .innerJoin(practices, eq(practices.id, charts.practiceId))
+    .crossJoinLateral(reads)
     .leftJoin(staffMembers, eq(staffMembers.accountId, auditEvents.actorId))
     .leftJoin(
       accounts,
-      and(eq(accounts.id, auditEvents.actorId), isAnyOf(auditEvents.chartId, bind('ownChartIds'))),
+      and(eq(accounts.id, auditEvents.actorId), isAnyOf(charts.id, bind('ownChartIds'))),
     )
-    .where(
-      and(
-        isAnyOf(auditEvents.chartId, bind('chartIds')),
-        isNotNull(auditEvents.readPeriod),
-        ne(auditEvents.actorId, bind('accountId')),
-        newestFirst.isAfterCursor,
-      ),
-    )
+    .where(isAnyOf(charts.id, bind('chartIds')))
     .orderBy(...newestFirst.orderBy)
     .limit(newestFirst.limit)
     .prepare('select_record_views'),

@@ -20,7 +20,7 @@ import { practiceKeys, staffMembers } from '../../db/schema/practices';
 import { InvalidInputError } from '../../http/api-error';
 import { chartColumns } from '../patients/charts';
 
-export const newestFirst = defineKeyset(
+const newestFirst = defineKeyset(
   'desc',
   [auditEvents.occurredAt, 'timestamptz'],
   [auditEvents.id, 'bigint'],

@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
-import { earlierOffers, waitlistEntries } from '../../db/schema/earlier-times';
+import { earlierOffers } from '../../db/schema/earlier-times';
 import { getOnlyRow } from '../../db/statements';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
@@ -13,6 +13,7 @@ import { applyTransition, publishAppointmentChange } from '../appointments/trans
 import { rebuildReminders } from '../notifications/reminders';
 import { isOfferOfSlot, isOfferOpen, isOfferUnanswered } from './conditions';
 import { closeOffers } from './slot-offers';
+import { setWaitlisted } from './waitlist';
 
 type Offer = typeof earlierOffers.$inferSelect;
 
@@ -76,7 +77,7 @@ export async function acceptOffer(
       .set({ state: 'accepted' })
       .where(eq(earlierOffers.id, id));
     await closeOffers(transaction, isOfferOfSlot(offer));
-    await transaction.delete(waitlistEntries).where(eq(waitlistEntries.appointmentId, moved.id));
+    await setWaitlisted(transaction, moved.id, false);
     return moved;
   });
   publishAppointmentChange(live, appointment);

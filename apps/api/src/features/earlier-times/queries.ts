@@ -4,7 +4,7 @@ import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { selectJson } from '../../db/json';
 import { appointments } from '../../db/schema/appointments';
-import { earlierOffers, waitlistEntries } from '../../db/schema/earlier-times';
+import { earlierOffers } from '../../db/schema/earlier-times';
 import { practices } from '../../db/schema/practices';
 import { providers } from '../../db/schema/providers';
 import { bind, defineStatement, getOnlyRow, isAnyOf } from '../../db/statements';
@@ -41,11 +41,11 @@ export const unansweredOffers = sql`(
 const selectEarlierTimes = defineStatement((db) =>
   db
     .select({
-      isWaiting: sql<boolean>`count(*) > 0`,
+      isWaiting: appointments.waitlisted,
       chartOffers: sql<EarlierOffer[]>`coalesce(${unansweredOffers}, '[]')`,
     })
-    .from(waitlistEntries)
-    .where(eq(waitlistEntries.appointmentId, bind('appointmentId')))
+    .from(appointments)
+    .where(eq(appointments.id, bind('appointmentId')))
     .prepare('select_earlier_times'),
 );
 

@@ -9,7 +9,7 @@ import type { PracticeScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { defineKeyset } from '../../db/keyset';
 import { appointments } from '../../db/schema/appointments';
-import { earlierOffers, freedSlots, waitlistEntries } from '../../db/schema/earlier-times';
+import { earlierOffers, freedSlots } from '../../db/schema/earlier-times';
 import { charts } from '../../db/schema/patients';
 import { providers } from '../../db/schema/providers';
 import { isOfferedVisit, isOfferOfSlot, isOfferOpen, isSlotVacant } from './conditions';
@@ -22,28 +22,34 @@ const earliestFirst = defineKeyset(
 
 const canVisitUseSlot = and(
   eq(appointments.providerId, freedSlots.providerId),
+  sql`${appointments.waitlisted}`,
   eq(appointments.status, 'confirmed'),
   gt(appointments.startsAt, freedSlots.startsAt),
   lte(appointments.durationMinutes, freedSlots.durationMinutes),
   ne(appointments.id, freedSlots.sourceAppointmentId),
 );
 
-/** A subquery with one row for each offerable slot and each waitlisted visit that could take it. */
-function selectCandidates(db: Database, { practiceId, now }: PracticeScope) {
+/** A condition on `freedSlots` and their `providers`. */
+function isSlotOfferable({ practiceId, now }: PracticeScope) {
+  return and(
+    eq(freedSlots.practiceId, practiceId),
+    gte(freedSlots.startsAt, getEarliestOfferableStart(now)),
+    eq(providers.active, true),
+  );
+}
+
+/** A lateral subquery of the waitlisted visits that could take the current row of `freedSlots`. */
+function selectCandidates(db: Database, now: Date) {
   return db
     .select({
-      slotId: sql<string>`${freedSlots.id}`.as('slot_id'),
-      appointmentId: waitlistEntries.appointmentId,
+      appointmentId: appointments.id,
       chartId: appointments.chartId,
       // Equal to `startsAt` for a confirmed visit, and not nullable.
       visitStartsAt: appointments.sortAt,
       offerExpiresAt: sql`case when ${isOfferOpen(now)} and ${isOfferedVisit}
         then ${earlierOffers.expiresAt} end`.as('offer_expires_at'),
     })
-    .from(freedSlots)
-    .innerJoin(providers, eq(providers.id, freedSlots.providerId))
-    .innerJoin(appointments, canVisitUseSlot)
-    .innerJoin(waitlistEntries, eq(waitlistEntries.appointmentId, appointments.id))
+    .from(appointments)
     .innerJoin(charts, eq(charts.id, appointments.chartId))
     .leftJoin(
       earlierOffers,
@@ -51,9 +57,7 @@ function selectCandidates(db: Database, { practiceId, now }: PracticeScope) {
     )
     .where(
       and(
-        eq(freedSlots.practiceId, practiceId),
-        gte(freedSlots.startsAt, getEarliestOfferableStart(now)),
-        eq(providers.active, true),
+        canVisitUseSlot,
         not(charts.deceased),
         sql`${earlierOffers.state} is distinct from 'declined'`,
         isSlotVacant(freedSlots),
@@ -63,7 +67,7 @@ function selectCandidates(db: Database, { practiceId, now }: PracticeScope) {
 }
 
 export function listSlotCandidates(db: Database, scope: PracticeScope, slotId: string) {
-  const candidates = selectCandidates(db, scope);
+  const candidates = selectCandidates(db, scope.now);
   return db
     .select({
       appointmentId: candidates.appointmentId,
@@ -71,8 +75,10 @@ export function listSlotCandidates(db: Database, scope: PracticeScope, slotId: s
       visitStartsAt: candidates.visitStartsAt,
       hasOpenOffer: sql<boolean>`${candidates.offerExpiresAt} is not null`,
     })
-    .from(candidates)
-    .where(eq(candidates.slotId, slotId));
+    .from(freedSlots)
+    .innerJoin(providers, eq(providers.id, freedSlots.providerId))
+    .crossJoinLateral(candidates)
+    .where(and(eq(freedSlots.id, slotId), isSlotOfferable(scope)));
 }
 
 export function listFreedSlots(
@@ -80,7 +86,18 @@ export function listFreedSlots(
   scope: PracticeScope,
   query: PageQuery,
 ): Promise<Page<FreedSlot>> {
-  const candidates = selectCandidates(db, scope);
+  const candidates = selectCandidates(db, scope.now);
+  // Aggregating slot by slot lets the scan stop at the end of the page.
+  const waitlist = db
+    .select({
+      waitingCount: count().as('waiting_count'),
+      offerExpiresAt: sql`max(${candidates.offerExpiresAt})`
+        .mapWith(earlierOffers.expiresAt)
+        .as('last_expires_at'),
+    })
+    .from(candidates)
+    .having(gt(count(), 0))
+    .as('waitlist');
   return earliestFirst.readPage(query, (page) =>
     db
       .select({
@@ -88,15 +105,14 @@ export function listFreedSlots(
         providerName: providers.name,
         startsAt: freedSlots.startsAt,
         durationMinutes: freedSlots.durationMinutes,
-        waitingCount: count(),
-        offerExpiresAt: sql`max(${candidates.offerExpiresAt})`.mapWith(earlierOffers.expiresAt),
+        waitingCount: waitlist.waitingCount,
+        offerExpiresAt: waitlist.offerExpiresAt,
         position: earliestFirst.position,
       })
       .from(freedSlots)
-      .innerJoin(candidates, eq(candidates.slotId, freedSlots.id))
       .innerJoin(providers, eq(providers.id, freedSlots.providerId))
-      .where(earliestFirst.isAfterCursor)
-      .groupBy(freedSlots.id, providers.name)
+      .crossJoinLateral(waitlist)
+      .where(and(isSlotOfferable(scope), earliestFirst.isAfterCursor))
       .orderBy(...earliestFirst.orderBy)
       .limit(earliestFirst.limit)
       .execute(page),

@@ -3,13 +3,26 @@ import { and, eq } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
-import { earlierOffers, waitlistEntries } from '../../db/schema/earlier-times';
+import { appointments } from '../../db/schema/appointments';
+import { earlierOffers } from '../../db/schema/earlier-times';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
+import { lockProvider } from '../appointments/provider-slots';
 import { getAppointment } from '../appointments/queries';
 import { publishAppointmentChange } from '../appointments/transition';
 import { isOfferUnanswered } from './conditions';
 import { getEarlierTimes } from './queries';
+
+export async function setWaitlisted(
+  transaction: Database,
+  appointmentId: string,
+  waitlisted: boolean,
+): Promise<void> {
+  await transaction
+    .update(appointments)
+    .set({ waitlisted })
+    .where(eq(appointments.id, appointmentId));
+}
 
 async function joinWaitlist(transaction: Database, scope: ChartScope, visit: Appointment) {
   const verdict = evaluateAction('acceptOffer', visit, scope.now);
@@ -19,20 +32,23 @@ async function joinWaitlist(transaction: Database, scope: ChartScope, visit: App
       'isWaiting requires a confirmed future visit at a subscribed practice.',
     );
   }
-  await transaction
-    .insert(waitlistEntries)
-    .values({ appointmentId: visit.id })
-    .onConflictDoNothing();
+  await setWaitlisted(transaction, visit.id, true);
   await recordChange(transaction, scope, 'appointment.joinWaitlist', visit.id);
 }
 
-async function leaveWaitlist(transaction: Database, scope: ChartScope, { id }: Appointment) {
+async function leaveWaitlist(
+  transaction: Database,
+  scope: ChartScope,
+  { id, providerId }: Appointment,
+) {
+  // Other changes to both a visit and its offers hold this lock too, so they cannot deadlock.
+  await lockProvider(transaction, scope, providerId);
   const { chartId, appointmentId } = earlierOffers;
   await transaction
     .update(earlierOffers)
     .set({ state: 'dismissed' })
     .where(and(eq(chartId, scope.chartId), eq(appointmentId, id), isOfferUnanswered));
-  await transaction.delete(waitlistEntries).where(eq(waitlistEntries.appointmentId, id));
+  await setWaitlisted(transaction, id, false);
   await recordChange(transaction, scope, 'appointment.leaveWaitlist', id);
 }
 

@@ -120,7 +120,8 @@ export async function getInboxSummary(db: Database, scope: PracticeScope): Promi
     await db
       .select({
         openCount: count(),
-        emergencyCount: sql<number>`count(*) filter (where ${threads.possibleEmergency})::int`,
+        // Unlike `possibleEmergency`, from which it derives, this column is in `threads_open`.
+        emergencyCount: sql<number>`count(*) filter (where ${threads.inboxPriority} = 0)::int`,
       })
       .from(threads)
       .where(and(eq(threads.practiceId, scope.practiceId), isThreadOpen)),

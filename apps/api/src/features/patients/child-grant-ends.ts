@@ -16,7 +16,9 @@ export async function updateChildGrantEnds(
 ): Promise<void> {
   const isAffected = and(
     eq(charts.id, grants.chartId),
-    'chartId' in scope ? eq(charts.id, scope.chartId) : eq(charts.practiceId, scope.practiceId),
+    'chartId' in scope
+      ? eq(grants.chartId, scope.chartId)
+      : eq(grants.practiceId, scope.practiceId),
     eq(grants.relationship, 'child'),
     isGrantActive(scope.now),
   );

@@ -3,9 +3,8 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { PracticeScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
-import { auditEvents } from '../../db/schema/audit';
+import { auditEvents, REQUEST_ACTIONS } from '../../db/schema/audit';
 import { messages, threads } from '../../db/schema/messages';
-import { grants } from '../../db/schema/patients';
 import { aggregateByBucket, type Timeline } from './buckets';
 
 export const EMPTY_ANSWER_TIMES: AnswerTimes = {
@@ -17,11 +16,6 @@ export const EMPTY_ANSWER_TIMES: AnswerTimes = {
   oldestUnansweredMinutes: null,
 };
 
-const REQUEST_ACTIONS: AuditAction[] = [
-  'appointment.request',
-  'appointment.reschedule',
-  'appointment.cancel',
-];
 const ANSWER_ACTIONS: AuditAction[] = [
   'appointment.confirm',
   'appointment.decline',
@@ -54,10 +48,6 @@ function buildAggregates(now: Date): SQL {
       filter (where not is_closed) as "oldestUnansweredMinutes"`;
 }
 
-/**
- * Staff reads make up most of a practice's trail, so requests are read per patient account, from
- * `audit_events_by_actor`. OFFSET 0 keeps the planner from flattening that into a full scan.
- */
 export function measureRequests(db: Database, scope: PracticeScope, timeline: Timeline) {
   // Canceling a request that never got a time takes effect at once, and asks for no answer.
   const isImmediateCancellation = sql`(request.action = 'appointment.cancel' and (
@@ -67,38 +57,52 @@ export function measureRequests(db: Database, scope: PracticeScope, timeline: Ti
       select request.occurred_at,
         case when closing.action in ${ANSWER_ACTIONS} then closing.occurred_at end as answered_at,
         closing.action is not null as is_closed
-      from (select distinct account_id from ${grants} where practice_id = ${scope.practiceId}) as holder
-      cross join lateral (
-        select * from ${auditEvents}
-        where actor_id = holder.account_id and practice_id is not null
-          and occurred_at >= ${timeline.start} and occurred_at < ${timeline.end}
-          and action in ${REQUEST_ACTIONS}
-        offset 0) as request
+      from ${auditEvents} as request
       left join lateral (
         select action, occurred_at from ${auditEvents}
         where chart_id = request.chart_id and read_period is null
           and subject_id = request.subject_id and id > request.id and action in ${CLOSING_ACTIONS}
         order by id limit 1) as closing on true
-      where request.practice_id = ${scope.practiceId} and not ${isImmediateCancellation}`,
+      where request.practice_id = ${scope.practiceId} and request.actor_kind = 'patient'
+        and request.action in ${REQUEST_ACTIONS} and not ${isImmediateCancellation}`,
     aggregates: buildAggregates(scope.now),
   });
+}
+
+/**
+ * The questions, replies and "done" marks from `start` on. Of a thread's earlier history it keeps
+ * only a last question that was still open, so that its exchange is not counted as a new one.
+ */
+function selectThreadEvents(practiceId: string, start: string): SQL {
+  const isText = sql`thread_id = thread.id and kind = 'text' and retracted_at is null`;
+  return sql`
+    select message.thread_id, message.sent_at as occurred_at, message.sequence,
+      case message.sender when 'patient' then 'question' else 'reply' end as kind
+    from ${threads} as thread
+    left join lateral (
+      select sequence, sender = 'patient' and not exists (
+        select from ${auditEvents}
+        where chart_id = thread.chart_id and read_period is null and action = 'thread.markDone'
+          and occurred_at >= sent_at and occurred_at < ${start}) as is_open
+      from ${messages} where ${isText} and sent_at < ${start}
+      order by sequence desc limit 1) as previous on true
+    cross join lateral (
+      select * from ${messages}
+      where ${isText} and sequence >= coalesce(previous.sequence, 0)
+        and (sent_at >= ${start} or previous.is_open)
+      offset 0) as message
+    where thread.practice_id = ${practiceId} and thread.sort_at >= ${start}
+    union all
+    select subject_id, occurred_at, null, 'done' from ${auditEvents}
+    where practice_id = ${practiceId} and category = 'thread' and action = 'thread.markDone'
+      and occurred_at >= ${start}`;
 }
 
 /** An exchange is a run of patient messages, up to the reply or "done" mark that closes it. */
 export function measureMessages(db: Database, scope: PracticeScope, timeline: Timeline) {
   return aggregateByBucket<AnswerTimes>(db, timeline, {
     facts: sql`
-      with event as (
-        select message.thread_id, message.sent_at as occurred_at, message.sequence,
-          case message.sender when 'patient' then 'question' else 'reply' end as kind
-        from ${threads} as thread
-        join ${messages} as message on message.thread_id = thread.id
-        where thread.practice_id = ${scope.practiceId} and thread.sort_at >= ${timeline.start}
-          and message.kind = 'text' and message.retracted_at is null
-        union all
-        select subject_id, occurred_at, null, 'done' from ${auditEvents}
-        where practice_id = ${scope.practiceId} and category = 'thread'
-          and action = 'thread.markDone'),
+      with event as (${selectThreadEvents(scope.practiceId, timeline.start)}),
       numbered as (
         select *, count(*) filter (where kind <> 'question') over (
           partition by thread_id order by occurred_at, sequence nulls last

@@ -1,4 +1,4 @@
-import { and, countDistinct, eq, not, sql } from 'drizzle-orm';
+import { and, count, eq, not, sql } from 'drizzle-orm';
 import { isGrantActive } from '../../access/active-grant';
 import type { PracticeScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
@@ -7,33 +7,26 @@ import { charts, grants } from '../../db/schema/patients';
 import { getOnlyRow } from '../../db/statements';
 import { aggregateByBucket, type Timeline } from './buckets';
 
-/**
- * Includes ended grants, so that a revocation does not change past figures. OFFSET 0 keeps one
- * lookup in `audit_events_by_chart` per grant, which skips the reads of staff.
- */
+/** Ignores grants, so that a revocation does not change past figures. */
 export function countActivePatients(db: Database, scope: PracticeScope, timeline: Timeline) {
   return aggregateByBucket<{ patientCount: number }>(db, timeline, {
     facts: sql`
-      select holder.chart_id, chart_read.read_period as occurred_at
-      from ${grants} as holder
-      cross join lateral (
-        select read_period from ${auditEvents}
-        where chart_id = holder.chart_id and actor_id = holder.account_id
-          and read_period >= ${timeline.start} and read_period < ${timeline.end}
-        offset 0) as chart_read
-      where holder.practice_id = ${scope.practiceId}`,
+      select chart_id, occurred_at from ${auditEvents}
+      where practice_id = ${scope.practiceId} and actor_kind = 'patient' and action = 'chart.read'`,
     aggregates: sql`count(distinct chart_id) as "patientCount"`,
   });
 }
 
 export async function countEnrollment(db: Database, { practiceId, now }: PracticeScope) {
+  const enrolled = db
+    .selectDistinct({ chartId: grants.chartId })
+    .from(grants)
+    .where(and(eq(grants.practiceId, practiceId), isGrantActive(now)))
+    .as('enrolled');
   const rows = await db
-    .select({
-      enrolledCount: countDistinct(grants.chartId),
-      patientCount: countDistinct(charts.id),
-    })
+    .select({ enrolledCount: count(enrolled.chartId), patientCount: count() })
     .from(charts)
-    .leftJoin(grants, and(eq(grants.chartId, charts.id), isGrantActive(now)))
+    .leftJoin(enrolled, eq(enrolled.chartId, charts.id))
     .where(and(eq(charts.practiceId, practiceId), not(charts.deceased)));
   return getOnlyRow(rows);
 }
