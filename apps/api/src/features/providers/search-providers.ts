@@ -44,11 +44,16 @@ const specialtyKey = sql`(select ${foldText(bind('specialty'))})`;
 
 /** A second statement costs about as much as scanning this many rows. */
 const MIN_SCANNED_ROWS = 500;
+/** The index intersects with the specialty, and a large one has about this share of all providers. */
+const SPECIALTY_SHARE = 0.1;
 
 /** Balances the scan's cost against that of the index for a word that the scan barely misses. */
-const maxScannedRows = sql`(
-  select ${MIN_SCANNED_ROWS} + 2 * sqrt(greatest(reltuples, 0) * ${bind('limit')})
-  from pg_class where oid = 'providers'::regclass)`;
+function selectMaxScannedRows({ hasSpecialty }: Filters): SQL {
+  const providerCount = sql`greatest(reltuples, 0) * ${hasSpecialty ? SPECIALTY_SHARE : 1}`;
+  return sql`(
+    select ${MIN_SCANNED_ROWS} + 2 * sqrt(${providerCount} * ${bind('limit')})
+    from pg_class where oid = 'providers'::regclass)`;
+}
 
 /** Unlike LIMIT ALL, this makes the planner optimize for the first rows instead of sorting all. */
 const noLimit = sql`(select null::bigint)`;
@@ -79,7 +84,7 @@ function selectCandidates(variant: SearchVariant) {
   return sql`
     select * from ${providers} where ${and(condition, byName.isAfterCursor)}
     order by ${nameOrder}
-    limit ${strategy === 'boundedScan' ? maxScannedRows : noLimit}`;
+    limit ${strategy === 'boundedScan' ? selectMaxScannedRows(variant) : noLimit}`;
 }
 
 const PARAMETER_TYPES = {
@@ -117,7 +122,7 @@ const selectFirstUnscanned = defineBatchedQueryVariants(
     selectJson(
       { id: providers.id },
       sql`from ${providers} where ${and(buildScanCondition(filters), byName.isAfterCursor)}
-        order by ${nameOrder} offset ${maxScannedRows} limit 1`,
+        order by ${nameOrder} offset ${selectMaxScannedRows(filters)} limit 1`,
     ),
 );
 
