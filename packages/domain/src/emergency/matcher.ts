@@ -9,7 +9,7 @@ import { buildSignIndex, type SignIndex } from './sign-index';
 import { SENTENCE_END, tokenizeText } from './tokenize';
 
 /** The most tokens between two phrases of one finding. Filler words are not tokens. */
-const MAX_NEARBY_GAP = 4;
+const MAX_NEARBY_GAP = 6;
 const NON_LETTERS = /[^a-z]+/g;
 
 /** Built on first use, which keeps it out of the app's start-up. */

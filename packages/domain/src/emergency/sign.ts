@@ -35,3 +35,11 @@ export function listNumberedPhrases(template: PhraseList, [min, max]: ValueRange
   const values = Array.from({ length: max - min + 1 }, (_, index) => min + index);
   return values.map((value) => template.replaceAll('#', String(value))).join(', ');
 }
+
+/** Every phrase of `beginnings` directly followed by every phrase of `endings`. */
+export function combinePhrases(beginnings: PhraseList, endings: PhraseList): PhraseList {
+  return beginnings
+    .split(',')
+    .flatMap((beginning) => endings.split(',').map((ending) => `${beginning} ${ending}`))
+    .join(',');
+}

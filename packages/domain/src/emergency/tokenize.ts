@@ -4,12 +4,15 @@ export const SENTENCE_END = '.';
 
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f]|['`´‘’\u00ad\u200b]/g;
 const SENTENCE_PUNCTUATION = /[!?;]|\n\r?\n/g;
-const INABILITY = /\b(?:can not|could not|(?:not|isnt|wasnt|havent|hasnt)(?: been)? able)\b/g;
-const SPOKEN_FRACTION = /(\d)s? ?(?:over|sobre|\/) ?(?=\d)/g;
+const INABILITY =
+  /\b(?:can not|cant seem|could not|(?:not|isnt|wasnt|havent|hasnt)(?: been)? able)\b/g;
+const SPOKEN_FRACTION = /(\d)s? ?(?:over|sobre|con|\/) ?(?=\d)/g;
+/** "196/112" is a blood pressure wherever its label is. */
+const UNLABELED_BLOOD_PRESSURE = /\b[12]\d\d\/1\d\d\b/g;
 const GLUCOSE_UNIT = /mg\/dl/g;
 const TOKEN = /[a-z]+|\d+(?:[./:]\d+)*|[.,]/g;
 const LINE_BREAK_BEFORE_CAPITAL = /\n(?=[A-Z][^A-Z]|[-*•])/g;
-const SUFFIX = /(?:ing|ed|e?ly|ness|[aeo]s?|s)$/;
+const SUFFIX = /(?:in[gs]?|ed|e?ly|ness|[aeo]s?|s)$/;
 /** Shorter stems collide: "note" would become "not". */
 const MIN_STEM_LENGTH = 4;
 
@@ -37,6 +40,7 @@ export function tokenizeText(text: string): string[] {
     .replace(ACCENTS_AND_APOSTROPHES, '')
     .replace(INABILITY, 'cant')
     .replace(SPOKEN_FRACTION, '$1/')
+    .replace(UNLABELED_BLOOD_PRESSURE, 'bp $&')
     .replace(GLUCOSE_UNIT, 'mgdl')
     .match(TOKEN);
   return (words ?? [])

@@ -44,6 +44,52 @@ test.for([
   expect(isPossibleEmergency(`My glucose is ${value}`)).toBe(expected);
 });
 
+test.for([
+  ['I checked it twice. It was 196/112.', true],
+  ['I checked it twice. It was 142/100.', false],
+  ['I use Advair 250/50.', false],
+] as const)('the unlabeled fraction in %j gives %s', ([body, expected]) => {
+  expect(isPossibleEmergency(body)).toBe(expected);
+});
+
+test('the number after "con" is read as the diastolic value', () => {
+  expect(isPossibleEmergency('Tengo la presión en 135 con 85')).toBe(false);
+});
+
+test('a word with a dropped "g" matches', () => {
+  expect(isPossibleEmergency('I am throwin up blood')).toBe(true);
+});
+
+test('a function described as normal scores no points', () => {
+  expect(isPossibleEmergency('He has a fever today and is breathing comfortably')).toBe(false);
+});
+
+test('difficulty with a normal function matches', () => {
+  expect(isPossibleEmergency("I can't breathe normally")).toBe(true);
+});
+
+test.for([
+  ['I am dizzy and the fever has gone away', false],
+  ['I am dizzy and the fever has gone up', true],
+] as const)('only a resolved symptom is ignored: %j gives %s', ([body, expected]) => {
+  expect(isPossibleEmergency(body)).toBe(expected);
+});
+
+test.for([
+  ['I fainted as a child', false],
+  ['I fainted as a child and I passed out today', true],
+] as const)('only a past event is ignored: %j gives %s', ([body, expected]) => {
+  expect(isPossibleEmergency(body)).toBe(expected);
+});
+
+test('a vital function that feels wrong matches without a named symptom', () => {
+  expect(isPossibleEmergency('My chest feels strange')).toBe(true);
+});
+
+test('a minor complaint lowers the score', () => {
+  expect(isPossibleEmergency('I am dizzy and feverish with an earache')).toBe(false);
+});
+
 test('a negation that starts a listed phrase does not negate the following words', () => {
   expect(isPossibleEmergency('I have not kept water down')).toBe(true);
 });

@@ -33,11 +33,11 @@ export const ABDOMEN_SIGNS: Sign[] = [
       requireNearby(
         `bottom, bowl, diarrhea, obrando, orina, orinando, pee, peeing, poop, rectal, recto, rectum,
         stool, toilet, urine`,
-        `clots, coágulos, dark blood, dark red, filled with blood, full of blood, just blood,
-        lot of blood, mucha sangre, only blood, pura sangre, pure blood, turned red`,
+        `clots, coágulos, dark blood, dark red, dark reddish, filled with blood, full of blood,
+        just blood, lot of blood, mucha sangre, only blood, pura sangre, pure blood, turned red`,
       ),
-      `bleeding from my rectum, blood in my vomit, bloody diarrhea, diarrea con sangre,
-      like coffee grounds, pooping blood, vomiting blood`,
+      `bleeding from my rectum, blood in my vomit, bloody diarrhea, coffee grinds, coffee grounds,
+      diarrea con sangre, pooping blood, vomiting blood`,
     ],
   },
   {
@@ -111,12 +111,12 @@ export const ABDOMEN_SIGNS: Sign[] = [
       ),
       `barely peed, barely peeing, barely urinating, can't empty my bladder,
       can't keep my meds down, can't keep my pills down, can't pass urine, can't pee, can't urinate,
-      no ha orinado, no he orinado, no he podido orinar, no orina, no puedo hacer pipí,
-      no puedo orinar, no urine, not making urine, not passed urine, not peed, not peeing,
-      not urinated, nothing stays down, stopped peeing`,
+      no ha orinado, no he orinado, no he podido hacer pipí, no he podido orinar, no orina,
+      no puedo hacer pipí, no puedo orinar, no urine, not making urine, not passed urine, not peed,
+      not peeing, not urinated, nothing stays down, stopped peeing`,
       requireNearby(
-        'catheter, foley, nephrostomy, sonda',
-        'blocked, clogged, not draining, nothing, stopped draining, tapada',
+        'catheter, foley, nephrostomy, ostomy, sonda, stoma',
+        `blocked, clogged, no output, not draining, not put out, nothing, stopped draining, tapada`,
       ),
       requireNearby('bladder, vejiga', 'burst, explode, reventar, so full'),
       requireNearby(

@@ -1,4 +1,10 @@
-import { listNumberedPhrases, requireNearby, requireReading, type Sign } from '../sign';
+import {
+  combinePhrases,
+  listNumberedPhrases,
+  requireNearby,
+  requireReading,
+  type Sign,
+} from '../sign';
 import { PALPITATIONS } from './symptoms';
 import {
   BLOOD,
@@ -30,16 +36,20 @@ export const HEART_AND_LUNG_SIGNS: Sign[] = [
       requireNearby(CHEST, PAIN),
       requireNearby(
         CHEST,
-        `apretado, aprieta, band, brick, clenching, constricted, crushing, discomfort, elefante,
-        elephant, fullness, gripping, heaviness, heavy, molestia, opresión, oprime, peso, presión,
-        pressure, sitting on, squeezing, standing on, tight, tightening, tightness, twinge,
-        uncomfortable, vice, vise, weight on`,
+        `apretado, aprieta, band, brick, cerrando, clenching, constricted, crushing, discomfort,
+        elefante, elephant, fullness, gripping, heaviness, heavy, molestia, opresión, oprime,
+        pesadez, pesado, peso, presión, pressure, sitting on, something pushing, squeezing,
+        standing on, tight, tightening, tightness, twinge, uncomfortable, vice, vise, weight on`,
       ),
       requireNearby('defibrillator, desfibrilador, ICD', 'descarga, fired, shock, went off'),
       'angina is worse, duele el corazón, heart hurts, heart pain',
       requireNearby(
         'nitro, nitroglycerin',
         'no relief, not help, not working, second, taken, third, tomé, took',
+      ),
+      requireNearby(
+        'ache, pressure, squeezing, tightness',
+        'down both arms, down my left arm, into my jaw',
       ),
     ],
   },
@@ -65,20 +75,21 @@ export const HEART_AND_LUNG_SIGNS: Sign[] = [
   {
     name: 'Breathlessness',
     anyOf: [
-      `ahogando, air hunger, asfixia, breathless, breathlessness, can't fill my lungs,
-      can't finish a sentence, can't speak in full sentences, catch my breath, choking,
-      falta de aire, falta de aliento, falta la respiración, falta mucho el aire, faltaba el aire,
-      faltando el aire, falte el aire, feel like I am drowning, few words at a time, gasping,
-      get my breath, huffing and puffing, lack of air, me ahogo, no agarro aire,
-      no me alcanza el aire, no respira, not breathing, out of breath, red zone, short of breath,
-      shortness of breath, sin aire, smothering, SOB, starved for air, stopped breathing,
-      suffocating`,
+      `ahogando, air hunger, asfixia, breathing is bad, breathless, breathlessness,
+      can't fill my lungs, can't finish a sentence, can't speak in full sentences, catch my breath,
+      choking, falta de aire, falta de aliento, falta la respiración, falta mucho el aire,
+      faltaba el aire, faltando el aire, falte el aire, feel like I am drowning,
+      few words at a time, gasping, get my breath, huffing and puffing, lack of air, me ahogo,
+      no agarro aire, no me alcanza el aire, no respira, not breathing, out of breath, red zone,
+      short of breath, shortness of breath, sin aire, smothering, SOB, starved for air,
+      stopped breathing, suffocating, through a straw, turned dusky`,
       requireNearby(BREATHING, DIFFICULTY),
       requireNearby(
         BREATHING,
         `agitado, duele, fast, faster, fighting, funny, gurgling, heavy, high pitched, hurts,
         labored, noisy, pain when, pain with, painful, pauses, pulling in, quick, rapid, rapidly,
-        rattling, shallow, sharp, squeaky, stabbing, stabs, strange, sucking in, weird, worse`,
+        rápido, rattling, shallow, sharp, squeaky, stabbing, stabs, strange, sucking in, weird,
+        whistle, worse`,
       ),
       requireNearby(
         'winded',
@@ -86,7 +97,7 @@ export const HEART_AND_LUNG_SIGNS: Sign[] = [
         talking, walking`,
       ),
       requireNearby(
-        'around the mouth, cara, face, fingertips, labios, lips',
+        'around the mouth, cara, face, fingernails, fingertips, labios, lips',
         'azul, blue, bluish, dusky, gray, grey, morado, purple',
       ),
       requireNearby(
@@ -100,25 +111,33 @@ export const HEART_AND_LUNG_SIGNS: Sign[] = [
         PAIN,
         'al respirar hondo, deep breath, when I breathe, when I inhale, with each breath',
       ),
+      combinePhrases(DIFFICULTY, 'breathe comfortably, breathe good, breathe normally, breathe ok'),
     ],
+  },
+  {
+    name: 'Blood with a cough',
+    points: 3,
+    anyOf: ['cough, tos, tosiendo'],
+    withAnyOf: [BLOOD],
   },
   {
     name: 'Asthma that treatment does not relieve',
     anyOf: [
       requireNearby(
         'albuterol, breathing treatment, inhalador, inhaler, neb, nebulizer, puffs, salbutamol',
-        `back to back, barely helps, every 2 hours, every hour, every two hours, no ayuda,
-        no better, no funciona, no hace efecto, no relief, not helping, not lasting, not working,
-        only helps, only lasts, still wheezing`,
+        `10 times, 8 times, around the clock, back to back, barely helps, every 2 hours, every hour,
+        every two hours, no ayuda, no better, no funciona, no hace efecto, no relief, not helping,
+        not lasting, not working, only helps, only lasts, still wheezing`,
       ),
+      requireNearby('asma, asthma, COPD, EPOC', 'never been this bad, out of control, worst'),
     ],
   },
   {
     name: 'Fluid in the lungs',
     anyOf: [
-      `3 pillows, can't lay down, can't lay flat, can't lie down, can't lie flat, dormir sentado,
-      extra pillows, no puedo acostarme, propped up, recliner, sleep in a chair, sleep sitting up,
-      three pillows`,
+      `3 pillows, can't lay down, can't lay flat, can't lie back, can't lie down, can't lie flat,
+      dormir sentado, extra pillows, no puedo acostarme, propped up, recliner, sleep in a chair,
+      sleep sitting up, three pillows`,
     ],
     withAnyOf: [BREATHING, SWELLING, 'CHF, drowning, heart failure, winded'],
   },
@@ -140,7 +159,11 @@ export const HEART_AND_LUNG_SIGNS: Sign[] = [
   {
     name: 'Dangerous pulse, breathing rate, blood pressure or oxygen',
     anyOf: [
-      requireReading('heart rate, heartbeat, heartrate, hr, latidos, pulse', [20, 39], [130, 300]),
+      requireReading(
+        'heart rate, heartbeat, heartrate, hr, latidos, pulse, pulso',
+        [20, 39],
+        [130, 300],
+      ),
       requireReading(BLOOD_PRESSURE, [50, 85], [180, 300]),
       requireReading('bottom number, diastolic', [120, 200]),
       requireReading(
@@ -149,6 +172,7 @@ export const HEART_AND_LUNG_SIGNS: Sign[] = [
       ),
       requireReading('heart is beating, heart is going', [20, 39], [130, 300]),
       requireNearby(BREATHING, listNumberedPhrases('# times a minute', [30, 90])),
+      requireReading('a fib, afib', [130, 300]),
     ],
   },
   {
@@ -187,7 +211,7 @@ export const HEART_AND_LUNG_SIGNS: Sign[] = [
   {
     name: 'Airway swelling',
     anyOf: [
-      requireNearby('labio, lengua, lip, tongue', SWELLING),
+      requireNearby('airway, labio, lengua, lip, tongue', SWELLING),
       requireNearby(
         'garganta, throat',
         `cerrando, cierra, closed, closing, constricting, feels funny, feels strange, feels thick,
@@ -196,9 +220,9 @@ export const HEART_AND_LUNG_SIGNS: Sign[] = [
       requireNearby('open my mouth, swallow, tragar', 'babea, drooling, muffled, saliva, spit'),
       requireNearby('epi pen, epinefrina, epinephrine, epipen', 'gave, puse, usé, used'),
       `barely open my mouth, barely swallow, can't swallow, food is stuck, garganta hinchada,
-      hot potato, muffled voice, no puedo tragar, stuck in my throat, throat feels swollen,
-      throat is so swollen, throat is swollen, throat swelling, tongue feels thick,
-      tongue is thick`,
+      hot potato, muffled voice, no puedo tragar, stuck in my throat, swelling in my throat,
+      throat feels swollen, throat is so swollen, throat is swollen, throat swelling,
+      tongue feels thick, tongue is thick`,
     ],
   },
   {
@@ -212,7 +236,8 @@ export const HEART_AND_LUNG_SIGNS: Sign[] = [
     withAnyOf: [
       VOMITING,
       DIZZINESS,
-      'hoarse, throat feels, trouble swallowing, voice sounds, wheezing, wheezy',
+      `coughing nonstop, hoarse, keeps coughing, throat feels, trouble swallowing, voice sounds,
+      wheezing, wheezy`,
       requireNearby('cara, face', SWELLING),
       requireNearby('eyes, mouth, ojos', SWELLING),
       'clearing my throat, lump in my throat, throat is itchy',

@@ -11,23 +11,24 @@ export const INFECTION_AND_DIABETES_SIGNS: Sign[] = [
     anyOf: FEVER,
     withAnyOf: [
       `azathioprine, biologic, cancer, cancer treatment, cellcept, central line, chemo,
-      chemotherapy, cyclosporine, dialysis, enbrel, heart valve, humira, immunocompromised,
-      immunosuppressed, immunotherapy, imuran, infusion, keytruda, leukemia, low white count,
-      lymphoma, malaria, methotrexate, mycophenolate, myeloma, neutropenic, no spleen, PICC,
-      prograf, quimio, quimioterapia, remicade, rituximab, sickle cell, splenectomy, tacrolimus,
-      transplant, trasplante, valve replacement, weak immune system`,
+      chemotherapy, clozapine, cyclosporine, dialysis, enbrel, heart valve, humira,
+      immunocompromised, immunosuppressed, immunotherapy, imuran, infusion, inject drugs, IV drugs,
+      keytruda, leukemia, low white count, lymphoma, malaria, methotrexate, mycophenolate, myeloma,
+      neutropenic, no spleen, PICC, prograf, quimio, quimioterapia, remicade, rituximab,
+      sickle cell, splenectomy, tacrolimus, transplant, trasplante, valve replacement,
+      weak immune system`,
     ],
   },
   {
     name: 'Fever with a serious source',
-    points: 3,
+    points: 4,
     anyOf: FEVER,
     withAnyOf: [
       STIFF_NECK,
       `abscess, catheter, cellulitis, confundido, confused, confusion, costado, flank, herida,
       incision, kidney infection, kidney stone, pus, staples, stent, stitches, surgical site, ulcer,
       wound`,
-      requireNearby('back, espalda, kidney, riñón, riñones, side', PAIN),
+      requireNearby('back, espalda, kidney, riñón, riñones, side, spine', PAIN),
       requireNearby(JOINT, SWELLING),
       requireNearby(JOINT, INFLAMED),
       requireNearby('dots, manchas, rash, spots', 'bruise, moradas, purple'),
@@ -76,7 +77,11 @@ export const INFECTION_AND_DIABETES_SIGNS: Sign[] = [
     name: 'Dangerous glucose (mg/dL)',
     anyOf: [
       requireReading(GLUCOSE, [20, 54], [400, 1500]),
-      requireNearby(GLUCOSE, 'reads HI, reads high, says HI, says high, too high to read'),
+      requireNearby(
+        GLUCOSE,
+        `keeps crashing, keeps dropping, not come up, not stay up, reads HI, reads high, says HI,
+        says high, too high to read`,
+      ),
       requireNearby('cetonas, ketones', 'altas, high, large, moderate'),
     ],
   },
@@ -90,7 +95,7 @@ export const INFECTION_AND_DIABETES_SIGNS: Sign[] = [
   },
   {
     name: 'Diabetic foot infection',
-    anyOf: ['diabetes, diabetic', 'ulcer'],
+    anyOf: ['diabetes, diabetic', 'ulcer', requireReading(GLUCOSE, [250, 399])],
     withAnyOf: [
       requireNearby(
         'dedo, foot, heel, pie, toe',

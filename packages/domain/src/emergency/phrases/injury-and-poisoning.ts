@@ -1,4 +1,4 @@
-import { listNumberedPhrases, requireNearby, type Sign } from '../sign';
+import { combinePhrases, listNumberedPhrases, requireNearby, type Sign } from '../sign';
 import { GUT_BLEEDING, SEVERE_PAIN } from './symptoms';
 import {
   ABDOMEN,
@@ -17,8 +17,9 @@ import {
   WORSENING,
 } from './vocabulary';
 
-const MEDICINE = `acetaminophen, gummies, ibuprofen, insulin, medicamento, medication, medicine,
-  meds, pastillas, pills, tablets, tylenol, vitamins`;
+const MEDICINE = `acetaminophen, antidepressants, aspirin, benadryl, gummies, ibuprofen, insulin,
+  jarabe, medicamento, medication, medicine, meds, morphine, oxycodone, pastillas, pills, tablets,
+  trazodone, tylenol, vitamins, xanax`;
 
 export const INJURY_AND_POISONING_SIGNS: Sign[] = [
   {
@@ -41,25 +42,31 @@ export const INJURY_AND_POISONING_SIGNS: Sign[] = [
       `boggy, can't remember, clear fluid, knocked out, not remember, pupil, repeating myself,
       same question, squishy`,
       requireNearby('cabeza, head, headache', WORSENING),
-      requireNearby('headache', 'bad, growing, nausea'),
+      requireNearby('headache', 'bad, growing, nausea, pounding'),
       requireNearby('headache', SEVERE),
     ],
+  },
+  {
+    name: 'Pills that a child may have taken',
+    anyOf: ['baby, bebé, granddaughter, grandson, hijo, month old, niño, toddler, year old'],
+    withAnyOf: [requireNearby('pastillas, pills, tablets', 'boca, floor, scattered, spilled')],
   },
   {
     name: 'Bleeding that does not stop',
     anyOf: [
       requireNearby(
         `${BLEEDING}, nose bleed, nosebleed`,
-        `2 hours, 3 hours, 30 minutes, 45 minutes, can't get it to stop, can't stop, chorro,
-        empapando, for an hour, for hours, golf ball, gushing, half an hour, heavily, like crazy,
-        muchísima, mucho, no deja, no para, nonstop, not slowing, not stop, not stopped,
-        not stopping, over an hour, pouring, profusely, puddle, running down, soaked, soaking,
-        spurting, still going, three hours, through my clothes, two hours`,
+        `2 hours, 3 hours, 30 minutes, 45 minutes, can't control, can't get it to stop, can't stop,
+        chorro, empapando, for an hour, for hours, golf ball, gushing, half an hour, heavily,
+        like crazy, muchísima, mucho, no deja, no para, no se me para, nonstop, not slowing,
+        not stop, not stopped, not stopping, over an hour, pouring, profusely, puddle, running down,
+        soaked, soaking, spurting, still going, three hours, through my clothes, two hours`,
       ),
       requireNearby('pad, tampon, toalla', 'hora, hour, hourly, minutes, minutos'),
       `bleeding a lot, bleeding badly, blood everywhere, heavy bleeding, hemorragia, hemorrhaging,
-      lost a lot of blood, mucha sangre, so much blood, soaking through the bandage,
-      soaking through the dressing, soaking through the gauze, soaking through the towel`,
+      large amount of blood, lost a lot of blood, mouthfuls of blood, mucha sangre, so much blood,
+      soaking through the bandage, soaking through the dressing, soaking through the gauze,
+      soaking through the towel`,
     ],
   },
   {
@@ -82,7 +89,7 @@ export const INJURY_AND_POISONING_SIGNS: Sign[] = [
         'big blisters, boiling, charred, grease, hirviendo, hot oil, large blisters, leathery',
       ),
       `alacrán, almost drowned, atropellado, atropelló, bat bite, bat in the bedroom,
-      bat in the room, been stabbed by, bitten by a bat, bitten by a snake, black widow,
+      bat in the room, been stabbed by, big gash, bitten by a bat, bitten by a snake, black widow,
       bleach and ammonia, can see bone, copperhead, cottonmouth, cut off the tip, electrocuted,
       gunshot, hanging off, hit by a car, impaled, nail gun, nearly drowned, raped, rattlesnake,
       see tendon, snake bite, strangled, víbora`,
@@ -99,13 +106,14 @@ export const INJURY_AND_POISONING_SIGNS: Sign[] = [
     name: 'Fall or crash with a warning sign',
     anyOf: [
       FALL,
-      `accidente de carro, car accident, choque, choqué, collision, crash, handlebars, rear ended,
-      wreck`,
+      `accidente de carro, airbag, car accident, choque, choqué, collision, crash, dove into,
+      handlebars, rear ended, tackled, wreck`,
     ],
     withAnyOf: [
       BLOOD_THINNER,
       `can't bear weight, can't get up, can't move, can't put weight, can't stand, can't walk,
-      no puedo caminar, no puedo levantar, no puedo levantarse`,
+      no puedo caminar, no puedo levantar, no puedo levantarse, no puedo parar, not let us move,
+      not put weight`,
       requireNearby('cuello, neck', PAIN),
       ...SEVERE_PAIN,
       'blood in my urine, peeing blood',
@@ -123,11 +131,12 @@ export const INJURY_AND_POISONING_SIGNS: Sign[] = [
       requireNearby(
         `ate, bebió, chewed, comió, drank, eaten, got into, ingested, mouthful, sip of, swallowed,
         tomó, tragó`,
-        `antifreeze, batería, batteries, battery, bleach, chemical, cleaner, cloro, coin, detergent,
-        detergente, drano, essential oil, fabuloso, fuel, gasolina, gasoline, imán, insecticida,
-        kerosene, lamp oil, lighter fluid, limpiador, magnet, moneda, nicotine liquid,
-        paint thinner, para limpiar, pesticide, pila, pinol, pod, poison, rubbing alcohol,
-        sanitizer, vape, veneno, weed killer, wild mushroom`,
+        `antifreeze, batería, batteries, battery, bleach, bug spray, chemical, cleaner, cloro, coin,
+        detergent, detergente, drano, essential oil, fabuloso, fuel, gasolina, gasoline, imán,
+        insecticida, kerosene, lamp oil, lighter fluid, limpiador, magnet, moneda, mothball,
+        mouthwash, nail polish remover, nicotine liquid, paint thinner, para limpiar, pesticide,
+        pila, pinol, pod, poison, rubbing alcohol, sanitizer, torch oil, vape, veneno, weed killer,
+        wild mushroom, windshield`,
       ),
       requireNearby(
         'ate a bunch, ate some of my pills, comió, got hold of, got into, open bottle',
@@ -135,8 +144,9 @@ export const INJURY_AND_POISONING_SIGNS: Sign[] = [
       ),
       requireNearby(
         'gave, swallowed, taken, tomé, tomó, took',
-        `demasiadas, entire bottle, frasco entero, half a bottle, handful, muchas pastillas,
-        todo el frasco, too many, too much, whole bottle`,
+        `demasiadas, entire bottle, frasco entero, half a bottle, handful, medio frasco,
+        muchas pastillas, rest of the bottle, todo el frasco, too many, too much, whole bottle,
+        whole pack`,
       ),
       requireNearby(
         MEDICINE,
@@ -153,9 +163,9 @@ export const INJURY_AND_POISONING_SIGNS: Sign[] = [
         'accidentally, by mistake, instead, twice, wrong',
       ),
       requireNearby(MEDICINE, 'all at once, whole bottle'),
-      listNumberedPhrases(
-        'tomé # pastillas, took # pills, took # tablets, took # tylenol, took # xanax',
-        [10, 60],
+      requireNearby(
+        'ate, swallowed, tomé, tomó, took',
+        listNumberedPhrases('# advil, # aspirin, # ibuprofen, # tylenol', [10, 60]),
       ),
       requireNearby(
         'pastillas, pills',
@@ -164,9 +174,17 @@ export const INJURY_AND_POISONING_SIGNS: Sign[] = [
       ),
       requireNearby(
         'baby, granddaughter, grandson, month old, toddler, year old',
-        'ate, chewed, got into',
+        'ate, chewed, found, got into, swallowed',
         'antidepressants, edibles, medication, meds, melatonin, pills, tablets',
       ),
+      requireNearby('naloxone, narcan', 'gave, hour ago, minutes ago, revived'),
+      requireNearby('no sé cuántas, no sé cuánto', 'comió, tragó'),
+      combinePhrases(
+        'swallowed all, swallowed a bunch of, took a bunch of, took all',
+        'antidepressants, sleeping pills, trazodone, tylenol, xanax',
+      ),
+      requireNearby('swallowed, tomé, tomó, took', 'at once, de una vez, on purpose', MEDICINE),
+      listNumberedPhrases('tomé # pastillas, took # pills, took # tablets, took # xanax', [10, 60]),
     ],
   },
   {
@@ -182,11 +200,12 @@ export const INJURY_AND_POISONING_SIGNS: Sign[] = [
       `bleeding for, bleeding since, blood in my urine, huge bruise, keeps bleeding, peeing blood,
       still bleeding`,
       BLOOD,
+      requireNearby('headache', 'bad, new, pounding, worse'),
     ],
   },
   {
     name: 'Dosing error in a child',
-    anyOf: [requireNearby('di, gave, given', 'baby, bebé, infant, toddler')],
+    anyOf: [requireNearby('di, gave, given', 'baby, bebé, infant, month old, toddler')],
     withAnyOf: ['accidentally, by mistake, double dose, por error, wrong dose'],
   },
   {

@@ -25,8 +25,8 @@ export const URGENCY_SIGNS: Sign[] = [
       `call 911, call 988, call 999, call an ambulance, considered an emergency,
       count as an emergency, emergency room or wait, ER or wait, ER worthy, es una emergencia,
       es una urgencia, having an emergency, is it an emergency, is that an emergency,
-      is this an emergency, llamar al 911, llamo al 911, medical emergency, need the ER,
-      será una emergencia`,
+      is this an emergency, is this life threatening, llamar al 911, llamo al 911,
+      medical emergency, need the ER, será una emergencia`,
       requireNearby(
         `debería, debo, enough, necesito, need, o espero, or, should, tengo que ir, thinking,
         warrant, whether, wondering, worth`,
