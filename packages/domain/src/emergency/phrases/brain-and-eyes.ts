@@ -188,7 +188,7 @@ export const BRAIN_AND_EYE_SIGNS: Sign[] = [
     withAnyOf: [
       requireNearby(
         NUMBNESS,
-        `between my legs, both legs, buttocks, entre las piernas, genitals, groin, ingle,
+        `between my legs, both legs, bottom, buttocks, entre las piernas, genitals, groin, ingle,
         inner thighs, private, saddle, wipe`,
       ),
       requireNearby('bladder, bowel, orina, pee, urine', "accident, can't hold, control"),

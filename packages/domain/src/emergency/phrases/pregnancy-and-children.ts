@@ -64,7 +64,7 @@ export const PREGNANCY_AND_CHILD_SIGNS: Sign[] = [
         'big, egg, fist, golf ball, grandes, huge, large, lemon, plum, size',
       ),
       requireNearby('kicks, movement, moving', 'fewer, less, quiet, quieter, slowed'),
-      'barely felt, no kicks, not felt any movement',
+      'baby has been quiet, barely felt, no kicks, not felt any movement',
       requireNearby('discharge, flujo', 'foul, mal olor, smells awful, smells bad'),
       requireNearby(
         "barely feel, can't feel, no siento, not feel",
