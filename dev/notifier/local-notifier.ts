@@ -1,63 +1,42 @@
-import { ProblemError, UnreachableError } from '@portal/api-client';
 import { DEFAULT_LANGUAGE, type Language } from '@portal/domain';
-import { ITEM_QUERIES } from '@portal/patient/src/features/appointments/cache';
+import { ITEM_QUERIES, LIST_QUERIES } from '@portal/patient/src/features/appointments/cache';
 import { PREFS_QUERY_KEY } from '@portal/patient/src/features/notifications/queries';
 import type { Notifier } from '@portal/patient/src/ports/notifier';
 import type { Account } from '@portal/patient/src/session/account';
 import { PATIENTS_QUERY_KEY } from '@portal/patient/src/session/query-client';
-import { sessionStateAtom } from '@portal/patient/src/session/session-manager';
-import { matchQuery } from '@tanstack/react-query';
+import { signedInAccountAtom } from '@portal/patient/src/session/session-manager';
+import { createSerialQueue } from '@portal/patient/src/storage/serial-queue';
+import { matchQuery, type QueryKey } from '@tanstack/react-query';
 import type { createStore } from 'jotai';
 import { nanoid } from 'nanoid/non-secure';
+import { listNewNotifications } from './new-items';
 import type { NotificationCenter } from './notification-center';
-import { listNewNotifications, listScheduledReminders } from './rules';
+import { listCachedReminders, refreshReminderQueries } from './reminders';
 import { fetchSnapshot, type Snapshot } from './snapshot';
 
-/** Every screen polls one of these, and a saved toggle or appointment updates one. */
-const TRIGGER_QUERY_KEYS = [PATIENTS_QUERY_KEY, PREFS_QUERY_KEY, ITEM_QUERIES.queryKey];
+/** Every screen polls the patients, and a saved appointment updates its item. */
+const POLL_TRIGGER_KEYS = [PATIENTS_QUERY_KEY, ITEM_QUERIES.queryKey];
+const SCHEDULE_TRIGGER_KEYS = [PATIENTS_QUERY_KEY, PREFS_QUERY_KEY, LIST_QUERIES.queryKey];
 
-/** Syncs whenever the app polls the API. Returns the function that stops. */
-function watchAccount(
-  account: Account,
-  center: NotificationCenter,
-  getLanguage: () => Language,
-): () => void {
-  let cachedSnapshot: Snapshot | undefined;
-  let lastSync = Promise.resolve();
-  let isSyncQueued = false;
-  let isStopped = false;
-
-  async function syncNotifications(): Promise<void> {
-    const snapshot = await fetchSnapshot(account.api, getLanguage());
-    if (isStopped) return;
-    const notifications = listNewNotifications(cachedSnapshot, snapshot);
-    cachedSnapshot = snapshot;
-    for (const notification of notifications) await center.showNotification(notification);
-    await center.replaceSchedule(listScheduledReminders(snapshot, account.clock.now()));
-  }
-
-  async function runQueuedSync(): Promise<void> {
-    isSyncQueued = false;
-    try {
-      if (!isStopped) await syncNotifications();
-    } catch (error) {
-      // After a failed request the schedule stands, and the next poll retries.
-      if (!(error instanceof ProblemError || error instanceof UnreachableError)) throw error;
-    }
-  }
-
-  const unsubscribe = account.queryClient.getQueryCache().subscribe((event) => {
-    if (isSyncQueued || event.type !== 'updated' || event.action.type !== 'success') return;
-    if (!TRIGGER_QUERY_KEYS.some((queryKey) => matchQuery({ queryKey }, event.query))) return;
-    isSyncQueued = true;
-    lastSync = lastSync.then(runQueuedSync);
-  });
-
+/** Returns a function that queues a run of `task`, unless one is already waiting to start. */
+function coalesceRuns(task: () => Promise<void>): () => void {
+  const queue = createSerialQueue();
+  let isQueued = false;
   return () => {
-    isStopped = true;
-    unsubscribe();
-    void lastSync.then(() => center.replaceSchedule([]));
+    if (isQueued) return;
+    isQueued = true;
+    void queue.enqueue(() => {
+      isQueued = false;
+      return task();
+    });
   };
+}
+
+function watchQueries({ queryClient }: Account, queryKeys: QueryKey[], onData: () => void) {
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (queryKeys.some((queryKey) => matchQuery({ queryKey }, event.query))) onData();
+  });
 }
 
 /** Stands in for the push service. `appStore` is the store that the entry passes to `createApp`. */
@@ -66,21 +45,45 @@ export function createLocalNotifier(
   center: NotificationCenter,
 ): Notifier {
   const pushToken = `local-${nanoid()}`;
+  const findAccount = () => appStore.get(signedInAccountAtom);
   let currentLanguage: Language = DEFAULT_LANGUAGE;
-  let stopWatching: (() => void) | undefined;
+  let lastSnapshot: Snapshot | undefined;
+  let unsubscribers: (() => void)[] = [];
 
-  appStore.sub(sessionStateAtom, () => {
-    const session = appStore.get(sessionStateAtom);
-    stopWatching?.();
-    stopWatching =
-      session.status === 'signedIn'
-        ? watchAccount(session.account, center, () => currentLanguage)
-        : undefined;
+  const updateSchedule = coalesceRuns(async () => {
+    const account = findAccount();
+    await center.replaceSchedule(account ? listCachedReminders(account, currentLanguage) : []);
+  });
+
+  const pollApi = coalesceRuns(async () => {
+    const account = findAccount();
+    if (!account) return;
+    void refreshReminderQueries(account);
+    // After a failed request, the next poll reports the new items.
+    const snapshot = await fetchSnapshot(account.api, currentLanguage).catch(() => undefined);
+    if (!snapshot || account !== findAccount()) return;
+    const notifications = listNewNotifications(lastSnapshot, snapshot);
+    lastSnapshot = snapshot;
+    for (const notification of notifications) await center.showNotification(notification);
+  });
+
+  appStore.sub(signedInAccountAtom, () => {
+    const account = findAccount();
+    lastSnapshot = undefined;
+    for (const unsubscribe of unsubscribers) unsubscribe();
+    unsubscribers = account
+      ? [
+          watchQueries(account, POLL_TRIGGER_KEYS, pollApi),
+          watchQueries(account, SCHEDULE_TRIGGER_KEYS, updateSchedule),
+        ]
+      : [];
+    updateSchedule();
   });
 
   return {
     async register(language) {
       currentLanguage = language;
+      updateSchedule();
       return (await center.requestPermission(language)) ? { pushToken } : null;
     },
     onReceive: center.onReceive,

@@ -7,7 +7,7 @@ import { InviteLinkProvider } from '../features/patients/invite-link';
 import { CallTakeover } from '../features/queue/call-takeover';
 import { AccountProvider } from '../session/account-context';
 import { useServices } from '../session/services-context';
-import { sessionStateAtom } from '../session/session-manager';
+import { signedInAccountAtom } from '../session/session-manager';
 import { PALETTES, useThemeName } from '../ui/theme';
 import { createLinkingOptions } from './linking';
 import { RootNavigator } from './root-navigator';
@@ -24,7 +24,7 @@ const NAVIGATION_THEMES = {
 export function AppNavigation() {
   const { t } = useTranslation();
   const { linking, notifier } = useServices();
-  const session = useAtomValue(sessionStateAtom);
+  const account = useAtomValue(signedInAccountAtom);
   const linkingOptions = useMemo(() => createLinkingOptions(linking), [linking]);
   return (
     <NavigationContainer
@@ -37,8 +37,8 @@ export function AppNavigation() {
         <RootNavigator />
       </InviteLinkProvider>
       {notifier && <NotificationHandler notifier={notifier} />}
-      {session.status === 'signedIn' && (
-        <AccountProvider key={session.account.user.id} account={session.account}>
+      {account && (
+        <AccountProvider key={account.user.id} account={account}>
           <CallTakeover />
         </AccountProvider>
       )}

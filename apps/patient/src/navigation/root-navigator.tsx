@@ -33,7 +33,7 @@ import { SettingsScreen } from '../features/settings/settings-screen';
 import { TwoStepScreen } from '../features/two-step/two-step-screen';
 import type { Account } from '../session/account';
 import { AccountProvider } from '../session/account-context';
-import { sessionStateAtom } from '../session/session-manager';
+import { sessionStateAtom, signedInAccountAtom } from '../session/session-manager';
 import type { ScreenParams } from './screen-params';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
@@ -103,8 +103,8 @@ function renderAccountScreens(account: Account) {
 
 export function RootNavigator() {
   const session = useAtomValue(sessionStateAtom);
+  const account = useAtomValue(signedInAccountAtom);
   if (session.status === 'restoring') return null;
-  const account = session.status === 'signedIn' ? session.account : undefined;
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}

@@ -14,6 +14,11 @@ type SessionState =
 
 export const sessionStateAtom = atom<SessionState>({ status: 'restoring' });
 
+export const signedInAccountAtom = atom((get) => {
+  const state = get(sessionStateAtom);
+  return state.status === 'signedIn' ? state.account : undefined;
+});
+
 export interface SessionManager {
   restoreSession(): Promise<void>;
   startSession(session: Session): Promise<void>;
@@ -29,11 +34,7 @@ export function createSessionManager(
   const { inactivityTimer } = services;
   // A sign-in waits for the previous sign-out, whose wipe would otherwise delete its data.
   const transitionQueue = createSerialQueue();
-
-  function findOpenAccount(): Account | undefined {
-    const state = appStore.get(sessionStateAtom);
-    return state.status === 'signedIn' ? state.account : undefined;
-  }
+  const findOpenAccount = () => appStore.get(signedInAccountAtom);
 
   /** Keeps the account's storage, so that its drafts and unsent messages survive. */
   async function expireSession(account: Account): Promise<void> {

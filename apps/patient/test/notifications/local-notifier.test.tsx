@@ -1,14 +1,16 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { DAY_MS, HOUR_MS } from '@portal/domain';
-import { render, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { createStore } from 'jotai';
 import { HttpResponse } from 'msw';
 import { createBrowserNotificationCenter } from '../../../../dev/browser/notification-center';
 import { createLocalNotifier } from '../../../../dev/notifier/local-notifier';
-import { listNewNotifications, listScheduledReminders } from '../../../../dev/notifier/rules';
+import { listNewNotifications } from '../../../../dev/notifier/new-items';
+import { listScheduledReminders } from '../../../../dev/notifier/reminders';
 import { createPhoneNotificationCenter } from '../../../../dev/phone/notification-center';
 import { createApp } from '../../src/create-app';
+import { PATIENTS_QUERY_KEY } from '../../src/session/query-client';
 import { sessionStateAtom } from '../../src/session/session-manager';
 import { writeStoredSession } from '../../src/session/stored-session';
 import { THREAD } from '../messages/sample-messages';
@@ -48,8 +50,8 @@ afterEach(() => {
 
 describe('reminders', () => {
   function listDelayHours(appointment, prefs) {
-    const snapshot = buildSnapshot({ appointments: [appointment] }, prefs);
-    const reminders = listScheduledReminders(snapshot, new Date(NOW));
+    const recipient = { language: 'en', prefs: { ...DEFAULT_PREFS, ...prefs } };
+    const reminders = listScheduledReminders([appointment], recipient, new Date(NOW));
     return reminders.map(({ delayMs }) => delayMs / HOUR_MS);
   }
 
@@ -67,8 +69,12 @@ describe('reminders', () => {
   });
 
   test("use the app's language", () => {
-    const snapshot = buildSnapshot({ appointments: [buildAppointment(HOUR_MS)] });
-    const [reminder] = listScheduledReminders({ ...snapshot, language: 'es' }, new Date(NOW));
+    const recipient = { language: 'es', prefs: DEFAULT_PREFS };
+    const [reminder] = listScheduledReminders(
+      [buildAppointment(HOUR_MS)],
+      recipient,
+      new Date(NOW),
+    );
     expect(reminder.title).toBe('Ya puede registrar su llegada');
   });
 
@@ -132,10 +138,18 @@ describe('in the app on a phone', () => {
   let device;
   let appStore;
   let deviceRequests;
+  let services;
 
   const getAccount = () => appStore.get(sessionStateAtom).account;
   const waitForScheduledCount = (count) =>
     waitFor(() => expect(device.scheduledRequests).toHaveLength(count));
+
+  function startApp() {
+    appStore = createStore();
+    const notifier = createLocalNotifier(appStore, createPhoneNotificationCenter());
+    const App = createApp({ ...services, notifier }, appStore);
+    render(<App />);
+  }
 
   beforeEach(async () => {
     device = mockDevice();
@@ -143,12 +157,9 @@ describe('in the app on a phone', () => {
     mockRoute('get', '/notification-prefs', DEFAULT_PREFS);
     mockRoute('get', '/appointments', buildPage([buildAppointment(5 * DAY_MS)]));
 
-    appStore = createStore();
-    const notifier = createLocalNotifier(appStore, createPhoneNotificationCenter());
-    const services = createTestServices({ notifier });
+    services = createTestServices();
     await writeStoredSession(services, buildSession());
-    const App = createApp(services, appStore);
-    render(<App />);
+    startApp();
     await waitForScheduledCount(4);
   });
 
@@ -156,6 +167,23 @@ describe('in the app on a phone', () => {
     await waitFor(() => expect(deviceRequests[0].body.pushToken).toMatch(/^local-/));
     expect(Notifications.getExpoPushTokenAsync).not.toHaveBeenCalled();
     expect(Notifications.addPushTokenListener).not.toHaveBeenCalled();
+  });
+
+  test('an offline restart schedules the reminders from the cached appointments', async () => {
+    screen.unmount();
+    await getAccount().close();
+    device = mockDevice();
+    services.networkMonitor.setOnline(false);
+
+    startApp();
+
+    await waitForScheduledCount(4);
+  });
+
+  test('a visit that staff moved has its reminders replaced on the next poll', async () => {
+    mockRoute('get', '/appointments', buildPage([buildAppointment(HOUR_MS)]));
+    await getAccount().queryClient.invalidateQueries({ queryKey: PATIENTS_QUERY_KEY });
+    await waitForScheduledCount(1);
   });
 
   test('revoked access cancels the reminders on the next poll', async () => {

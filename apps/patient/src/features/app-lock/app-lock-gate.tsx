@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, View } from 'react-native';
 import { AccountProvider } from '../../session/account-context';
 import { useServices } from '../../session/services-context';
-import { sessionStateAtom } from '../../session/session-manager';
+import { signedInAccountAtom } from '../../session/session-manager';
 import { ContentVisibilityContext } from '../../ui/content-visibility';
 import { lockStatusAtom } from './app-lock';
 import { LockScreen } from './lock-screen';
@@ -13,8 +13,7 @@ import { LockScreen } from './lock-screen';
 export function AppLockGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { appSwitcher } = useServices();
-  const session = useAtomValue(sessionStateAtom);
-  const account = session.status === 'signedIn' ? session.account : undefined;
+  const account = useAtomValue(signedInAccountAtom);
   const status = useAtomValue(lockStatusAtom, { store: account?.atomStore });
   const isEnabled = status !== 'disabled';
   const isContentVisible = status === 'disabled' || status === 'unlocked';

@@ -7,7 +7,7 @@ export type Period = AppointmentListQuery['period'];
 type AppointmentPages = InfiniteData<Page<Appointment>>;
 
 export const ITEM_QUERIES = { queryKey: ['appointment'] };
-const LIST_QUERIES = { queryKey: ['appointments'] };
+export const LIST_QUERIES = { queryKey: ['appointments'] };
 const HOME_QUERIES = { queryKey: HOME_SUMMARIES_KEY };
 export const QUEUE_QUERY = { queryKey: ['queue'] };
 /** The key prefixes of the queries that a change to an appointment outdates. */

@@ -5,7 +5,7 @@ import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { useLanguage } from '../../locales/language-context';
 import type { Account } from '../../session/account';
-import { sessionStateAtom } from '../../session/session-manager';
+import { signedInAccountAtom } from '../../session/session-manager';
 
 function LanguageSender({ account, language }: { account: Account; language: Language }) {
   const { mutate: sendLanguage } = useMutation(
@@ -26,9 +26,8 @@ function LanguageSender({ account, language }: { account: Account; language: Lan
 
 /** Sends the language on screen to the API, for the account's pushes and mail. */
 export function AccountLanguageSync() {
-  const session = useAtomValue(sessionStateAtom);
+  const account = useAtomValue(signedInAccountAtom);
   const { language, preference } = useLanguage();
-  if (session.status !== 'signedIn' || preference === undefined) return null;
-  const { account } = session;
+  if (!account || preference === undefined) return null;
   return <LanguageSender key={account.user.id} account={account} language={language} />;
 }

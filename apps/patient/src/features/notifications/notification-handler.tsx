@@ -7,7 +7,7 @@ import { useLanguage } from '../../locales/language-context';
 import type { NotificationEvent, Notifier } from '../../ports/notifier';
 import type { Account } from '../../session/account';
 import { selectedPatientIdAtom } from '../../session/selected-patient';
-import { sessionStateAtom } from '../../session/session-manager';
+import { sessionStateAtom, signedInAccountAtom } from '../../session/session-manager';
 import { useIsContentVisible } from '../../ui/content-visibility';
 import { createPatientsQuery } from '../patients/queries';
 import { startDeviceRegistration } from './device-registration';
@@ -51,7 +51,7 @@ function useTapNavigation(account: Account | undefined): (tap: PushData) => void
 export function NotificationHandler({ notifier }: { notifier: Notifier }) {
   const { language } = useLanguage();
   const session = useAtomValue(sessionStateAtom);
-  const account = session.status === 'signedIn' ? session.account : undefined;
+  const account = useAtomValue(signedInAccountAtom);
   // An item that opened behind the lock could be marked as read without being seen.
   const isUnlocked = useIsContentVisible();
   const queueTap = useTapNavigation(isUnlocked ? account : undefined);

@@ -1,6 +1,6 @@
 import { type ApiClient, readResponse } from '@portal/api-client';
 import { type NotificationCategory, NotificationPrefsSchema } from '@portal/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../session/account-context';
 import { useScreenRefresh } from '../../session/use-screen-refresh';
 
@@ -10,13 +10,12 @@ export function fetchNotificationPrefs(api: ApiClient) {
   return readResponse(NotificationPrefsSchema, api.GET('/notification-prefs'));
 }
 
+export function createNotificationPrefsQuery(api: ApiClient) {
+  return queryOptions({ queryKey: PREFS_QUERY_KEY, queryFn: () => fetchNotificationPrefs(api) });
+}
+
 export function useNotificationPrefs() {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: PREFS_QUERY_KEY,
-    queryFn: () => fetchNotificationPrefs(api),
-    ...useScreenRefresh(),
-  });
+  return useQuery({ ...createNotificationPrefsQuery(useAccount().api), ...useScreenRefresh() });
 }
 
 export function useSaveNotificationPref(category: NotificationCategory) {

@@ -1,32 +1,7 @@
-import {
-  type Appointment,
-  listReminders,
-  NOTICE_ROUTING,
-  NOTICE_WORDING,
-  type NoticeKind,
-} from '@portal/domain';
-import type { LocalNotification, ScheduledNotification } from './notification-center';
+import type { Appointment } from '@portal/domain';
+import { buildNotifications, type Notice } from './build-notifications';
+import type { LocalNotification } from './notification-center';
 import type { PatientSnapshot, Snapshot } from './snapshot';
-
-/** iOS keeps only the soonest 64 local notifications. */
-const MAX_SCHEDULED_COUNT = 64;
-
-interface Notice {
-  kind: NoticeKind;
-  id: string;
-}
-
-/** Returns an empty list when the notice's toggle is off. */
-function buildNotifications(
-  { kind, id }: Notice,
-  patientId: string,
-  { language, prefs }: Snapshot,
-): LocalNotification[] {
-  const { type, category } = NOTICE_ROUTING[kind];
-  if (category !== null && !prefs[category]) return [];
-  const data = { type, id, patientId };
-  return [{ ...NOTICE_WORDING[language][kind], data, channelId: category ?? 'urgent' }];
-}
 
 function findById<Item extends { id: string }>(items: Item[], id: string): Item | undefined {
   return items.find((item) => item.id === id);
@@ -82,22 +57,4 @@ export function listNewNotifications(
       buildNotifications(notice, patient.patientId, current),
     );
   });
-}
-
-/** Lists the reminders after `now`, soonest first. */
-export function listScheduledReminders(snapshot: Snapshot, now: Date): ScheduledNotification[] {
-  return snapshot.patients
-    .flatMap(({ appointments }) => appointments)
-    .flatMap((appointment) =>
-      listReminders(appointment).map((reminder) => ({ appointment, reminder })),
-    )
-    .flatMap(({ appointment: { id, patientId }, reminder }) => {
-      const notice: Notice = { kind: `${reminder.kind}_reminder`, id };
-      const delayMs = Date.parse(reminder.sendAt) - now.getTime();
-      const notifications = buildNotifications(notice, patientId, snapshot);
-      return notifications.map((notification) => ({ ...notification, delayMs }));
-    })
-    .filter(({ delayMs }) => delayMs > 0)
-    .sort((first, second) => first.delayMs - second.delayMs)
-    .slice(0, MAX_SCHEDULED_COUNT);
 }
