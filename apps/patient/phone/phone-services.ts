@@ -10,6 +10,7 @@ import { phoneDirections } from './directions';
 import { phoneDocumentViewer } from './document-viewer';
 import { phoneFileSaver } from './file-saver';
 import { phoneIncomingLinks } from './incoming-links';
+import { phoneKeyboardLayout } from './keyboard-layout';
 import { phoneLocalization } from './localization';
 import { phoneNetworkMonitor } from './network-monitor';
 import { keychainSecretStore } from './secret-store';
@@ -30,6 +31,7 @@ export function createPhoneServices(): AppServices {
     documentViewer: phoneDocumentViewer,
     fileSaver: phoneFileSaver,
     directions: phoneDirections,
+    keyboardLayout: phoneKeyboardLayout,
     calendar: createPhoneCalendar(),
     biometrics: phoneBiometrics,
     appSwitcher: phoneAppSwitcher,

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { Provider as AtomProvider, createStore } from 'jotai';
 import { type ComponentType, useEffect } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLockGate } from './features/app-lock/app-lock-gate';
 import { InactivityWarning } from './features/auth/inactivity-warning';
@@ -13,12 +12,14 @@ import { connectQueryManagers } from './session/connectivity';
 import { ServicesContext } from './session/services-context';
 import { createSessionManager } from './session/session-manager';
 import { createSessionRevoker } from './session/session-revoker';
+import { KeyboardLayoutContext, PLAIN_LAYOUT } from './ui/keyboard-layout';
 
 /** Builds the root component. Every entry point, and every screen test, starts here. */
 export function createApp(services: AppServices, appStore = createStore()): ComponentType {
   const sessionRevoker = createSessionRevoker(services);
   const sessionManager = createSessionManager(services, appStore, sessionRevoker);
   const contextValue = { ...services, sessionManager };
+  const keyboard = services.keyboardLayout ?? PLAIN_LAYOUT;
 
   return function App() {
     useEffect(() => {
@@ -34,13 +35,17 @@ export function createApp(services: AppServices, appStore = createStore()): Comp
           <LanguageProvider>
             <AccountLanguageSync />
             <SafeAreaProvider>
-              <KeyboardProvider>
-                <StatusBar style="auto" />
-                <AppLockGate>
-                  <AppNavigation />
-                </AppLockGate>
-                {services.inactivityTimer && <InactivityWarning timer={services.inactivityTimer} />}
-              </KeyboardProvider>
+              <KeyboardLayoutContext value={keyboard}>
+                <keyboard.Provider>
+                  <StatusBar style="auto" />
+                  <AppLockGate>
+                    <AppNavigation />
+                  </AppLockGate>
+                  {services.inactivityTimer && (
+                    <InactivityWarning timer={services.inactivityTimer} />
+                  )}
+                </keyboard.Provider>
+              </KeyboardLayoutContext>
             </SafeAreaProvider>
           </LanguageProvider>
         </AtomProvider>

@@ -9,6 +9,7 @@ import type { DocumentViewer } from './document-viewer';
 import type { FileSaver } from './file-saver';
 import type { IncomingLinks } from './incoming-links';
 import type { KeyValueStore } from './key-value-store';
+import type { KeyboardLayout } from './keyboard-layout';
 import type { Localization } from './localization';
 import type { NetworkMonitor } from './network-monitor';
 import type { Notifier } from './notifier';
@@ -34,6 +35,7 @@ export interface AppServices {
   documentViewer: DocumentViewer;
   fileSaver: FileSaver;
   directions: Directions;
+  keyboardLayout?: KeyboardLayout;
   calendar?: Calendar;
   biometrics?: Biometrics;
   appSwitcher?: AppSwitcher;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from './card';
 import { DoubleTapGuard } from './double-tap-guard';
+import { useKeyboardLayout } from './keyboard-layout';
 import { Modal } from './modal';
 import { Heading } from './text';
 import { createThemedStyles, spacing } from './theme';
@@ -17,6 +17,7 @@ interface DialogProps {
 
 /** Open while it is rendered. */
 export function Dialog({ title, onDismiss, children }: DialogProps) {
+  const keyboard = useKeyboardLayout();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -27,7 +28,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
       navigationBarTranslucent
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <keyboard.AvoidingView style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centering}>
           <Card style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
             <Heading variant="title">{title}</Heading>
@@ -35,7 +36,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
             <DoubleTapGuard />
           </Card>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </keyboard.AvoidingView>
     </Modal>
   );
 }

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardLayout } from './keyboard-layout';
 import { CONTENT_COLUMN, createThemedStyles, spacing } from './theme';
-
-/** Leaves room for a field's error between the field and the keyboard. */
-const KEYBOARD_OFFSET = 64;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -38,15 +35,15 @@ export function Screen({ header, children, footer, isModal }: ScreenProps) {
 
 /** The scrolling content of a screen. It keeps the focused field above the keyboard. */
 export function ScrollContent({ children }: { children: ReactNode }) {
+  const keyboard = useKeyboardLayout();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_OFFSET}
+    <keyboard.AwareScrollView
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={useStyles().scrollContent}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </keyboard.AwareScrollView>
   );
 }
 

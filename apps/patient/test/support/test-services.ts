@@ -1,5 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import { phoneIncomingLinks } from '../../phone/incoming-links';
+import { phoneKeyboardLayout } from '../../phone/keyboard-layout';
 import { createAuthStandIn } from './auth-stand-in';
 import { API_URL } from './mock-api';
 
@@ -59,6 +60,7 @@ export function createTestServices(overrides = {}) {
     apiUrl: API_URL,
     linking: { prefixes: ['patientportal://'] },
     incomingLinks: phoneIncomingLinks,
+    keyboardLayout: phoneKeyboardLayout,
     auth: createAuthStandIn(),
     secretStore: createMemoryStore(),
     keyValueStore: createMemoryStore(),

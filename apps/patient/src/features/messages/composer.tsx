@@ -8,13 +8,13 @@ import {
 } from '@portal/domain';
 import type { TFunction } from 'i18next';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import * as v from 'valibot';
 import { useAccount } from '../../session/account-context';
 import { IconButton } from '../../ui/icon-button';
+import { useKeyboardLayout } from '../../ui/keyboard-layout';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { FieldError, TextField } from '../../ui/text-field';
@@ -54,9 +54,9 @@ export function Composer({ thread, onEmergencyChange }: ComposerProps) {
   const error = enqueueError ?? describeInvalidText(t, text);
   const isEmergency = isPossibleEmergency(text);
   useEffect(() => onEmergencyChange(isEmergency), [isEmergency, onEmergencyChange]);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const keyboard = useKeyboardLayout();
   // Above the keyboard, a small screen has room for the messages or the office hours, not both.
-  const isReplying = isKeyboardVisible && thread.lastMessage !== null;
+  const AvailabilityWrapper = thread.lastMessage ? keyboard.HiddenWhileOpen : Fragment;
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -91,7 +91,11 @@ export function Composer({ thread, onEmergencyChange }: ComposerProps) {
 
   return (
     <Column gap="xs" style={styles.composer}>
-      {!isEmergency && !isReplying && <OfficeAvailability practice={thread.practice} />}
+      {!isEmergency && (
+        <AvailabilityWrapper>
+          <OfficeAvailability practice={thread.practice} />
+        </AvailabilityWrapper>
+      )}
       <Row gap="sm" style={styles.controls}>
         <Column fills>
           {/* No maxLength: it counts UTF-16 code units, and silently truncates pasted text. */}

@@ -4,7 +4,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CallOfficeButton } from '../../layout/call-office-button';
 import { EmergencyLine } from '../../layout/emergency-line';
@@ -12,6 +11,7 @@ import { PatientScreen } from '../../layout/patient-screen';
 import { isItemGone, QueryFallback } from '../../layout/query-fallback';
 import { EmptyState } from '../../ui/content-states';
 import { Icon } from '../../ui/icon';
+import { useKeyboardLayout } from '../../ui/keyboard-layout';
 import { Notice } from '../../ui/notice';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -30,6 +30,7 @@ export function Conversation({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const { id, practice } = thread;
   const { firstName: name } = useSelectedPatient();
+  const keyboard = useKeyboardLayout();
   const insets = useSafeAreaInsets();
   const [isDraftEmergency, setIsDraftEmergency] = useState(false);
 
@@ -75,11 +76,7 @@ export function Conversation({ thread }: { thread: Thread }) {
 
   return (
     // The keyboard covers the bottom inset, which the footer already has as padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.fill}
-    >
+    <keyboard.AvoidingView keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
       <PatientScreen title={practice.name} toolbar={sharedLine} footer={footer}>
         {history && <NewMessageAnnouncer messages={history.items} practice={practice} />}
         <Column fills>
@@ -106,7 +103,7 @@ export function Conversation({ thread }: { thread: Thread }) {
           <EmergencyBanner country={practice.country} />
         )}
       </PatientScreen>
-    </KeyboardAvoidingView>
+    </keyboard.AvoidingView>
   );
 }
 

@@ -3,11 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { QueryFallback } from '../../layout/query-fallback';
 import { ScreenHeader } from '../../layout/screen-header';
 import { EmptyState } from '../../ui/content-states';
 import { Icon } from '../../ui/icon';
+import { useKeyboardLayout } from '../../ui/keyboard-layout';
 import { Modal } from '../../ui/modal';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -49,6 +49,7 @@ interface SpecialtyPickerProps {
 export function SpecialtyPicker({ selected, onSelect, onDismiss }: SpecialtyPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const keyboard = useKeyboardLayout();
   const query = useSpecialties();
   const [searchText, setSearchText] = useState('');
   const matches = query.data
@@ -89,10 +90,10 @@ export function SpecialtyPicker({ selected, onSelect, onDismiss }: SpecialtyPick
       onRequestClose={onDismiss}
     >
       <Screen header={header} isModal>
-        <KeyboardAvoidingView
+        <keyboard.AvoidingView
           role="radiogroup"
           aria-label={t('providers.specialty')}
-          behavior="padding"
+
           automaticOffset
           style={styles.list}
         >
@@ -104,7 +105,7 @@ export function SpecialtyPicker({ selected, onSelect, onDismiss }: SpecialtyPick
             ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
             keyboardShouldPersistTaps="handled"
           />
-        </KeyboardAvoidingView>
+        </keyboard.AvoidingView>
       </Screen>
     </Modal>
   );
