@@ -4,6 +4,7 @@ import { IconButton } from '@portal/patient/src/ui/icon-button';
 import { Row } from '@portal/patient/src/ui/stack';
 import { Text } from '@portal/patient/src/ui/text';
 import { CONTENT_COLUMN, createThemedStyles, spacing } from '@portal/patient/src/ui/theme';
+import { ThemeProvider } from '@portal/patient/src/ui/theme-provider';
 import { useAtomValue } from 'jotai';
 import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
@@ -41,7 +42,9 @@ export function addNotificationTray(App: ComponentType, center: BrowserNotificat
   return function AppWithTray() {
     return (
       <View style={useStyles().page}>
-        <NotificationTray center={center} />
+        <ThemeProvider>
+          <NotificationTray center={center} />
+        </ThemeProvider>
         <App />
       </View>
     );

@@ -1,7 +1,5 @@
-import { StatusBar } from 'expo-status-bar';
 import { Provider as AtomProvider, createStore } from 'jotai';
 import { type ComponentType, useEffect } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLockGate } from './features/app-lock/app-lock-gate';
 import { InactivityWarning } from './features/auth/inactivity-warning';
 import { AccountLanguageSync } from './features/language/account-language-sync';
@@ -12,14 +10,13 @@ import { connectQueryManagers } from './session/connectivity';
 import { ServicesContext } from './session/services-context';
 import { createSessionManager } from './session/session-manager';
 import { createSessionRevoker } from './session/session-revoker';
-import { KeyboardLayoutContext, PLAIN_LAYOUT } from './ui/keyboard-layout';
+import { UiProvider } from './ui/ui-provider';
 
 /** Builds the root component. Every entry point, and every screen test, starts here. */
 export function createApp(services: AppServices, appStore = createStore()): ComponentType {
   const sessionRevoker = createSessionRevoker(services);
   const sessionManager = createSessionManager(services, appStore, sessionRevoker);
   const contextValue = { ...services, sessionManager };
-  const keyboard = services.keyboardLayout ?? PLAIN_LAYOUT;
 
   return function App() {
     useEffect(() => {
@@ -34,19 +31,12 @@ export function createApp(services: AppServices, appStore = createStore()): Comp
         <AtomProvider store={appStore}>
           <LanguageProvider>
             <AccountLanguageSync />
-            <SafeAreaProvider>
-              <KeyboardLayoutContext value={keyboard}>
-                <keyboard.Provider>
-                  <StatusBar style="auto" />
-                  <AppLockGate>
-                    <AppNavigation />
-                  </AppLockGate>
-                  {services.inactivityTimer && (
-                    <InactivityWarning timer={services.inactivityTimer} />
-                  )}
-                </keyboard.Provider>
-              </KeyboardLayoutContext>
-            </SafeAreaProvider>
+            <UiProvider keyboard={services.keyboardLayout}>
+              <AppLockGate>
+                <AppNavigation />
+              </AppLockGate>
+              {services.inactivityTimer && <InactivityWarning timer={services.inactivityTimer} />}
+            </UiProvider>
           </LanguageProvider>
         </AtomProvider>
       </ServicesContext>

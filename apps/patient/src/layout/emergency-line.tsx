@@ -1,5 +1,6 @@
 import { findEmergencyNumbers, type Practice } from '@portal/domain';
 import Phone from 'lucide-react-native/icons/phone';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSelectedPatient } from '../features/patients/selected-patient-context';
@@ -11,7 +12,7 @@ import { MIN_TOUCH_SIZE, PRESSED_STYLE } from '../ui/theme';
 import { dialNumber } from './dial-number';
 
 /** The number follows the country of `practice`, by default the selected patient's first one. */
-export function EmergencyLine(props: { practice?: Practice }) {
+export const EmergencyLine = memo(function EmergencyLine(props: { practice?: Practice }) {
   const { t } = useTranslation();
   const { practices } = useSelectedPatient();
   const practice = props.practice ?? practices[0];
@@ -35,7 +36,7 @@ export function EmergencyLine(props: { practice?: Practice }) {
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { minHeight: MIN_TOUCH_SIZE, flexWrap: 'wrap', rowGap: 0 },

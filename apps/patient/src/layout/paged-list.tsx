@@ -1,8 +1,7 @@
 import type { Page } from '@portal/domain';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { CONTENT_COLUMN, spacing } from '../ui/theme';
+import { CardList } from '../ui/card-list';
 import { QueryFallback } from './query-fallback';
 
 interface PagedListProps<Item> {
@@ -13,7 +12,7 @@ interface PagedListProps<Item> {
   header?: ReactElement;
 }
 
-/** A virtualized list with paging, pull to refresh, and loading, offline and error states. */
+/** A list with paging, pull to refresh, and loading, offline and error states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { query, renderItem, emptyState, header } = props;
   const { data, hasNextPage, isFetchingNextPage } = query;
@@ -26,12 +25,10 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   }
 
   return (
-    // FlashList would recycle rows out of order for screen readers and the Tab key.
-    <FlatList
+    <CardList
       data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
-      ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+      renderItem={renderItem}
+      header={header}
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={hasNextPage ? <QueryFallback query={query} /> : null}
       onEndReached={() => {
@@ -39,13 +36,6 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       }}
       onRefresh={refreshList}
       refreshing={isRefreshing && !query.isPaused}
-      // A search field's keyboard would otherwise cover the last rows.
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { ...CONTENT_COLUMN, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});

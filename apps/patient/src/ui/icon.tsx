@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { type ColorName, useColors } from './theme';
 
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. It grows with the text size. */
-export function Icon({ source: Source, color = 'text', size = 22 }: IconProps) {
+export const Icon = memo(function Icon({ source: Source, color = 'text', size = 22 }: IconProps) {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   return (
@@ -21,4 +22,4 @@ export function Icon({ source: Source, color = 'text', size = 22 }: IconProps) {
       <Source color={colors[color]} size={size * Math.min(fontScale, MAX_ICON_SCALE)} />
     </View>
   );
-}
+});

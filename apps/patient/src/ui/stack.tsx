@@ -8,7 +8,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', fills, style, ...props }: StackProps) {
-  return <View {...props} style={[{ gap: spacing[gap] }, fills && styles.fill, style]} />;
+  return <View {...props} style={[gapStyles[gap], fills && styles.fill, style]} />;
 }
 
 export function Row({ style, ...props }: StackProps) {
@@ -19,6 +19,10 @@ export function Row({ style, ...props }: StackProps) {
 export function SplitRow({ style, ...props }: StackProps) {
   return <Row gap="sm" {...props} style={[styles.split, style]} />;
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { type ColorName, useColors } from './theme';
+import { type ColorName, createThemedStyles } from './theme';
 
 const variants = StyleSheet.create({
   display: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
@@ -11,8 +11,12 @@ const variants = StyleSheet.create({
   small: { fontSize: 15, lineHeight: 20 },
 });
 
-// Without this, text in a row overflows on a phone instead of wrapping.
-const styles = StyleSheet.create({ wrapping: { flexShrink: 1 } });
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(
+    // Without `flexShrink`, text in a row overflows on a phone instead of wrapping.
+    Object.entries(colors).map(([name, color]) => [name, { color, flexShrink: 1 }]),
+  ),
+);
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -20,13 +24,8 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
-  const colors = useColors();
-  return (
-    <NativeText
-      {...props}
-      style={[styles.wrapping, variants[variant], { color: colors[color] }, style]}
-    />
-  );
+  const colorStyles = useColorStyles();
+  return <NativeText {...props} style={[variants[variant], colorStyles[color], style]} />;
 }
 
 /** Level 1 is the title of the screen. */

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance, Platform, StyleSheet } from 'react-native';
+import { createContext, use } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 const LIGHT_COLORS = {
   page: '#F4F7F7',
@@ -48,6 +48,7 @@ const DARK_COLORS: Colors = {
 };
 
 export const PALETTES = { light: LIGHT_COLORS, dark: DARK_COLORS };
+export type ThemeName = keyof typeof PALETTES;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { badge: 8, control: 12, card: 16, pill: 999 } as const;
@@ -57,29 +58,16 @@ export const MIN_TOUCH_SIZE = 48;
 export const PRESSED_STYLE = { opacity: 0.7 } as const;
 /** Keeps lines readable on tablets and desktops. */
 export const CONTENT_COLUMN = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;
+export const LIST_ROW = {
+  ...CONTENT_COLUMN,
+  paddingHorizontal: spacing.lg,
+  paddingBottom: spacing.md,
+};
 
-function subscribeToAppearance(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+export const ThemeNameContext = createContext<ThemeName>('light');
 
-/**
- * Returns a getter for the last reported scheme. In Chromium, a render that calls `getColorScheme`
- * just after a change suppresses the change event, which leaves other components in the old theme.
- */
-function trackThemeName(): () => keyof typeof PALETTES {
-  let isDark = Appearance.getColorScheme() === 'dark';
-  Appearance.addChangeListener(({ colorScheme }) => {
-    isDark = colorScheme === 'dark';
-  });
-  return () => (isDark ? 'dark' : 'light');
-}
-
-const getThemeName = trackThemeName();
-
-/** react-native-web's `useColorScheme` would miss a change between a render and its effects. */
-export function useThemeName(): keyof typeof PALETTES {
-  return useSyncExternalStore(subscribeToAppearance, getThemeName);
+export function useThemeName(): ThemeName {
+  return use(ThemeNameContext);
 }
 
 export function useColors(): Colors {

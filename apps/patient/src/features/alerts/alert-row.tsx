@@ -1,5 +1,6 @@
 import type { Broadcast } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnreadDot } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
@@ -8,7 +9,7 @@ import { Text } from '../../ui/text';
 import { SeverityBadge } from './severity-badge';
 import { useAlertLabels } from './use-alert-labels';
 
-export function AlertRow({ alert }: { alert: Broadcast }) {
+export const AlertRow = memo(function AlertRow({ alert }: { alert: Broadcast }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { publisher, publishedTime } = useAlertLabels(alert);
@@ -43,4 +44,4 @@ export function AlertRow({ alert }: { alert: Broadcast }) {
       <Text variant="small" color="muted">{`${publisher} · ${publishedTime}`}</Text>
     </PressableCard>
   );
-}
+});

@@ -1,12 +1,17 @@
 import type { Appointment } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { memo } from 'react';
 import { PressableCard } from '../../ui/card';
 import { IconText } from '../../ui/icon-text';
 import { AppointmentHeading } from './appointment-heading';
 import { VisitLocation } from './visit-location';
 
-export function AppointmentRow({ appointment }: { appointment: Appointment }) {
+export const AppointmentRow = memo(function AppointmentRow({
+  appointment,
+}: {
+  appointment: Appointment;
+}) {
   const navigation = useNavigation();
   return (
     <PressableCard
@@ -17,4 +22,4 @@ export function AppointmentRow({ appointment }: { appointment: Appointment }) {
       <VisitLocation appointment={appointment} />
     </PressableCard>
   );
-}
+});

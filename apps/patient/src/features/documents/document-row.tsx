@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnreadDot } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
@@ -14,7 +15,7 @@ import { DocumentOrigin } from './document-origin';
 const KIND_ICONS = { pdf: FileText, link: Globe, note: StickyNote };
 const MAX_INLINE_LINE_COUNT = 8;
 
-export function DocumentRow({ document }: { document: PatientDocument }) {
+export const DocumentRow = memo(function DocumentRow({ document }: { document: PatientDocument }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, kind, title, body, readAt } = document;
@@ -41,4 +42,4 @@ export function DocumentRow({ document }: { document: PatientDocument }) {
       <DocumentOrigin document={document} />
     </PressableCard>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { type Appointment, getNextStep } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../locales/use-date-formatter';
@@ -20,7 +21,11 @@ const SCREENS_BY_STEP = {
   view: 'Appointment',
 } as const;
 
-export function NextAppointmentCard({ appointment }: { appointment: Appointment }) {
+export const NextAppointmentCard = memo(function NextAppointmentCard({
+  appointment,
+}: {
+  appointment: Appointment;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndTime } = useDateFormatter();
@@ -51,7 +56,7 @@ export function NextAppointmentCard({ appointment }: { appointment: Appointment 
       />
     </Card>
   );
-}
+});
 
 export function NoAppointmentCard() {
   const { t } = useTranslation();

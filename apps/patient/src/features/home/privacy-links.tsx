@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/stack';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 
-export function PrivacyLinks() {
+export const PrivacyLinks = memo(function PrivacyLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { ownRecord } = useSelectedPatient();
@@ -35,4 +36,4 @@ export function PrivacyLinks() {
       />
     </Column>
   );
-}
+});

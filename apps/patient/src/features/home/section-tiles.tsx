@@ -6,6 +6,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pill from 'lucide-react-native/icons/pill';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CountBadge } from '../../ui/badge';
@@ -47,7 +48,11 @@ function Tile({ icon, label, screen, unreadCount }: TileProps) {
   );
 }
 
-export function SectionTiles({ unread }: { unread: Home['unread'] | undefined }) {
+export const SectionTiles = memo(function SectionTiles({
+  unread,
+}: {
+  unread: Home['unread'] | undefined;
+}) {
   const { t } = useTranslation();
   return (
     <Row style={styles.grid}>
@@ -69,7 +74,7 @@ export function SectionTiles({ unread }: { unread: Home['unread'] | undefined })
       <Tile icon={Pill} label={t('discountCard.title')} screen="DiscountCard" />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap', alignItems: 'stretch' },

@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { SplitRow } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { CONTENT_COLUMN, spacing } from '../../ui/theme';
+import { LIST_ROW } from '../../ui/theme';
 
 interface DialButtonProps extends Pick<ButtonProps, 'variant'> {
   labelKey: 'common.callNumber' | 'messages.crisisLine';
@@ -66,6 +66,6 @@ export function EmergencyBanner({ country }: { country: string }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 0 },
-  content: { ...CONTENT_COLUMN, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: LIST_ROW,
   button: { flexGrow: 1 },
 });

@@ -27,7 +27,7 @@ export function applyReadMark(
   { sender, sequence }: Pick<Message, 'sender' | 'sequence'>,
 ): MessageHistory {
   const items = history.items.map((message): Message =>
-    message.sender === sender && message.sequence <= sequence
+    message.sender === sender && message.sequence <= sequence && message.state !== 'read'
       ? { ...message, state: 'read' }
       : message,
   );

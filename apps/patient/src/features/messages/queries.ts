@@ -7,7 +7,7 @@ import {
   ThreadSchema,
 } from '@portal/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, replaceEqualDeep, useMutation, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useAccount } from '../../session/account-context';
 import { POLL_INTERVAL_MS } from '../../session/query-client';
@@ -76,6 +76,12 @@ function fetchMessagePage(api: ApiClient, threadId: string, cursor?: string) {
   );
 }
 
+/** The default compares by index, so a new message would make it copy every older one. */
+function shareHistory(previous: unknown, next: unknown): unknown {
+  const getNewestId = (history: unknown) => (history as MessageHistory | undefined)?.items[0]?.id;
+  return getNewestId(previous) === getNewestId(next) ? replaceEqualDeep(previous, next) : next;
+}
+
 /** Each sync is one request for the newest page, however many pages are loaded. */
 export function useMessageHistory(threadId: string, isSocketConnected: boolean) {
   const { api, queryClient, outbox } = useAccount();
@@ -88,6 +94,7 @@ export function useMessageHistory(threadId: string, isSocketConnected: boolean) 
       const history = queryClient.getQueryData<MessageHistory>(queryKey);
       return applyRetractions(mergeNewestPage(history, page), page.retractedSequences);
     },
+    structuralSharing: shareHistory,
     subscribed: useIsFocused(),
     // The server sends a hint once, so a failed sync polls too until it succeeds.
     refetchInterval: ({ state }) => (isSocketConnected && !state.error ? false : POLL_INTERVAL_MS),

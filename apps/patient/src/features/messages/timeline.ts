@@ -13,9 +13,9 @@ export function getItemInstant(item: TimelineItem): string {
 
 /** Oldest first: the server's messages, then the entries that it does not have yet. */
 export function buildTimeline(messages: Message[], entries: OutboxEntry[]): TimelineItem[] {
-  const deliveredIds = new Set(messages.map(({ id }) => id));
+  const unsentEntries = entries.filter((entry) => !messages.some(({ id }) => id === entry.id));
   const oldestFirst = [...messages].reverse();
-  return [...oldestFirst, ...entries.filter(({ id }) => !deliveredIds.has(id))];
+  return [...oldestFirst, ...unsentEntries];
 }
 
 /** An automatic message, such as `your_turn`, is not a reply. */
@@ -31,9 +31,10 @@ export function hasUnansweredEmergency(timeline: TimelineItem[]): boolean {
     .some(({ body }) => isPossibleEmergency(body));
 }
 
+function isUnread(item: TimelineItem): item is Message {
+  return isDelivered(item) && item.sender === 'staff' && item.state !== 'read';
+}
+
 export function findLastUnreadSequence(timeline: TimelineItem[]): number | undefined {
-  return timeline
-    .filter(isDelivered)
-    .filter(({ sender, state }) => sender === 'staff' && state !== 'read')
-    .at(-1)?.sequence;
+  return timeline.filter(isUnread).at(-1)?.sequence;
 }

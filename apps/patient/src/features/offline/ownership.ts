@@ -38,11 +38,17 @@ export function isRecordAccessible(record: PatientRecord, hasAccess: AccessCheck
   return patientIds.some((patientId) => hasAccess(patientId, record.practiceId));
 }
 
+function isSearchable(data: unknown): data is object {
+  return typeof data === 'object' && data !== null && !ArrayBuffer.isView(data);
+}
+
 /** Searches `data` at any depth, so that a new kind of query is covered without registration. */
 export function listPatientRecords(data: unknown): PatientRecord[] {
-  if (typeof data !== 'object' || data === null || ArrayBuffer.isView(data)) return [];
-  if (v.is(PatientRecordSchema, data)) return [data];
-  return Object.values(data).flatMap(listPatientRecords);
+  if (!isSearchable(data)) return [];
+  // A failed validation is slow, and a long thread holds thousands of objects that would fail.
+  const namesPatient = 'patientId' in data || 'patientIds' in data;
+  if (namesPatient && v.is(PatientRecordSchema, data)) return [data];
+  return Object.values(data).filter(isSearchable).flatMap(listPatientRecords);
 }
 
 export function findKeyPatientId(queryKey: QueryKey): string | undefined {

@@ -18,7 +18,7 @@ import { useSelectedPatient } from './selected-patient-context';
 
 export function PatientSwitcherScreen({ navigation }: ScreenProps<'PatientSwitcher'>) {
   const { t } = useTranslation();
-  const { data: patients } = usePatients();
+  const { data: patients = [] } = usePatients();
   const { data: family } = useFamily();
   const now = useNow(MINUTE_MS);
   const selectedId = useSelectedPatient().id;
@@ -29,30 +29,36 @@ export function PatientSwitcherScreen({ navigation }: ScreenProps<'PatientSwitch
     else switchPatient(patientId);
   }
 
+  const patientList = (
+    <>
+      <OfflineBar />
+      {patients.map((patient) => (
+        <PatientRow
+          key={patient.id}
+          patient={patient}
+          summary={findMemberSummary(family, patient.id, now)}
+          isSelected={patient.id === selectedId}
+          onPress={() => choosePatient(patient.id)}
+        />
+      ))}
+      <Button
+        variant="secondary"
+        icon={UserPlus}
+        label={t('patients.add')}
+        onPress={() => navigation.navigate('AddPatient')}
+      />
+      {patients.map((patient) => (
+        <GrantEndingNotices key={patient.id} patient={patient} />
+      ))}
+    </>
+  );
   return (
     <Screen header={<ScreenHeader title={t('patients.title')} />}>
-      <ScrollContent>
-        <OfflineBar />
-        {patients?.map((patient) => (
-          <PatientRow
-            key={patient.id}
-            patient={patient}
-            summary={findMemberSummary(family, patient.id, now)}
-            isSelected={patient.id === selectedId}
-            onPress={() => choosePatient(patient.id)}
-          />
-        ))}
-        <Button
-          variant="secondary"
-          icon={UserPlus}
-          label={t('patients.add')}
-          onPress={() => navigation.navigate('AddPatient')}
-        />
-        {patients?.map((patient) => (
-          <GrantEndingNotices key={patient.id} patient={patient} />
-        ))}
-        {patients && patients.length > 1 && <FamilyAgenda patients={patients} />}
-      </ScrollContent>
+      {patients.length > 1 ? (
+        <FamilyAgenda patients={patients} header={patientList} />
+      ) : (
+        <ScrollContent>{patientList}</ScrollContent>
+      )}
     </Screen>
   );
 }
