@@ -1,7 +1,7 @@
 import { ANDROID_CHANNEL_IDS, type Language } from '@portal/domain';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { createI18n } from '../src/locales/i18n';
+import { createTranslator } from '../src/locales/translator';
 import type { Notifier } from '../src/ports/notifier';
 
 /** Without a handler, a notification that arrives in the foreground is not shown. */
@@ -17,10 +17,10 @@ const FOREGROUND_HANDLER: Notifications.NotificationHandler = {
 
 /** For a channel that exists, this changes only its name. */
 async function createAndroidChannels(language: Language): Promise<void> {
-  const i18n = createI18n(language);
+  const t = createTranslator(language);
   for (const channelId of ANDROID_CHANNEL_IDS) {
     await Notifications.setNotificationChannelAsync(channelId, {
-      name: i18n.t(`notifications.labels.${channelId}`),
+      name: t(`notifications.labels.${channelId}`),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }

@@ -4,7 +4,7 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../locales/language-context';
 import { TextField, type TextFieldProps } from '../ui/text-field';
 import { describeFieldError } from './describe-field-error';
 

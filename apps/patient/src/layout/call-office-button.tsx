@@ -1,6 +1,6 @@
 import type { Practice } from '@portal/domain';
 import Phone from 'lucide-react-native/icons/phone';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../locales/language-context';
 import { spellOutCharacters } from '../locales/spell-out';
 import { Button, type ButtonProps } from '../ui/button';
 import { dialNumber } from './dial-number';

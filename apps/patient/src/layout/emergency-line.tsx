@@ -1,9 +1,9 @@
 import { findEmergencyNumbers, type Practice } from '@portal/domain';
 import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSelectedPatient } from '../features/patients/selected-patient-context';
+import { useTranslation } from '../locales/language-context';
 import { spellOutCharacters } from '../locales/spell-out';
 import { IconText } from '../ui/icon-text';
 import { Row } from '../ui/stack';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { describeError } from '../locales/describe-error';
+import { useTranslation } from '../locales/language-context';
 import { Notice } from '../ui/notice';
 
 /** Shows why a write failed. Renders nothing without an error. */

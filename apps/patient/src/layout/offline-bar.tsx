@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../locales/language-context';
 import { useIsOffline } from '../session/connectivity';
 import { Notice } from '../ui/notice';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../locales/language-context';
 import { IconButton } from '../ui/icon-button';
 import { Row, SplitRow } from '../ui/stack';
 import { Heading } from '../ui/text';

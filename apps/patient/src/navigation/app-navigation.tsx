@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotificationHandler } from '../features/notifications/notification-handler';
 import { InviteLinkProvider } from '../features/patients/invite-link';
 import { CallTakeover } from '../features/queue/call-takeover';
+import { useTranslation } from '../locales/language-context';
 import { AccountProvider } from '../session/account-context';
 import { useServices } from '../session/services-context';
 import { signedInAccountAtom } from '../session/session-manager';

@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/stack';

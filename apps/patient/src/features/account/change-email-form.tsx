@@ -1,8 +1,8 @@
 import { type EmailChange, EmailChangeSchema } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { EmailField } from '../auth/credential-fields';
 import { CurrentPasswordField } from './fields';

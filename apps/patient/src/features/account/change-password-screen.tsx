@@ -1,10 +1,10 @@
 import { assertSuccess } from '@portal/api-client';
 import { PasswordChangeSchema } from '@portal/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';

@@ -1,7 +1,6 @@
 import type { SignUp } from '@portal/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../locales/language-context';
+import { useTranslation } from '../../locales/language-context';
 import { useServices } from '../../session/services-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -17,8 +16,7 @@ interface ClaimEmailCardProps {
 
 /** Continues a sign-up that was refused because another account has its address. */
 export function ClaimEmailCard({ getValues, signUp }: ClaimEmailCardProps) {
-  const { t } = useTranslation();
-  const { language } = useLanguage();
+  const { t, language } = useTranslation();
   const { auth } = useServices();
   const [values, setValues] = useState<SignUp>();
   const closeDialog = () => setValues(undefined);

@@ -1,5 +1,5 @@
 import { assertSuccess } from '@portal/api-client';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { useServices } from '../../session/services-context';
 import { Card } from '../../ui/card';

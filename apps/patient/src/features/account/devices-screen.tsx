@@ -1,8 +1,8 @@
 import { assertSuccess } from '@portal/api-client';
 import type { SignedInDevice } from '@portal/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../layout/paged-list';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useAccount } from '../../session/account-context';
 import { Badge } from '../../ui/badge';

@@ -1,8 +1,8 @@
 import { assertSuccess } from '@portal/api-client';
 import type { AccountProfile, EmailChange } from '@portal/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../layout/query-content';
+import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';

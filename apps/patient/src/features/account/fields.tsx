@@ -1,7 +1,7 @@
 import { EMAIL_CODE_LIFETIME_MINUTES, MIN_PASSWORD_LENGTH } from '@portal/domain';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField, type FormTextFieldProps } from '../../forms/form-text-field';
+import { useTranslation } from '../../locales/language-context';
 import { PasswordField } from '../auth/credential-fields';
 
 type FieldProps<Values extends FieldValues, Output> = Omit<

@@ -1,9 +1,9 @@
 import { PasswordResetRequestSchema, PasswordResetSchema } from '@portal/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
 import { ScreenHeader } from '../../layout/screen-header';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { useServices } from '../../session/services-context';
 import { Button } from '../../ui/button';

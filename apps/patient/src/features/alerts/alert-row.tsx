@@ -1,7 +1,7 @@
 import type { Broadcast } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { UnreadDot } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
 import { Row, SplitRow } from '../../ui/stack';

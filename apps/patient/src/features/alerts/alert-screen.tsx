@@ -1,10 +1,10 @@
 import type { Broadcast } from '@portal/domain';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useTranslation } from 'react-i18next';
 import { CallOfficeButton } from '../../layout/call-office-button';
 import { EmergencyLine } from '../../layout/emergency-line';
 import { PatientScreen } from '../../layout/patient-screen';
 import { QueryContent } from '../../layout/query-content';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

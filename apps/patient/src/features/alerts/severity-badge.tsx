@@ -2,7 +2,7 @@ import type { Severity } from '@portal/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Badge } from '../../ui/badge';
 
 const SEVERITY_STYLES = {

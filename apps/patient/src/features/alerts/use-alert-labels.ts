@@ -1,5 +1,5 @@
 import type { Broadcast } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 

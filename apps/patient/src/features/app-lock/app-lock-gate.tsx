@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { AccountProvider } from '../../session/account-context';
 import { useServices } from '../../session/services-context';
 import { signedInAccountAtom } from '../../session/session-manager';

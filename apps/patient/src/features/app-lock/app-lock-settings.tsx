@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { useServices } from '../../session/services-context';
 import { Card } from '../../ui/card';

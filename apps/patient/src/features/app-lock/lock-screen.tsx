@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/content-states';

@@ -1,5 +1,5 @@
 import { type Appointment, evaluateAction } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useNow } from '../../session/use-now';
 import { Card } from '../../ui/card';

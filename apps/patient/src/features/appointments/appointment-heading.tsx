@@ -1,6 +1,6 @@
 import type { Appointment } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { Column, SplitRow } from '../../ui/stack';
 import { Text } from '../../ui/text';

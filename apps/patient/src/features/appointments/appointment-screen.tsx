@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { CallOfficeButton } from '../../layout/call-office-button';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { AppointmentOffers } from '../earlier-times/earlier-offers';
 import { WaitlistCard } from '../earlier-times/waitlist-card';

@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../layout/paged-list';
 import { PatientScreen } from '../../layout/patient-screen';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/content-states';

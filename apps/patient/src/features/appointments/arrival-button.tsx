@@ -6,8 +6,8 @@ import {
   toWallTime,
 } from '@portal/domain';
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useHasNetwork } from '../../session/connectivity';
 import { useNow } from '../../session/use-now';

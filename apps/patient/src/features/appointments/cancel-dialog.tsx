@@ -1,11 +1,11 @@
 import { type Appointment, CancelRequestSchema } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useDraftSaving } from '../../forms/use-draft-saving';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
 import { CallOfficeButton } from '../../layout/call-office-button';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useAccount } from '../../session/account-context';
 import { Button } from '../../ui/button';

@@ -1,8 +1,8 @@
 import { type Appointment, evaluateAction } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/stack';

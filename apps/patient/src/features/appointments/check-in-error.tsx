@@ -1,7 +1,7 @@
 import { UnreachableError } from '@portal/api-client';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { useHasNetwork } from '../../session/connectivity';
 import { Notice } from '../../ui/notice';
 

@@ -1,7 +1,7 @@
 import type { Appointment } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { CallOfficeButton } from '../../layout/call-office-button';
 import { EmergencyLine } from '../../layout/emergency-line';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { useNow } from '../../session/use-now';
 import { DoubleTapGuard } from '../../ui/double-tap-guard';

@@ -1,8 +1,8 @@
 import { countCharacters, MAX_REASON_LENGTH } from '@portal/domain';
 import { type FieldValues, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField, type FormTextFieldProps } from '../../forms/form-text-field';
+import { useTranslation } from '../../locales/language-context';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Notice } from '../../ui/notice';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 import { useAppointment } from './queries';

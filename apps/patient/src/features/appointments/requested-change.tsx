@@ -1,5 +1,5 @@
 import type { Appointment } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { useProvider } from '../providers/queries';

@@ -1,6 +1,6 @@
 import type { Appointment } from '@portal/domain';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Notice } from '../../ui/notice';
 
 export function StaffNote({ appointment }: { appointment: Pick<Appointment, 'staffNote'> }) {

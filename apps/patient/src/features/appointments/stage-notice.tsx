@@ -1,5 +1,5 @@
 import type { Appointment } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useNow } from '../../session/use-now';
 import { Notice } from '../../ui/notice';
 import type { Tone } from '../../ui/theme';

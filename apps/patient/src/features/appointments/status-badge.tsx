@@ -1,5 +1,5 @@
 import type { AppointmentStatus } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Badge } from '../../ui/badge';
 import type { Tone } from '../../ui/theme';
 

@@ -5,7 +5,7 @@ import {
   getNextStep,
 } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
 import { getVisitStage, type VisitStage } from './visit-stage';

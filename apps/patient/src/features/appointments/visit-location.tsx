@@ -1,7 +1,7 @@
 import type { Appointment } from '@portal/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { IconText } from '../../ui/icon-text';
 
 export function VisitLocation({ appointment }: { appointment: Appointment }) {

@@ -1,6 +1,6 @@
 import { type Appointment, evaluateAction, evaluateArrival } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
 import { CheckInError } from './check-in-error';

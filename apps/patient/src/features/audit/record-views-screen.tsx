@@ -1,8 +1,8 @@
 import type { RecordView } from '@portal/domain';
 import Eye from 'lucide-react-native/icons/eye';
-import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../layout/paged-list';
 import { PatientScreen } from '../../layout/patient-screen';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/content-states';

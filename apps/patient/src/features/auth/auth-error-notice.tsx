@@ -1,6 +1,6 @@
 import { hasProblemCode, isTransientError } from '@portal/api-client';
-import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { Notice } from '../../ui/notice';
 
 export function AuthErrorNotice({ error }: { error: unknown }) {

@@ -1,15 +1,15 @@
 import { MIN_PASSWORD_LENGTH, type SignUp, SignUpSchema } from '@portal/domain';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
 import { ScreenHeader } from '../../layout/screen-header';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { useServices } from '../../session/services-context';
 import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { ClaimEmailCard } from '../account/claim-email-card';
-import { LanguageSwitch } from '../language/language-switch';
+import { LanguageSwitch } from '../languages/language-switch';
 import { InviteCodeField } from '../patients/invite-code-field';
 import { useInviteLink } from '../patients/invite-link';
 import { AuthErrorNotice } from './auth-error-notice';

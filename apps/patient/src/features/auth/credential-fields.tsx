@@ -2,8 +2,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField, type FormTextFieldProps } from '../../forms/form-text-field';
+import { useTranslation } from '../../locales/language-context';
 import { IconButton } from '../../ui/icon-button';
 
 export function EmailField<Values extends FieldValues, Output>(

@@ -1,7 +1,7 @@
 import type { InactivityTimer } from '@portal/api-client';
 import { useAtomValue } from 'jotai';
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { sessionStateAtom } from '../../session/session-manager';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';

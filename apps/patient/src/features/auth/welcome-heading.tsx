@@ -1,11 +1,11 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { Icon } from '../../ui/icon';
 import { Column, Row, SplitRow } from '../../ui/stack';
 import { Heading, Text } from '../../ui/text';
 import { createThemedStyles, radius, spacing } from '../../ui/theme';
-import { LanguageSwitch } from '../language/language-switch';
+import { LanguageSwitch } from '../languages/language-switch';
 
 export function WelcomeHeading() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { DiscountCard } from '@portal/domain';
 import Pill from 'lucide-react-native/icons/pill';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { spellOutCharacters } from '../../locales/spell-out';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/stack';

@@ -1,9 +1,9 @@
 import { type DiscountCard, getFullName } from '@portal/domain';
 import Pill from 'lucide-react-native/icons/pill';
-import { useTranslation } from 'react-i18next';
 import { CallOfficeButton } from '../../layout/call-office-button';
 import { PatientScreen } from '../../layout/patient-screen';
 import { QueryContent } from '../../layout/query-content';
+import { useTranslation } from '../../locales/language-context';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/content-states';
 import { Heading, Text } from '../../ui/text';

@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { UnreadDot } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';

@@ -1,7 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useTranslation } from 'react-i18next';
 import { PatientScreen } from '../../layout/patient-screen';
 import { isItemGone, QueryFallback } from '../../layout/query-fallback';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/content-states';

@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../layout/paged-list';
 import { PatientScreen } from '../../layout/patient-screen';
+import { useTranslation } from '../../locales/language-context';
 import { EmptyState } from '../../ui/content-states';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 import { DocumentRow } from './document-row';

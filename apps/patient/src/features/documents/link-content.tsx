@@ -1,7 +1,7 @@
 import { parseHttpsUrl, type PatientDocument } from '@portal/domain';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useHasNetwork } from '../../session/connectivity';
 import { useServices } from '../../session/services-context';
 import { Button } from '../../ui/button';

@@ -7,8 +7,8 @@ import {
 } from '@portal/pdf-viewer';
 import { fromByteArray } from 'base64-js';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { useTranslation } from '../../locales/language-context';
 import type { PdfFrameHandle } from '../../ports/document-viewer';
 import { useServices } from '../../session/services-context';
 

@@ -1,7 +1,7 @@
 import type { PatientDocument } from '@portal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { LoadingState } from '../../ui/content-states';
 import { Heading, Text } from '../../ui/text';
 import { CONTENT_COLUMN, createThemedStyles, spacing } from '../../ui/theme';

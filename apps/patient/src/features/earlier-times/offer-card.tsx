@@ -1,7 +1,7 @@
 import { type EarlierOffer, getOfferStatus } from '@portal/domain';
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useHasNetwork } from '../../session/connectivity';
 import { useNow } from '../../session/use-now';

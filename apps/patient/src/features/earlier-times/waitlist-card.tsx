@@ -4,8 +4,8 @@ import {
   getEarliestOfferableStart,
   MINUTE_MS,
 } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { useHasNetwork } from '../../session/connectivity';
 import { useNow } from '../../session/use-now';
 import { Card } from '../../ui/card';

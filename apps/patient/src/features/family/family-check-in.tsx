@@ -1,7 +1,7 @@
 import { getFullName } from '@portal/domain';
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 import { describeError } from '../../locales/describe-error';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useHasNetwork } from '../../session/connectivity';
 import { Button } from '../../ui/button';

@@ -1,6 +1,6 @@
 import type { Patient } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { CallOfficeButton } from '../../layout/call-office-button';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { Notice } from '../../ui/notice';
 

@@ -1,9 +1,9 @@
 import type { Patient, RecordGrant } from '@portal/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../layout/error-notice';
 import { PagedList } from '../../layout/paged-list';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/content-states';
 import { Dialog } from '../../ui/dialog';

@@ -1,5 +1,5 @@
 import type { RecordGrant } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 import { CallOfficeList } from '../../layout/call-office-list';
 import { PatientScreen } from '../../layout/patient-screen';
+import { useTranslation } from '../../locales/language-context';
 import { EmptyState } from '../../ui/content-states';
 import { ScrollContent } from '../../ui/screen';
 import { useSelectedPatient } from '../patients/selected-patient-context';

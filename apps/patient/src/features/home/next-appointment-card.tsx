@@ -1,8 +1,8 @@
 import { type Appointment, getNextStep } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';

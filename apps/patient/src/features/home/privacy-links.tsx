@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/stack';
 import { useSelectedPatient } from '../patients/selected-patient-context';

@@ -2,7 +2,7 @@ import type { Home } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';

@@ -1,5 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Icon, type IconSource } from '../../ui/icon';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';

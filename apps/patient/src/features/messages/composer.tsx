@@ -9,9 +9,9 @@ import {
 import type { TFunction } from 'i18next';
 import Send from 'lucide-react-native/icons/send';
 import { Fragment, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import * as v from 'valibot';
+import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { IconButton } from '../../ui/icon-button';
 import { useKeyboardLayout } from '../../ui/keyboard-layout';

@@ -2,9 +2,8 @@ import { localizeMessageBody, type Message, type Practice } from '@portal/domain
 import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLanguage } from '../../locales/language-context';
+import { useTranslation } from '../../locales/language-context';
 import { Bubble } from './bubble';
 
 const STATE_ICONS = { sent: Check, read: CheckCheck };
@@ -27,8 +26,7 @@ interface DeliveredMessageProps {
 }
 
 export function DeliveredMessage({ message, practice, time }: DeliveredMessageProps) {
-  const { t } = useTranslation();
-  const { language } = useLanguage();
+  const { t, language } = useTranslation();
   const { kind, state } = message;
   const body = localizeMessageBody(message, language);
   const sender = getSenderName(t, message, practice);

@@ -1,7 +1,7 @@
 import { findEmergencyNumbers } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { dialNumber } from '../../layout/dial-number';
+import { useTranslation } from '../../locales/language-context';
 import { spellOutCharacters } from '../../locales/spell-out';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Notice } from '../../ui/notice';

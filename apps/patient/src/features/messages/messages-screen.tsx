@@ -1,9 +1,9 @@
 import type { Thread } from '@portal/domain';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
 import { EmergencyLine } from '../../layout/emergency-line';
 import { PatientScreen } from '../../layout/patient-screen';
 import { QueryContent } from '../../layout/query-content';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { EmptyState } from '../../ui/content-states';
 import { useSelectedPatient } from '../patients/selected-patient-context';

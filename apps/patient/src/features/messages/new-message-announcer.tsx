@@ -1,8 +1,7 @@
 import { localizeMessageBody, type Message, type Practice } from '@portal/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLanguage } from '../../locales/language-context';
+import { useTranslation } from '../../locales/language-context';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { getSenderName, isOwnMessage } from './delivered-message';
@@ -24,8 +23,7 @@ interface NewMessageAnnouncerProps {
 
 /** Speaks the newest incoming message, unless it was already there at the first render. */
 export function NewMessageAnnouncer({ messages, practice }: NewMessageAnnouncerProps) {
-  const { t } = useTranslation();
-  const { language } = useLanguage();
+  const { t, language } = useTranslation();
   const [initialSequence] = useState(messages[0]?.sequence ?? 0);
   const incoming = messages.find((message) => !isOwnMessage(message));
   if (!incoming || incoming.sequence <= initialSequence) return null;

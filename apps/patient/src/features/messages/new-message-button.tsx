@@ -1,7 +1,7 @@
 import type { Thread } from '@portal/domain';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 

@@ -1,5 +1,5 @@
 import type { Practice } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Text } from '../../ui/text';
 
 export function OfficeAvailability({ practice }: { practice: Practice }) {

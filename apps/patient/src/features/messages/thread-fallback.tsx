@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { EmergencyLine } from '../../layout/emergency-line';
 import { PatientScreen } from '../../layout/patient-screen';
 import { QueryFallback, type QueryStatus } from '../../layout/query-fallback';
+import { useTranslation } from '../../locales/language-context';
 import { ScrollContent } from '../../ui/screen';
 
 /** The Thread screen while its thread is loading, unreachable or no longer accessible. */

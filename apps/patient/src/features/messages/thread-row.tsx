@@ -1,8 +1,7 @@
 import { localizeMessageBody, type Thread } from '@portal/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../locales/language-context';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { UnreadDot } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
@@ -20,8 +19,7 @@ interface ThreadRowProps {
 }
 
 export function ThreadRow({ thread, unsentEntries, onPress }: ThreadRowProps) {
-  const { t } = useTranslation();
-  const { language } = useLanguage();
+  const { t, language } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
   const { practice, lastMessage, lastMessageAt, unreadCount } = thread;
   const isUnread = unreadCount > 0;

@@ -3,7 +3,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
 import * as v from 'valibot';
-import { useLanguage } from '../../locales/language-context';
+import { useTranslation } from '../../locales/language-context';
 import type { NotificationEvent, Notifier } from '../../ports/notifier';
 import type { Account } from '../../session/account';
 import { selectedPatientIdAtom } from '../../session/selected-patient';
@@ -49,7 +49,7 @@ function useTapNavigation(account: Account | undefined): (tap: PushData) => void
 
 /** Connects the notifier to the session and to navigation. */
 export function NotificationHandler({ notifier }: { notifier: Notifier }) {
-  const { language } = useLanguage();
+  const { language } = useTranslation();
   const session = useAtomValue(sessionStateAtom);
   const account = useAtomValue(signedInAccountAtom);
   // An item that opened behind the lock could be marked as read without being seen.

@@ -1,7 +1,7 @@
 import { NOTIFICATION_CATEGORIES, type NotificationCategory } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../layout/query-fallback';
 import { describeError } from '../../locales/describe-error';
+import { useTranslation } from '../../locales/language-context';
 import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { SwitchRow } from '../../ui/switch-row';

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import * as v from 'valibot';
+import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';

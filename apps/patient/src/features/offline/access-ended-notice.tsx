@@ -1,5 +1,5 @@
 import { useAtom } from 'jotai';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { revokedIdsAtom } from './purge-revoked-data';

@@ -1,10 +1,10 @@
 import { AddPatientSchema } from '@portal/domain';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
 import { ErrorNotice } from '../../layout/error-notice';
 import { ScreenHeader } from '../../layout/screen-header';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { Text } from '../../ui/text';

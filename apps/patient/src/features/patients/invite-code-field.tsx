@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField, type FormTextFieldProps } from '../../forms/form-text-field';
+import { useTranslation } from '../../locales/language-context';
 
 export function InviteCodeField<Values extends FieldValues, Output>(
   props: Omit<FormTextFieldProps<Values, Output>, 'label'>,

@@ -1,8 +1,8 @@
 import { getFullName } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { Avatar } from '../../ui/avatar';
 import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';

@@ -1,7 +1,7 @@
 import { getFullName, type Patient } from '@portal/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@portal/domain';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useTranslation } from 'react-i18next';
 import { OfflineBar } from '../../layout/offline-bar';
 import { ScreenHeader } from '../../layout/screen-header';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';

@@ -1,7 +1,7 @@
 import { DEMOGRAPHIC_FIELDS, type FieldChange } from '@portal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../forms/form-text-field';
+import { useTranslation } from '../../locales/language-context';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/stack';
 import { Heading, Text } from '../../ui/text';

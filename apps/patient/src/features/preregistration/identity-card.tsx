@@ -1,5 +1,5 @@
 import { getFullName } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { Card } from '../../ui/card';
 import { SplitRow } from '../../ui/stack';

@@ -1,7 +1,7 @@
 import { type Appointment, evaluateAction, getFullName, type SharedDetails } from '@portal/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';

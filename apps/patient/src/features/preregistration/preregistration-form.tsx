@@ -1,9 +1,9 @@
 import { hasProblemCode } from '@portal/api-client';
 import type { Demographics } from '@portal/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../layout/error-notice';
 import { QueryFallback } from '../../layout/query-fallback';
+import { useTranslation } from '../../locales/language-context';
 import { useHasNetwork } from '../../session/connectivity';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Notice } from '../../ui/notice';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PatientScreen } from '../../layout/patient-screen';
+import { useTranslation } from '../../locales/language-context';
 import { ScrollContent } from '../../ui/screen';
 
 export function PreregistrationLayout(props: { footer?: ReactNode; children: ReactNode }) {

@@ -2,8 +2,8 @@ import { type Appointment, type AppointmentRefusal, PENDING_CHANGE_STATUSES } fr
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
-import { useTranslation } from 'react-i18next';
 import { CallOfficeButton } from '../../layout/call-office-button';
+import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/content-states';

@@ -1,7 +1,7 @@
 import type { Provider } from '@portal/domain';
 import Hospital from 'lucide-react-native/icons/hospital';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Badge } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
 import { IconText } from '../../ui/icon-text';

@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useTranslation } from 'react-i18next';
 import { PatientScreen } from '../../layout/patient-screen';
 import { QueryContent } from '../../layout/query-content';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';

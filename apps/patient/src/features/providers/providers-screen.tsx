@@ -1,12 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { PagedList } from '../../layout/paged-list';
 import { PatientScreen } from '../../layout/patient-screen';
 import { QueryFallback } from '../../layout/query-fallback';
+import { useTranslation } from '../../locales/language-context';
 import type { ScreenProps } from '../../navigation/screen-params';
 import { Button } from '../../ui/button';
 import { ChoiceChip } from '../../ui/choice-chip';

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable } from 'react-native';
 import { QueryFallback } from '../../layout/query-fallback';
 import { ScreenHeader } from '../../layout/screen-header';
+import { useTranslation } from '../../locales/language-context';
 import { EmptyState } from '../../ui/content-states';
 import { Icon } from '../../ui/icon';
 import { useKeyboardLayout } from '../../ui/keyboard-layout';

@@ -1,7 +1,7 @@
 import type { QueueVisit } from '@portal/domain';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { DoubleTapGuard } from '../../ui/double-tap-guard';

@@ -1,6 +1,6 @@
 import { type Appointment, MINUTE_MS, toWallTime } from '@portal/domain';
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useNow } from '../../session/use-now';
 import { Notice } from '../../ui/notice';
 

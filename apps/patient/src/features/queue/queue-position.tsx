@@ -1,7 +1,7 @@
 import type { Appointment } from '@portal/domain';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useIsOffline } from '../../session/connectivity';
 import { useNow } from '../../session/use-now';
 import { Notice } from '../../ui/notice';

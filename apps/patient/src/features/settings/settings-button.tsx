@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { IconButton } from '../../ui/icon-button';
 
 export function SettingsButton() {

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { Card } from '../../ui/card';
 import { ScrollContent } from '../../ui/screen';
@@ -7,7 +7,7 @@ import { AccountLinks } from '../account/account-links';
 import { AccountScreen } from '../account/account-screen';
 import { useAccountProfile } from '../account/queries';
 import { AppLockSettings } from '../app-lock/app-lock-settings';
-import { LanguageSettings } from '../language/language-settings';
+import { LanguageSettings } from '../languages/language-settings';
 import { NotificationSettings } from '../notifications/notification-settings';
 import { TwoStepSettings } from '../two-step/two-step-settings';
 import { SignOutButton } from './sign-out-button';

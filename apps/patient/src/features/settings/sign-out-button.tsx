@@ -1,6 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { useServices } from '../../session/services-context';
 import { Button } from '../../ui/button';

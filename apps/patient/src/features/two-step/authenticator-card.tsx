@@ -1,8 +1,8 @@
 import { formatInGroups, type TwoStepSetup } from '@portal/domain';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, useWindowDimensions } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';

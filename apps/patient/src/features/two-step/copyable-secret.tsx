@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/language-context';
 import { spellOutCharacters } from '../../locales/spell-out';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';

@@ -1,8 +1,8 @@
 import { type TwoStepPassword, TwoStepPasswordSchema } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
 import { ErrorNotice } from '../../layout/error-notice';
+import { useTranslation } from '../../locales/language-context';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { PasswordField } from '../auth/credential-fields';

@@ -1,8 +1,8 @@
 import type { RecoveryCodes } from '@portal/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../layout/query-content';
 import { ScreenHeader } from '../../layout/screen-header';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { DoubleTapGuard } from '../../ui/double-tap-guard';

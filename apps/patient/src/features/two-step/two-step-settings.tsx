@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Heading, Text } from '../../ui/text';

@@ -2,7 +2,7 @@ import type { Provider } from '@portal/domain';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../locales/language-context';
 import { Button } from '../../../ui/button';
 import { PressableCard } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';

@@ -1,8 +1,8 @@
 import type { Appointment, AppointmentRequest, Provider } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { EmergencyLine } from '../../../layout/emergency-line';
 import { PatientScreen } from '../../../layout/patient-screen';
 import { QueryContent } from '../../../layout/query-content';
+import { useTranslation } from '../../../locales/language-context';
 import type { ScreenProps } from '../../../navigation/screen-params';
 import { useAccount } from '../../../session/account-context';
 import { useServices } from '../../../session/services-context';

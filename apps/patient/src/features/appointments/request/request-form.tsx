@@ -7,12 +7,12 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDraftSaving } from '../../../forms/use-draft-saving';
 import { useSchemaForm } from '../../../forms/use-schema-form';
 import { useSubmit } from '../../../forms/use-submit';
 import { CallOfficeList } from '../../../layout/call-office-list';
 import { ErrorNotice } from '../../../layout/error-notice';
+import { useTranslation } from '../../../locales/language-context';
 import { useAccount } from '../../../session/account-context';
 import type { DraftKey } from '../../../storage/draft-store';
 import { Button } from '../../../ui/button';

@@ -4,10 +4,10 @@ import {
   MINUTE_MS,
   type RescheduleRequest,
 } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { CallOfficeButton } from '../../../layout/call-office-button';
 import { EmergencyLine } from '../../../layout/emergency-line';
 import { QueryFallback } from '../../../layout/query-fallback';
+import { useTranslation } from '../../../locales/language-context';
 import { useDateFormatter } from '../../../locales/use-date-formatter';
 import type { ScreenProps } from '../../../navigation/screen-params';
 import { useAccount } from '../../../session/account-context';

@@ -8,8 +8,8 @@ import {
   toWallTime,
 } from '@portal/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../locales/language-context';
 import { useDateFormatter } from '../../../locales/use-date-formatter';
 import { useNow } from '../../../session/use-now';
 import { Button } from '../../../ui/button';

@@ -2,8 +2,8 @@ import { getFullName, type Patient, type Practice, type SharedDetails } from '@p
 import type { TFunction } from 'i18next';
 import Plus from 'lucide-react-native/icons/plus';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../forms/form-text-field';
+import { useTranslation } from '../../../locales/language-context';
 import { ChoiceChip } from '../../../ui/choice-chip';
 import { Column } from '../../../ui/stack';
 import { Text } from '../../../ui/text';

@@ -1,9 +1,8 @@
 import { LanguageSchema, resolveLanguage } from '@portal/domain';
-import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { type ReactNode, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import * as v from 'valibot';
-import { createI18n } from '../../locales/i18n';
 import { LanguageContext, type LanguagePreference } from '../../locales/language-context';
+import { createTranslator } from '../../locales/translator';
 import type { Localization } from '../../ports/localization';
 import { useServices } from '../../session/services-context';
 
@@ -24,16 +23,15 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   );
   const language =
     preference === undefined || preference === 'device' ? deviceLanguage : preference;
-  const [i18n] = useState(() => createI18n(language));
+  const t = useMemo(() => createTranslator(language), [language]);
 
   useEffect(() => {
     void loadPreference(localization).then(setCurrentPreference);
   }, [localization]);
 
   useEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
     localization.setDocumentLanguage?.(language);
-  }, [i18n, language, localization]);
+  }, [language, localization]);
 
   function setPreference(newPreference: LanguagePreference): void {
     setCurrentPreference(newPreference);
@@ -44,8 +42,8 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   }
 
   return (
-    <LanguageContext value={{ language, preference, setPreference, hasSaveFailed }}>
-      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    <LanguageContext value={{ t, language, preference, setPreference, hasSaveFailed }}>
+      {children}
     </LanguageContext>
   );
 }

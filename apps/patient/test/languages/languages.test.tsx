@@ -7,7 +7,7 @@ import { HttpResponse } from 'msw';
 import { AppState } from 'react-native';
 import { phoneLocalization } from '../../phone/localization';
 import { createDateFormatter } from '../../src/locales/date-formatter';
-import { createI18n } from '../../src/locales/i18n';
+import { createTranslator } from '../../src/locales/translator';
 import { mockThread } from '../messages/mock-thread';
 import { mockRoute } from '../support/mock-api';
 import { pressControl, renderApp, renderSignedIn } from '../support/render-app';
@@ -117,7 +117,7 @@ test('a thread preview translates a retracted reply', async () => {
 });
 
 describe('Spanish dates', () => {
-  const { t } = createI18n('es');
+  const t = createTranslator('es');
   const { formatDay, formatInstant } = createDateFormatter('es', t, new Date('2027-01-07T14:00Z'));
 
   test.each([
@@ -148,6 +148,6 @@ describe('plurals without Intl.PluralRules, as on Hermes', () => {
     [1, 'Le queda 1 código de recuperación.'],
     [2, 'Le quedan 2 códigos de recuperación.'],
   ])('count %i', (count, expected) => {
-    expect(createI18n('es').t('twoStep.codesLeft', { count })).toBe(expected);
+    expect(createTranslator('es')('twoStep.codesLeft', { count })).toBe(expected);
   });
 });

@@ -3,7 +3,7 @@ import type { Language } from '@portal/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import { useLanguage } from '../../locales/language-context';
+import { useTranslation } from '../../locales/language-context';
 import type { Account } from '../../session/account';
 import { signedInAccountAtom } from '../../session/session-manager';
 
@@ -27,7 +27,7 @@ function LanguageSender({ account, language }: { account: Account; language: Lan
 /** Sends the language on screen to the API, for the account's pushes and mail. */
 export function AccountLanguageSync() {
   const account = useAtomValue(signedInAccountAtom);
-  const { language, preference } = useLanguage();
+  const { language, preference } = useTranslation();
   if (!account || preference === undefined) return null;
   return <LanguageSender key={account.user.id} account={account} language={language} />;
 }

@@ -1,5 +1,5 @@
 import type { Language } from '@portal/domain';
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import { CATALOGS } from './catalogs';
 import { formatSpanishDay, formatSpanishTime } from './spanish-articles';
 
@@ -9,17 +9,17 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(language: Language): i18n {
+export function createTranslator(language: Language): TFunction {
   const instance = createInstance();
   void instance.init({
     // Hermes has no Intl.PluralRules. i18next then uses its one/other rule, which fits both languages.
     lng: language,
-    resources: { en: { translation: CATALOGS.en }, es: { translation: CATALOGS.es } },
+    resources: { [language]: { translation: CATALOGS[language] } },
     initAsync: false,
     // React escapes text itself.
     interpolation: { escapeValue: false },
   });
   instance.services.formatter?.add('spanishDay', formatSpanishDay);
   instance.services.formatter?.add('spanishTime', formatSpanishTime);
-  return instance;
+  return instance.getFixedT(language);
 }

@@ -1,7 +1,6 @@
 import { LANGUAGES } from '@portal/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLanguage } from '../../locales/language-context';
+import { useTranslation } from '../../locales/language-context';
 import { useIsOffline } from '../../session/connectivity';
 import { Card } from '../../ui/card';
 import { ChoiceChip } from '../../ui/choice-chip';
@@ -13,8 +12,7 @@ import { LANGUAGE_NAMES } from './language-names';
 const OPTIONS = [...LANGUAGES, 'device'] as const;
 
 export function LanguageSettings() {
-  const { t } = useTranslation();
-  const { preference, setPreference, hasSaveFailed } = useLanguage();
+  const { t, preference, setPreference, hasSaveFailed } = useTranslation();
   const isOffline = useIsOffline();
   return (
     <Card>
