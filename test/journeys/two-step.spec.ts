@@ -14,7 +14,7 @@ test('a patient turns on two-step and signs in with a code', async ({
 }) => {
   await app.signIn(account, 'settings');
   await app.pressButton('Manage two-step sign-in');
-  await app.getField('Your password').fill(PASSWORD);
+  await app.getField('Current password').fill(PASSWORD);
   await expectAccessibleScreen(page, 'two-step-off');
   await app.pressButton('Set up two-step sign-in');
   await app.getButton('Copy key').waitFor();

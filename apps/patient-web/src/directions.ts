@@ -1,4 +1,4 @@
-import { buildGoogleMapsUrl } from '@portal/patient/src/features/family/maps-url';
+import { buildGoogleMapsUrl } from '@portal/patient/src/features/appointments/maps-url';
 import type { Directions } from '@portal/patient/src/ports/directions';
 
 export const browserDirections: Directions = {

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { buildGoogleMapsUrl } from '../src/features/family/maps-url';
+import { buildGoogleMapsUrl } from '../src/features/appointments/maps-url';
 import type { Directions } from '../src/ports/directions';
 
 export const phoneDirections: Directions = {

@@ -16,6 +16,12 @@ export interface FormTextFieldProps<Values extends FieldValues, Output> extends 
   name: FieldPathByValue<Values, string>;
 }
 
+/** For a field that has a default label. */
+export type PresetFieldProps<Values extends FieldValues, Output> = Omit<
+  FormTextFieldProps<Values, Output>,
+  'label'
+> & { label?: string };
+
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,

@@ -1,6 +1,6 @@
 import { isTransientError } from '@portal/api-client';
 import { SECOND_MS } from '@portal/domain';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 export const PATIENTS_QUERY_KEY = ['patients'] as const;
 export const POLL_INTERVAL_MS = 30 * SECOND_MS;
@@ -16,4 +16,14 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+/**
+ * Refetches after a change on the server. A fetch in flight may predate the change, so one more
+ * follows it, shared by all callers. Canceling it instead would starve the query during a burst.
+ */
+export async function refreshQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const joinRunningFetch = { cancelRefetch: false };
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, joinRunningFetch);
+  await queryClient.invalidateQueries({ queryKey }, joinRunningFetch);
 }

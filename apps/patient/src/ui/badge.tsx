@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from './icon';
+import { Row } from './stack';
 import { Text } from './text';
 import { radius, spacing, type Tone, useColors } from './theme';
 
@@ -33,6 +34,17 @@ export function CountBadge({ count }: { count: number }) {
 /** The parent's spoken label has to say that the item is unread. */
 export function UnreadDot() {
   return <View style={[styles.dot, { backgroundColor: useColors().primary }]} />;
+}
+
+export function UnreadLabel({ label }: { label: string }) {
+  return (
+    <Row gap="sm">
+      <Text variant="smallLabel" color="primary">
+        {label}
+      </Text>
+      <UnreadDot />
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({

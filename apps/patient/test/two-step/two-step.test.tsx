@@ -37,7 +37,7 @@ async function startSetup(response = SETUP) {
   mockStatus(false);
   mockRoute('post', '/two-step/setup', response);
   await renderSignedIn('settings/two-step');
-  await fillField('Your password', PASSWORD);
+  await fillField('Current password', PASSWORD);
   await pressControl('Set up two-step sign-in');
 }
 
@@ -108,7 +108,7 @@ describe('while on', () => {
     mockStatus(true);
     await renderSignedIn('settings/two-step');
     await pressControl(actionLabel);
-    await fillField('Your password', PASSWORD);
+    await fillField('Current password', PASSWORD);
     await pressControl(confirmLabel);
   }
 

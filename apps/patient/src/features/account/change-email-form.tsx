@@ -4,8 +4,7 @@ import { useSubmit } from '../../forms/use-submit';
 import { ErrorNotice } from '../../layout/error-notice';
 import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
-import { EmailField } from '../auth/credential-fields';
-import { CurrentPasswordField } from './fields';
+import { CurrentPasswordField, EmailField } from '../auth/credential-fields';
 
 export function ChangeEmailForm({ onValid }: { onValid: (change: EmailChange) => Promise<void> }) {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { PasswordChangeSchema } from '@portal/domain';
 import { useState } from 'react';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
+import { AccountScreen } from '../../layout/account-screen';
 import { ErrorNotice } from '../../layout/error-notice';
 import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
@@ -10,8 +11,7 @@ import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { ScrollContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { AccountScreen } from './account-screen';
-import { CurrentPasswordField, NewPasswordField } from './fields';
+import { CurrentPasswordField, NewPasswordField } from '../auth/credential-fields';
 
 function PasswordForm({ onChanged }: { onChanged: () => void }) {
   const { t } = useTranslation();

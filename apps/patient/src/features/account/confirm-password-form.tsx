@@ -3,15 +3,17 @@ import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
 import { ErrorNotice } from '../../layout/error-notice';
 import { Button } from '../../ui/button';
-import { CurrentPasswordField } from './fields';
+import { CurrentPasswordField } from '../auth/credential-fields';
 
 interface ConfirmPasswordFormProps {
   confirmLabel: string;
-  onConfirm: (currentPassword: string) => Promise<void>;
+  /** Only the button confirms a destructive action, never the keyboard's Done key. */
+  isDestructive?: boolean;
+  onConfirm: (currentPassword: string) => Promise<unknown>;
 }
 
-/** Guards a destructive action. Only the button submits, never the keyboard's Done key. */
-export function ConfirmPasswordForm({ confirmLabel, onConfirm }: ConfirmPasswordFormProps) {
+export function ConfirmPasswordForm(props: ConfirmPasswordFormProps) {
+  const { confirmLabel, isDestructive, onConfirm } = props;
   const form = useSchemaForm(ReauthenticationSchema, { currentPassword: '' });
   const { submit, error, isSubmitting } = useSubmit(
     form,
@@ -20,9 +22,18 @@ export function ConfirmPasswordForm({ confirmLabel, onConfirm }: ConfirmPassword
   );
   return (
     <>
-      <CurrentPasswordField control={form.control} name="currentPassword" />
+      <CurrentPasswordField
+        control={form.control}
+        name="currentPassword"
+        onSubmitEditing={isDestructive ? undefined : submit}
+      />
       <ErrorNotice error={error} />
-      <Button variant="danger" label={confirmLabel} isBusy={isSubmitting} onPress={submit} />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        isBusy={isSubmitting}
+        onPress={submit}
+      />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { assertSuccess } from '@portal/api-client';
+import { AccountScreen } from '../../layout/account-screen';
 import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { useServices } from '../../session/services-context';
@@ -6,7 +7,6 @@ import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { ScrollContent } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
-import { AccountScreen } from './account-screen';
 import { ConfirmPasswordForm } from './confirm-password-form';
 
 export function DeleteAccountScreen() {
@@ -32,6 +32,7 @@ export function DeleteAccountScreen() {
           <Text>{t('account.deletion.kept')}</Text>
         </Card>
         <ConfirmPasswordForm
+          isDestructive
           confirmLabel={t('account.deletion.confirm')}
           onConfirm={deleteAccount}
         />

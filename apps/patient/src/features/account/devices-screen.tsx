@@ -1,6 +1,7 @@
 import { assertSuccess } from '@portal/api-client';
 import type { SignedInDevice } from '@portal/domain';
 import { useState } from 'react';
+import { AccountScreen } from '../../layout/account-screen';
 import { PagedList } from '../../layout/paged-list';
 import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
@@ -11,7 +12,6 @@ import { Card } from '../../ui/card';
 import { Dialog } from '../../ui/dialog';
 import { Column, SplitRow } from '../../ui/stack';
 import { Heading, Text } from '../../ui/text';
-import { AccountScreen } from './account-screen';
 import { ConfirmPasswordForm } from './confirm-password-form';
 import { DEVICES_QUERY_KEY, useSignedInDevices } from './queries';
 
@@ -34,7 +34,11 @@ function SignOutDialog({ title, sessionId, onClose }: SignOutTarget & { onClose:
 
   return (
     <Dialog title={title} onDismiss={onClose}>
-      <ConfirmPasswordForm confirmLabel={t('account.devices.confirm')} onConfirm={endSessions} />
+      <ConfirmPasswordForm
+        isDestructive
+        confirmLabel={t('account.devices.confirm')}
+        onConfirm={endSessions}
+      />
       <Button variant="plain" label={t('account.cancel')} onPress={onClose} />
     </Dialog>
   );

@@ -5,7 +5,7 @@ import { useSubmit } from '../../forms/use-submit';
 import { ErrorNotice } from '../../layout/error-notice';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { EmailCodeField } from './fields';
+import { EmailCodeField } from './email-code-field';
 import { ResendCodeButton } from './send-code-button';
 
 const CodeFormSchema = v.object({ code: EmailCodeSchema });

@@ -1,6 +1,7 @@
 import { assertSuccess } from '@portal/api-client';
 import type { AccountProfile, EmailChange } from '@portal/domain';
 import { useState } from 'react';
+import { AccountScreen } from '../../layout/account-screen';
 import { QueryContent } from '../../layout/query-content';
 import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
@@ -10,7 +11,6 @@ import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { SplitRow } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { AccountScreen } from './account-screen';
 import { ChangeEmailForm } from './change-email-form';
 import { EmailCodeForm } from './email-code-form';
 import { PROFILE_QUERY_KEY, useAccountProfile } from './queries';

@@ -12,8 +12,8 @@ import { Notice } from '../../ui/notice';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { AuthErrorNotice } from '../auth/auth-error-notice';
-import { EmailField } from '../auth/credential-fields';
-import { EmailCodeField, NewPasswordField } from './fields';
+import { EmailField, NewPasswordField } from '../auth/credential-fields';
+import { EmailCodeField } from './email-code-field';
 import { ResendCodeButton } from './send-code-button';
 
 function RequestForm({ onRequested }: { onRequested: (email: string) => void }) {
@@ -30,7 +30,6 @@ function RequestForm({ onRequested }: { onRequested: (email: string) => void }) 
       <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
         enterKeyHint="send"
         onSubmitEditing={submit}
       />

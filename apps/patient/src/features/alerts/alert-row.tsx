@@ -2,9 +2,9 @@ import type { Broadcast } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from '../../locales/language-context';
-import { UnreadDot } from '../../ui/badge';
+import { UnreadLabel } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
-import { Row, SplitRow } from '../../ui/stack';
+import { SplitRow } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { SeverityBadge } from './severity-badge';
 import { useAlertLabels } from './use-alert-labels';
@@ -30,14 +30,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Broadcast }) 
     >
       <SplitRow>
         <SeverityBadge severity={severity} />
-        {isUnread && (
-          <Row gap="sm">
-            <Text variant="smallLabel" color="primary">
-              {t('alerts.unread')}
-            </Text>
-            <UnreadDot />
-          </Row>
-        )}
+        {isUnread && <UnreadLabel label={t('alerts.unread')} />}
       </SplitRow>
       <Text variant="heading">{title}</Text>
       <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text>

@@ -5,7 +5,6 @@ import { AppointmentOffers } from '../earlier-times/earlier-offers';
 import { WaitlistCard } from '../earlier-times/waitlist-card';
 import { DelayNotice } from '../queue/delay-notice';
 import { QueuePosition } from '../queue/queue-position';
-import { VisitShortcuts } from '../family/visit-shortcuts';
 import { AppointmentFacts } from './appointment-facts';
 import { AppointmentFrame } from './appointment-frame';
 import { AppointmentSummary } from './appointment-summary';
@@ -14,6 +13,7 @@ import { RequestedChange } from './requested-change';
 import { StaffNote } from './staff-note';
 import { StageNotice } from './stage-notice';
 import { VisitActions } from './visit-actions';
+import { VisitShortcuts } from './visit-shortcuts';
 
 export function AppointmentScreen({ route }: ScreenProps<'Appointment'>) {
   const { t } = useTranslation();

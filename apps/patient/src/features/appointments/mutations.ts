@@ -39,7 +39,7 @@ async function sendCheckIn(api: ApiClient, appointment: Appointment) {
   return result.error?.code === 'already_checked_in' ? fetchAppointment(api, id) : result;
 }
 
-export function useWithdrawal() {
+export function useWithdrawChangeRequest() {
   return useAppointmentMutation(sendWithdrawal);
 }
 

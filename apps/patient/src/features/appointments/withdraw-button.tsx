@@ -4,7 +4,7 @@ import { useTranslation } from '../../locales/language-context';
 import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
 import { CheckInError } from './check-in-error';
-import { useCheckIn, useWithdrawal } from './mutations';
+import { useCheckIn, useWithdrawChangeRequest } from './mutations';
 
 interface WithdrawButtonProps {
   appointment: Appointment;
@@ -15,7 +15,7 @@ interface WithdrawButtonProps {
 export function WithdrawButton({ appointment, onCheckedIn }: WithdrawButtonProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const withdrawal = useWithdrawal();
+  const withdrawal = useWithdrawChangeRequest();
   const checkIn = useCheckIn();
 
   if (!evaluateAction('withdraw', appointment, now).allowed) return null;

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, type SignUp, SignUpSchema } from '@portal/domain';
+import { type SignUp, SignUpSchema } from '@portal/domain';
 import { useEffect } from 'react';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useSubmit } from '../../forms/use-submit';
@@ -13,7 +13,7 @@ import { LanguageSwitch } from '../languages/language-switch';
 import { InviteCodeField } from '../patients/invite-code-field';
 import { useInviteLink } from '../patients/invite-link';
 import { AuthErrorNotice } from './auth-error-notice';
-import { EmailField, PasswordField } from './credential-fields';
+import { EmailField, NewPasswordField } from './credential-fields';
 
 export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>) {
   const { t } = useTranslation();
@@ -44,16 +44,12 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
         <EmailField
           control={form.control}
           name="email"
-          label={t('auth.email')}
-          enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
+        <NewPasswordField
           control={form.control}
           name="password"
           label={t('auth.password')}
-          hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
-          autoComplete="new-password"
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('inviteCode')}
         />

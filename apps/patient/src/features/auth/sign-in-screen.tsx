@@ -15,7 +15,7 @@ import { Screen, ScrollContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SignInCodeStep } from '../two-step/sign-in-code-step';
 import { AuthErrorNotice } from './auth-error-notice';
-import { EmailField, PasswordField } from './credential-fields';
+import { CurrentPasswordField, EmailField } from './credential-fields';
 import { WelcomeHeading } from './welcome-heading';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -66,16 +66,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <EmailField
           control={form.control}
           name="email"
-          label={t('auth.email')}
-          enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
+        <CurrentPasswordField
           control={form.control}
           name="password"
           label={t('auth.password')}
-          autoComplete="current-password"
-          enterKeyHint="done"
           onSubmitEditing={submit}
         />
         <AuthErrorNotice error={error} />

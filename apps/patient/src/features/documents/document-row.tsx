@@ -5,7 +5,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo } from 'react';
 import { useTranslation } from '../../locales/language-context';
-import { UnreadDot } from '../../ui/badge';
+import { UnreadLabel } from '../../ui/badge';
 import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row, SplitRow } from '../../ui/stack';
@@ -28,14 +28,7 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: P
             {t(`documents.kind.${kind}`)}
           </Text>
         </Row>
-        {readAt === null && (
-          <Row gap="sm">
-            <Text variant="smallLabel" color="primary">
-              {t('documents.unread')}
-            </Text>
-            <UnreadDot />
-          </Row>
-        )}
+        {readAt === null && <UnreadLabel label={t('documents.unread')} />}
       </SplitRow>
       <Text variant="heading">{title}</Text>
       {body !== null && <Text numberOfLines={MAX_INLINE_LINE_COUNT}>{body}</Text>}

@@ -8,14 +8,14 @@ import { useDateFormatter } from '../../locales/use-date-formatter';
 import { Notice } from '../../ui/notice';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 import { OfferCard } from './offer-card';
-import { useEarlierTimes, useOfferAcceptance } from './queries';
+import { useEarlierTimes, useAcceptOffer } from './queries';
 
 /** The selected patient's offers. The outcome of an acceptance shows until the screen loses focus. */
 export function EarlierOffers({ offers = [] }: { offers: EarlierOffer[] | undefined }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
   const name = useSelectedPatient().firstName;
-  const acceptance = useOfferAcceptance();
+  const acceptance = useAcceptOffer();
   const { data: movedVisit, error, variables: answeredId, reset } = acceptance;
   useFocusEffect(useCallback(() => reset, [reset]));
 

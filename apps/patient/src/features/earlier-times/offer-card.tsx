@@ -10,7 +10,7 @@ import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useSelectedPatient } from '../patients/selected-patient-context';
-import { useOfferDecline } from './queries';
+import { useDeclineOffer } from './queries';
 
 interface OfferCardProps {
   offer: EarlierOffer;
@@ -23,7 +23,7 @@ export function OfferCard({ offer, isAccepting, onAccept }: OfferCardProps) {
   const { formatDayAndTime } = useDateFormatter();
   const name = useSelectedPatient().firstName;
   const hasNetwork = useHasNetwork();
-  const decline = useOfferDecline();
+  const decline = useDeclineOffer();
   const status = getOfferStatus(offer, useNow());
   const offeredTime = formatDayAndTime(offer.startsAt, offer.timeZone);
   const visitTime = formatDayAndTime(offer.visitStartsAt, offer.timeZone);

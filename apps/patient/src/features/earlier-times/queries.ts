@@ -31,7 +31,7 @@ export function useEarlierTimes(appointment: Appointment) {
   });
 }
 
-export function useWaitlistChoice(appointment: Appointment) {
+export function useSetWaitlistChoice(appointment: Appointment) {
   const { api, queryClient } = useAccount();
   const params = { path: { id: appointment.id } };
   return useMutation({
@@ -50,7 +50,7 @@ export function useWaitlistChoice(appointment: Appointment) {
   });
 }
 
-export function useOfferAcceptance() {
+export function useAcceptOffer() {
   const { api, queryClient } = useAccount();
   return useMutation({
     mutationFn: (id: string) =>
@@ -65,7 +65,7 @@ export function useOfferAcceptance() {
   });
 }
 
-export function useOfferDecline() {
+export function useDeclineOffer() {
   const { api, queryClient } = useAccount();
   return useMutation({
     mutationFn: (id: string) =>

@@ -11,7 +11,7 @@ import { useNow } from '../../session/use-now';
 import { Card } from '../../ui/card';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
-import { useEarlierTimes, useWaitlistChoice } from './queries';
+import { useEarlierTimes, useSetWaitlistChoice } from './queries';
 
 function canMoveEarlier(appointment: Appointment, now: Date): boolean {
   const { startsAt } = appointment;
@@ -24,7 +24,7 @@ export function WaitlistCard({ appointment }: { appointment: Appointment }) {
   const hasNetwork = useHasNetwork();
   const now = useNow(MINUTE_MS);
   const { data, isError } = useEarlierTimes(appointment);
-  const choice = useWaitlistChoice(appointment);
+  const choice = useSetWaitlistChoice(appointment);
 
   if (!canMoveEarlier(appointment, now)) return null;
   if (!data) {

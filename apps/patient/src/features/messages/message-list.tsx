@@ -11,7 +11,7 @@ import { LIST_ROW } from '../../ui/theme';
 import { getRowId, MessageRow } from './message-row';
 import { useLoadOlderMessages } from './queries';
 import { findLastUnreadSequence, getItemInstant, isDelivered, type TimelineItem } from './timeline';
-import { useReadMark } from './use-read-mark';
+import { useThreadReadMark } from './use-thread-read-mark';
 
 /** The list follows new messages only while it is within a quarter of its height of the end. */
 const SCROLL_ANCHORING = {
@@ -100,7 +100,7 @@ const RecyclingList = memo(function RecyclingList(props: RecyclingListProps) {
 export function MessageList(props: MessageListProps) {
   const { thread, timeline } = props;
   const [lastVisibleIndex, setLastVisibleIndex] = useState(-1);
-  useReadMark(thread, findLastUnreadSequence(timeline.slice(0, lastVisibleIndex + 1)));
+  useThreadReadMark(thread, findLastUnreadSequence(timeline.slice(0, lastVisibleIndex + 1)));
   return <RecyclingList {...props} onLastVisibleIndexChange={setLastVisibleIndex} />;
 }
 

@@ -19,7 +19,7 @@ import {
   removeRetractedBodies,
   THREAD_LISTS_KEY,
   updateHistory,
-} from './message-cache';
+} from './cache';
 import {
   appendOlderPage,
   applyRetractions,

@@ -1,13 +1,8 @@
 import { type ApiClient, hasProblemCode, readResponse } from '@portal/api-client';
 import { MessageSchema } from '@portal/domain';
 import { MutationObserver, type QueryClient } from '@tanstack/react-query';
-import {
-  getHistoryKey,
-  getThreadKey,
-  getThreadListKey,
-  refreshQuery,
-  updateHistory,
-} from './message-cache';
+import { refreshQuery } from '../../session/query-client';
+import { getHistoryKey, getThreadKey, getThreadListKey, updateHistory } from './cache';
 import { addSentMessage } from './message-history';
 import type { OutboxEntry } from './outbox/outbox-store';
 

@@ -1,9 +1,9 @@
 import type { FieldValues } from 'react-hook-form';
-import { FormTextField, type FormTextFieldProps } from '../../forms/form-text-field';
+import { FormTextField, type PresetFieldProps } from '../../forms/form-text-field';
 import { useTranslation } from '../../locales/language-context';
 
 export function InviteCodeField<Values extends FieldValues, Output>(
-  props: Omit<FormTextFieldProps<Values, Output>, 'label'>,
+  props: PresetFieldProps<Values, Output>,
 ) {
   const { t } = useTranslation();
   return (

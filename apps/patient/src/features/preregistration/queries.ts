@@ -9,7 +9,7 @@ function getQueryKey({ patientId, practiceId }: ChartKey) {
   return ['demographics', patientId, practiceId];
 }
 
-function readDemographics(api: ApiClient, { patientId, practiceId }: ChartKey) {
+function fetchDemographics(api: ApiClient, { patientId, practiceId }: ChartKey) {
   const params = { path: { patientId }, query: { practiceId } };
   return readResponse(DemographicsSchema, api.GET('/demographics/{patientId}', { params }));
 }
@@ -28,7 +28,7 @@ export function refetchDemographics(queryClient: QueryClient, chartKey: ChartKey
 export function createDemographicsQuery(api: ApiClient, chartKey: ChartKey) {
   return queryOptions({
     queryKey: getQueryKey(chartKey),
-    queryFn: () => readDemographics(api, chartKey),
+    queryFn: () => fetchDemographics(api, chartKey),
   });
 }
 

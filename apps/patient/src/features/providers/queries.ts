@@ -26,7 +26,7 @@ const SEARCH_QUERY_KEY = ['providerSearch'] as const;
 /** Every search adds a cache entry, so unused directory entries expire, unlike a patient's data. */
 const DIRECTORY_GC_TIME_MS = 5 * MINUTE_MS;
 
-function readProviderPage(api: ApiClient, query: Partial<ProviderSearch>) {
+function fetchProviderPage(api: ApiClient, query: Partial<ProviderSearch>) {
   return readResponse(
     createPageSchema(ProviderSchema),
     api.GET('/providers', { params: { query } }),
@@ -38,7 +38,7 @@ export function createProviderSearchQuery(api: ApiClient, filters: DirectoryFilt
   return infiniteQueryOptions({
     ...CURSOR_PAGING,
     queryKey: [...SEARCH_QUERY_KEY, filters],
-    queryFn: ({ pageParam }) => readProviderPage(api, { ...filters, cursor: pageParam }),
+    queryFn: ({ pageParam }) => fetchProviderPage(api, { ...filters, cursor: pageParam }),
     // The unfiltered list is kept for use offline.
     gcTime: isFiltered ? DIRECTORY_GC_TIME_MS : Infinity,
   });
@@ -59,7 +59,7 @@ export function usePracticeProviders(practiceIds: readonly string[]) {
   const { api } = useAccount();
   const listProviders = (practiceId: string) =>
     readAllPages((cursor) =>
-      readProviderPage(api, { practiceId, subscribed: true, cursor, limit: MAX_PAGE_SIZE }),
+      fetchProviderPage(api, { practiceId, subscribed: true, cursor, limit: MAX_PAGE_SIZE }),
     );
   return useQuery({
     queryKey: ['practiceProviders', practiceIds],

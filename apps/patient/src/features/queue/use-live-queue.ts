@@ -1,13 +1,11 @@
-import { type ApiClient, openLiveSocket, readResponse } from '@portal/api-client';
+import { type ApiClient, readResponse } from '@portal/api-client';
 import { QueueSchema, type QueueVisit } from '@portal/domain';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useAccount } from '../../session/account-context';
 import { useHasNetwork, useIsAppActive } from '../../session/connectivity';
-import { POLL_INTERVAL_MS } from '../../session/query-client';
-import { useServices } from '../../session/services-context';
+import { POLL_INTERVAL_MS, refreshQuery } from '../../session/query-client';
+import { useLiveSocket } from '../../session/use-live-socket';
 import { APPOINTMENT_QUERY_KEYS, QUEUE_QUERY } from '../appointments/cache';
-import { refreshQuery } from '../messages/message-cache';
 
 function createQueueQuery(api: ApiClient) {
   return queryOptions({
@@ -19,39 +17,22 @@ function createQueueQuery(api: ApiClient) {
 
 /** Returns today's visits, and keeps every cached copy of them current. It opens the socket. */
 export function useLiveQueue(): QueueVisit[] {
-  const { apiUrl } = useServices();
-  const { api, queryClient, tokenSource } = useAccount();
+  const { api, queryClient } = useAccount();
   const isAppActive = useIsAppActive();
   const hasNetwork = useHasNetwork();
-  const [isConnected, setIsConnected] = useState(false);
-  const { data } = useQuery({
-    ...createQueueQuery(api),
-    refetchInterval: isConnected ? false : POLL_INTERVAL_MS,
-  });
-  const visits = data?.visits ?? [];
-  // The server picks a socket's practices at the handshake, so a new practice needs a new socket.
-  const practiceKey = [...new Set(visits.map(({ practiceId }) => practiceId))].sort().join();
-
-  useEffect(() => {
-    if (!isAppActive || !hasNetwork || practiceKey === '') return;
-    function refreshVisits(): void {
+  const query = createQueueQuery(api);
+  const visits = useQuery(query).data?.visits ?? [];
+  const { isConnected } = useLiveSocket({
+    path: '/queue/live',
+    isEnabled: isAppActive && hasNetwork && visits.length > 0,
+    // The server picks a socket's practices at the handshake, so a new practice needs a new socket.
+    connectionKey: [...new Set(visits.map(({ practiceId }) => practiceId))].sort().join(),
+    refreshData() {
       for (const queryKey of APPOINTMENT_QUERY_KEYS) void refreshQuery(queryClient, queryKey);
-    }
-    const closeSocket = openLiveSocket({
-      url: `${apiUrl}/queue/live`,
-      tokenSource,
-      onEvent: refreshVisits,
-      onConnectionChange(hasConnected) {
-        setIsConnected(hasConnected);
-        if (hasConnected) refreshVisits();
-      },
-      verifyAccess: () => queryClient.query(createQueueQuery(api)),
-    });
-    return () => {
-      closeSocket();
-      setIsConnected(false);
-    };
-  }, [isAppActive, hasNetwork, practiceKey, apiUrl, api, queryClient, tokenSource]);
-
+    },
+    verifyAccess: () => queryClient.query(query),
+  });
+  // Polls while there is no socket.
+  useQuery({ ...query, refetchInterval: isConnected ? false : POLL_INTERVAL_MS });
   return visits;
 }

@@ -1,10 +1,10 @@
+import { AccountScreen } from '../../layout/account-screen';
 import { useTranslation } from '../../locales/language-context';
 import { useAccount } from '../../session/account-context';
 import { Card } from '../../ui/card';
 import { ScrollContent } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { AccountLinks } from '../account/account-links';
-import { AccountScreen } from '../account/account-screen';
 import { useAccountProfile } from '../account/queries';
 import { AppLockSettings } from '../app-lock/app-lock-settings';
 import { LanguageSettings } from '../languages/language-settings';

@@ -5,7 +5,7 @@ import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { PasswordConfirmationForm } from './password-confirmation-form';
+import { ConfirmPasswordForm } from '../account/confirm-password-form';
 import { useTwoStepRequests } from './queries';
 
 const LOW_RECOVERY_CODE_COUNT = 2;
@@ -42,14 +42,14 @@ export function EnabledOptions({ recoveryCodeCount, onCodesReplaced }: EnabledOp
       <Text color="muted">{t('twoStep.newPhoneHint')}</Text>
       {action && (
         <Dialog title={t(`twoStep.${action}`)} onDismiss={closeDialog}>
-          <PasswordConfirmationForm
-            message={t(`twoStep.${action}Effect`)}
-            label={t(`twoStep.${action}Confirm`)}
-            variant={action === 'disable' ? 'danger' : 'primary'}
-            onSubmit={(body) =>
+          <Text>{t(`twoStep.${action}Effect`)}</Text>
+          <ConfirmPasswordForm
+            confirmLabel={t(`twoStep.${action}Confirm`)}
+            isDestructive={action === 'disable'}
+            onConfirm={(currentPassword) =>
               action === 'disable'
-                ? disableTwoStep(body)
-                : replaceRecoveryCodes(body).then(onCodesReplaced)
+                ? disableTwoStep({ currentPassword })
+                : replaceRecoveryCodes({ currentPassword }).then(onCodesReplaced)
             }
           />
           <Button variant="plain" label={t('twoStep.cancel')} onPress={closeDialog} />

@@ -8,10 +8,10 @@ import { useTranslation } from '../../locales/language-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
-import { Heading } from '../../ui/text';
+import { Heading, Text } from '../../ui/text';
+import { ConfirmPasswordForm } from '../account/confirm-password-form';
 import { AuthenticatorCard } from './authenticator-card';
 import { AUTHENTICATOR_CODE_INPUT } from './code-inputs';
-import { PasswordConfirmationForm } from './password-confirmation-form';
 import { useTwoStepRequests } from './queries';
 
 interface EnrollmentProps {
@@ -61,10 +61,10 @@ export function Enrollment({ onEnabled }: EnrollmentProps) {
   return (
     <>
       <Notice tone="primary" title={t('twoStep.isOff')} message={t('twoStep.intro')} isAnnounced />
-      <PasswordConfirmationForm
-        message={t('twoStep.needApp')}
-        label={t('twoStep.start')}
-        onSubmit={async (body) => setSetup(await startSetup(body))}
+      <Text>{t('twoStep.needApp')}</Text>
+      <ConfirmPasswordForm
+        confirmLabel={t('twoStep.start')}
+        onConfirm={async (currentPassword) => setSetup(await startSetup({ currentPassword }))}
       />
     </>
   );

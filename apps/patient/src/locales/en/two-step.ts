@@ -8,7 +8,6 @@ export const twoStep = {
   isOff: 'Two-step sign-in is off',
   needApp:
     "You'll need an app such as Google Authenticator, Microsoft Authenticator or Apple Passwords.",
-  password: 'Your password',
   start: 'Set up two-step sign-in',
   cancel: 'Cancel',
   addTitle: '1. Add this account to your authenticator',

@@ -11,7 +11,6 @@ export const twoStep: Translation<typeof english.twoStep> = {
   isOff: 'La verificación en dos pasos está desactivada',
   needApp:
     'Necesitará una app como Google Authenticator, Microsoft Authenticator o Contraseñas de Apple.',
-  password: 'Su contraseña',
   start: 'Configurar la verificación',
   cancel: 'Cancelar',
   addTitle: '1. Agregue esta cuenta a su app de autenticación',

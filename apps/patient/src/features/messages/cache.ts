@@ -1,5 +1,5 @@
 import type { Thread } from '@portal/domain';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { applyRetractions, type MessageHistory } from './message-history';
 
 export const THREAD_LISTS_KEY = ['threads'];
@@ -25,14 +25,4 @@ export function removeRetractedBodies(queryClient: QueryClient, threads: Thread[
     if (!retractedSequences?.length) continue;
     updateHistory(queryClient, id, (history) => applyRetractions(history, retractedSequences));
   }
-}
-
-/**
- * Refetches after a change on the server. A fetch in flight may predate the change, so one more
- * follows it, shared by all callers. Canceling it instead would starve the query during a burst.
- */
-export async function refreshQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  const joinRunningFetch = { cancelRefetch: false };
-  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, joinRunningFetch);
-  await queryClient.invalidateQueries({ queryKey }, joinRunningFetch);
 }

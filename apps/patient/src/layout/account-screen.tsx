@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { OfflineBar } from '../../layout/offline-bar';
-import { ScreenHeader } from '../../layout/screen-header';
-import { Screen } from '../../ui/screen';
+import { Screen } from '../ui/screen';
+import { OfflineBar } from './offline-bar';
+import { ScreenHeader } from './screen-header';
 
 /** The frame of a screen about the account, which is not scoped to a patient. */
 export function AccountScreen({ title, children }: { title: string; children: ReactNode }) {

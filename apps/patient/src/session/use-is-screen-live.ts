@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useHasNetwork, useIsAppActive } from '../../session/connectivity';
-import { useIsContentVisible } from '../../ui/content-visibility';
+import { useIsContentVisible } from '../ui/content-visibility';
+import { useHasNetwork, useIsAppActive } from './connectivity';
 
 /** Whether the screen is focused, the app is active and unlocked, and there is a network. */
 export function useIsScreenLive(): boolean {

@@ -1,25 +1,25 @@
 import { assertSuccess } from '@portal/api-client';
 import type { Thread } from '@portal/domain';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useAccount } from '../../session/account-context';
-import { READ_MARK_RETRIES } from '../../session/read-mark-retries';
+import { refreshQuery } from '../../session/query-client';
+import { useReadMark } from '../../session/use-read-mark';
 import { createHomeQuery } from '../home/queries';
-import { getThreadListKey, refreshQuery, updateHistory } from './message-cache';
+import { getThreadListKey, updateHistory } from './cache';
 import { applyReadMark } from './message-history';
-import { useIsScreenLive } from './use-is-screen-live';
 
 /** Marks the thread as read up to `seenSequence`, which is undefined if nothing unread is seen. */
-export function useReadMark({ id, patientId }: Thread, seenSequence: number | undefined): void {
+export function useThreadReadMark(
+  { id, patientId }: Thread,
+  seenSequence: number | undefined,
+): void {
   const { api, queryClient } = useAccount();
-  const isScreenLive = useIsScreenLive();
-  const { mutate: sendReadMark } = useMutation({
-    mutationFn: (sequence: number) =>
+  useReadMark({
+    mark: seenSequence,
+    sendMark: (sequence) =>
       assertSuccess(
         api.POST('/threads/{id}/read', { params: { path: { id } }, body: { sequence } }),
       ),
-    ...READ_MARK_RETRIES,
-    onSuccess(_response, sequence) {
+    onSuccess(sequence) {
       updateHistory(queryClient, id, (history) =>
         applyReadMark(history, { sender: 'staff', sequence }),
       );
@@ -27,8 +27,4 @@ export function useReadMark({ id, patientId }: Thread, seenSequence: number | un
       void refreshQuery(queryClient, createHomeQuery(api, patientId).queryKey);
     },
   });
-
-  useEffect(() => {
-    if (isScreenLive && seenSequence !== undefined) sendReadMark(seenSequence);
-  }, [isScreenLive, seenSequence, sendReadMark]);
 }
