@@ -2,6 +2,8 @@ import { MINUTE_MS, SECOND_MS } from '@portal/domain';
 
 export const INACTIVITY_TIMEOUT_MINUTES = 15;
 const WARNING_DURATION_MS = 2 * MINUTE_MS;
+/** Scrolling sends an event in every frame, and a storage write blocks the page. */
+const MIN_WRITE_INTERVAL_MS = SECOND_MS;
 // A screen reader or dictation sends only `click` or `input`.
 const ACTIVITY_EVENTS = ['click', 'input', 'keydown', 'pointerdown', 'pointermove', 'wheel'];
 
@@ -30,11 +32,9 @@ export function createInactivityTimer(browserWindow: Window, storageKey: string)
   const listeners = new Set<() => void>();
   let watchController: AbortController | undefined;
 
-  function getRemainingMs(): number {
-    // The absolute value keeps a clock that was set far back from extending the session.
-    const idleMs = Math.abs(Date.now() - Number(storage.getItem(storageKey)));
-    return INACTIVITY_TIMEOUT_MINUTES * MINUTE_MS - idleMs;
-  }
+  // The absolute value keeps a clock that was set far back from extending the session.
+  const getIdleMs = () => Math.abs(Date.now() - Number(storage.getItem(storageKey)));
+  const getRemainingMs = () => INACTIVITY_TIMEOUT_MINUTES * MINUTE_MS - getIdleMs();
   const hasTimedOut = () => getRemainingMs() <= 0;
   const isWarningDue = () => getRemainingMs() <= WARNING_DURATION_MS;
   const reset = () => storage.setItem(storageKey, String(Date.now()));
@@ -58,7 +58,7 @@ export function createInactivityTimer(browserWindow: Window, storageKey: string)
     // would close the warning before its button is reached.
     function handleActivity(): void {
       if (isWarningDue()) checkDeadline();
-      else reset();
+      else if (getIdleMs() >= MIN_WRITE_INTERVAL_MS) reset();
     }
 
     stop();

@@ -48,6 +48,15 @@ function setLastVisibleRow(index) {
   });
 }
 
+/** Without layout, the first visible row is always the top one. */
+function scrollToTop() {
+  return fireEventAsync(screen.UNSAFE_getByType(FlashList), 'scroll');
+}
+
+function openTwoPageThread() {
+  return openThread(Array.from({ length: PAGE_SIZE + 1 }, (_, index) => buildMessage(index + 1)));
+}
+
 describe('Messages', () => {
   test('a row speaks its practice, unread count, time and last line', async () => {
     const lastMessage = { sender: 'staff', kind: 'text', body: 'Her form\nis ready' };
@@ -264,10 +273,34 @@ describe('live sync', () => {
     );
   });
 
-  test('a hint fetches one page, however many are loaded', async () => {
-    const messages = Array.from({ length: PAGE_SIZE + 1 }, (_, index) => buildMessage(index + 1));
-    const { server } = await openThread(messages);
+  test('an older page that failed to load can be requested again', async () => {
+    const { server } = await openTwoPageThread();
+    mockRoute('get', '/threads/:id/messages', createProblemResponse('internal_error'));
+    await scrollToTop();
+    await screen.findByRole('button', { name: 'Show earlier messages' });
+    mockThread(server.messages);
     await pressControl('Show earlier messages');
+    expect(await screen.findByText('Reply 1')).toBeOnTheScreen();
+  });
+
+  test('an older page that is reached offline loads on reconnect', async () => {
+    const { services } = await openTwoPageThread();
+    await act(async () => services.networkMonitor.setOnline(false));
+    await scrollToTop();
+    await screen.findByText("Earlier messages haven't loaded yet.");
+    await act(async () => services.networkMonitor.setOnline(true));
+    expect(await screen.findByText('Reply 1')).toBeOnTheScreen();
+  });
+
+  test('the read mark skips the rows of messages that are not loaded', async () => {
+    const { server } = await openTwoPageThread();
+    await setLastVisibleRow(2);
+    await waitFor(() => expect(server.readRequests[0].body).toEqual({ sequence: 3 }));
+  });
+
+  test('a hint fetches one page, however many are loaded', async () => {
+    const { server } = await openTwoPageThread();
+    await scrollToTop();
     await screen.findByText('Reply 1');
     server.pageRequests.length = 0;
     server.addMessage({ body: 'Newest reply' });
@@ -286,9 +319,8 @@ describe('live sync', () => {
   });
 
   test('a sync removes a retracted reply that is older than the newest page', async () => {
-    const messages = Array.from({ length: PAGE_SIZE + 1 }, (_, index) => buildMessage(index + 1));
-    const { server } = await openThread(messages);
-    await pressControl('Show earlier messages');
+    const { server } = await openTwoPageThread();
+    await scrollToTop();
     await screen.findByText('Reply 1');
     mockRoute('get', '/threads/:id/messages', { ...server.readPage(), retractedSequences: [1] });
     server.sendHint();

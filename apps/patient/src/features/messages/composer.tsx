@@ -8,7 +8,7 @@ import {
 } from '@portal/domain';
 import type { TFunction } from 'i18next';
 import Send from 'lucide-react-native/icons/send';
-import { Fragment, useEffect, useRef, useState } from 'react';
+import { Fragment, memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import * as v from 'valibot';
 import { useTranslation } from '../../locales/language-context';
@@ -37,7 +37,7 @@ interface ComposerProps {
 }
 
 /** Owns the typed text, so that a keystroke renders nothing else. */
-export function Composer({ thread, onEmergencyChange }: ComposerProps) {
+export const Composer = memo(function Composer({ thread, onEmergencyChange }: ComposerProps) {
   const { t } = useTranslation();
   const { drafts, outbox } = useAccount();
   const { patientId, practiceId } = thread;
@@ -126,7 +126,7 @@ export function Composer({ thread, onEmergencyChange }: ComposerProps) {
       )}
     </Column>
   );
-}
+});
 
 /** A phone's multiline input grows with its text by default. A browser's needs this property. */
 const AUTO_GROW_STYLE = { fieldSizing: 'content' };

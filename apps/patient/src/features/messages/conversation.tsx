@@ -15,11 +15,11 @@ import { useKeyboardLayout } from '../../ui/keyboard-layout';
 import { Notice } from '../../ui/notice';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/theme';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 import { Composer } from './composer';
 import { EmergencyBanner } from './emergency-banner';
 import { MessageList } from './message-list';
+import { MissingHistoryNote } from './missing-history-note';
 import { NewMessageAnnouncer } from './new-message-announcer';
 import { useMessageHistory, useOutboxEntries } from './queries';
 import { ThreadFallback } from './thread-fallback';
@@ -80,11 +80,7 @@ export function Conversation({ thread }: { thread: Thread }) {
       <PatientScreen title={practice.name} toolbar={sharedLine} footer={footer}>
         {history && <NewMessageAnnouncer messages={history.items} practice={practice} />}
         <Column fills>
-          {isHistoryMissing && timeline.length > 0 && (
-            <Text variant="small" color="muted" style={styles.historyNote}>
-              {t('messages.historyMissing')}
-            </Text>
-          )}
+          {isHistoryMissing && timeline.length > 0 && <MissingHistoryNote />}
           {timeline.length === 0 ? (
             <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
               {isHistoryMissing ? <QueryFallback query={historyQuery} /> : emptyState}
@@ -107,7 +103,4 @@ export function Conversation({ thread }: { thread: Thread }) {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  historyNote: { paddingHorizontal: spacing.lg, textAlign: 'center' },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

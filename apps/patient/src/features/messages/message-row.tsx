@@ -1,10 +1,10 @@
 import { type Practice, toWallTime } from '@portal/domain';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DateFormatter } from '../../locales/date-formatter';
 import { Column } from '../../ui/stack';
 import { Heading } from '../../ui/text';
-import { LIST_ROW, spacing } from '../../ui/theme';
+import { LIST_ROW, radius, spacing, useColors } from '../../ui/theme';
 import { DeliveredMessage } from './delivered-message';
 import { getItemInstant, isDelivered, type TimelineItem } from './timeline';
 import { UnsentMessage } from './unsent-message';
@@ -43,7 +43,16 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   );
 });
 
+export function PlaceholderRow() {
+  return (
+    <View aria-hidden style={styles.row}>
+      <View style={[styles.placeholder, { backgroundColor: useColors().mutedTint }]} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: LIST_ROW,
+  placeholder: { width: '70%', height: 120, borderRadius: radius.card },
   day: { marginTop: spacing.xs, textAlign: 'center' },
 });

@@ -18,6 +18,11 @@ export function buildTimeline(messages: Message[], entries: OutboxEntry[]): Time
   return [...oldestFirst, ...unsentEntries];
 }
 
+/** Sequences count from 1 without gaps, so the oldest loaded one tells how many precede it. */
+export function countUnloadedMessages([oldest]: TimelineItem[]): number {
+  return oldest && isDelivered(oldest) ? oldest.sequence - 1 : 0;
+}
+
 /** An automatic message, such as `your_turn`, is not a reply. */
 function isStaffReply(item: TimelineItem): boolean {
   return isDelivered(item) && item.sender === 'staff' && item.kind === 'text';

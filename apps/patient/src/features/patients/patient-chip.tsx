@@ -1,6 +1,7 @@
 import { getFullName } from '@portal/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../locales/language-context';
 import { Avatar } from '../../ui/avatar';
@@ -13,7 +14,7 @@ import { joinFirstNames } from '../family/join-names';
 import { usePatientsNeedingAttention } from '../family/use-patients-needing-attention';
 import { useSelectedPatient } from './selected-patient-context';
 
-export function PatientChip() {
+export const PatientChip = memo(function PatientChip() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const patient = useSelectedPatient();
@@ -35,7 +36,7 @@ export function PatientChip() {
       {count > 0 && <AttentionBadge patientCount={count} />}
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {
