@@ -141,8 +141,10 @@ describe('in the app on a phone', () => {
   let services;
 
   const getAccount = () => appStore.get(sessionStateAtom).account;
+  // A notification that shows at once is a request without a date.
+  const listReminders = () => device.scheduledRequests.filter(({ trigger }) => trigger.date);
   const waitForScheduledCount = (count) =>
-    waitFor(() => expect(device.scheduledRequests).toHaveLength(count));
+    waitFor(() => expect(listReminders()).toHaveLength(count));
 
   function startApp() {
     appStore = createStore();

@@ -112,10 +112,12 @@ test("a hint refreshes the family's agenda", async () => {
 
 describe('the socket', () => {
   test("reopens for an added patient's practice", async () => {
-    mockRoute('post', '/patients', LEO);
+    const addedPatient = { ...LEO, practiceIds: ['prac_other'] };
+    mockRoute('post', '/patients', addedPatient);
+    mockRoute('get', '/patients', buildPage([MAYA, addedPatient]));
     await renderSignedIn('patients/add');
     await waitForSocket();
-    mockQueue(buildQueueVisit(MAYA), { ...buildQueueVisit(LEO), practiceId: 'prac_other' });
+    mockQueue(buildQueueVisit(MAYA), buildQueueVisit(addedPatient));
     await fillField('Invite code', 'ABCD2345');
     await pressControl('Add patient');
     await waitFor(() => expect(sockets.map((socket) => socket.isClosed)).toEqual([true, false]));
