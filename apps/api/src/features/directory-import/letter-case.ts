@@ -3,6 +3,8 @@ import { toNameCase } from '../imports/readers/values/names';
 
 /** With these rules on, the surnames Ma and Li would be read as a degree and a numeral. */
 const SURNAME_OPTIONS = { lazy: false, postnominal: false, roman: false };
+/** No rule of `nameCase`, which is slow for millions of calls, applies to these. */
+const PLAIN_SURNAME = /^(?!MA?C)[A-Z]+$/;
 /** A word without a vowel is an initialism, such as NW or LLC, unless it is a contraction. */
 const INITIALISM =
   /^([b-df-hj-np-tv-xz]+|ne|se|us|usa|po|apo|fpo|afb|pa|do|od|va|ny|nyu|ucla|ucsf|mri|ems|er)$/i;
@@ -11,6 +13,7 @@ const CONTRACTION =
 const MIXED_CASE_CREDENTIALS = ['AuD', 'DrPH', 'EdD', 'MEd', 'PharmD', 'PhD', 'PsyD', 'RPh'];
 
 export function formatSurname(surname: string): string {
+  if (PLAIN_SURNAME.test(surname)) return surname.charAt(0) + surname.slice(1).toLowerCase();
   // `nameCase` lowercases particles, even where one is the whole surname, as in Le or Das.
   return nameCase(surname, SURNAME_OPTIONS).replace(/^.|[ -].(?=[^ -]*$)/g, (initial) =>
     initial.toUpperCase(),
