@@ -68,6 +68,13 @@ test('a patient has the official name, the record number and the current phone',
   ]);
 });
 
+test('an invalid rank of a phone number does not lose the patient', async () => {
+  const patient = { ...PATIENT, telecom: [{ system: 'phone', value: '2125550123', rank: '1' }] };
+  expect(await readRecords('patients', JSON.stringify(patient))).toMatchObject([
+    { demographics: { phone: '(212) 555-0123' } },
+  ]);
+});
+
 test('a social security number is never the record number', async () => {
   const patient = { ...PATIENT, identifier: [{ ...SSN, type: buildConcept('MR') }] };
   expect(await readRecords('patients', buildBundle(patient))).toMatchObject([

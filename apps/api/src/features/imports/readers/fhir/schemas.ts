@@ -79,7 +79,7 @@ const ContactPointSchema = v.object({
   system: v.fallback(v.optional(v.picklist(['phone', 'sms', 'email'])), undefined),
   use: v.fallback(v.optional(v.literal('old')), undefined),
   value: TextSchema,
-  rank: allowAbsent(v.number()),
+  rank: v.fallback(v.optional(v.number()), undefined),
   period: PeriodSchema,
 }) satisfies FhirSchema<fhir.ContactPoint>;
 
