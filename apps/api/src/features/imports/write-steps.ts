@@ -47,8 +47,11 @@ export function buildAuditSteps<Item>(
   items: Item[],
   toEvent: (item: Item) => { action: AuditAction; subjectId: string; chartId?: string },
 ): WriteStep[] {
-  const common = { ...getActorValues(scope), practiceId: scope.practiceId };
-  return buildInsertSteps(auditEvents, items, (item) => ({ ...common, ...toEvent(item) }));
+  const { practiceId } = scope;
+  const actor = getActorValues(scope);
+  // A literal that starts with a spread would cost V8 a new hidden class for each row.
+  const toRow = (item: Item) => ({ practiceId, ...actor, ...toEvent(item) });
+  return buildInsertSteps(auditEvents, items, toRow);
 }
 
 /**

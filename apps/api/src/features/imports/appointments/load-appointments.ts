@@ -86,7 +86,7 @@ export async function loadAppointments(
       .from(appointments)
       .leftJoin(importedRecords, eq(importedRecords.subjectId, id))
       .where(sql`${id} in (select value from ${buildTextSet(ids)})`);
-    loadedAppointments.push(...batch.map((appointment) => ({ ...appointment, actions: [] })));
+    loadedAppointments.push(...batch.map((appointment) => ({ actions: [], ...appointment })));
   }
   return loadedAppointments;
 }

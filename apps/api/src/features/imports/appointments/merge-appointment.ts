@@ -46,7 +46,7 @@ function applyAction(
   action: StaffAction,
   changes: AppointmentChanges,
 ): Draft {
-  const verdict = evaluateAction(action, { ...current, practice }, scope.now);
+  const verdict = evaluateAction(action, { practice, ...current }, scope.now);
   if (!verdict.allowed)
     throw new InvalidRowError(CONFLICT_REASONS[current.status] ?? PREMATURE_STATUS);
   const startsAt = changes.startsAt ?? current.startsAt;
