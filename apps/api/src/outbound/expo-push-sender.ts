@@ -4,7 +4,7 @@ import { Agent } from 'undici';
 import * as v from 'valibot';
 import type { Database } from '../db/database';
 import { findErrorCode } from '../db/errors';
-import { reservePushCapacity } from './push-rate-limit';
+import { createPushRateLimiter } from './push-rate-limit';
 import type {
   Push,
   PushFailure,
@@ -59,10 +59,12 @@ export function createExpoPushSender(db: Database, accessToken?: string): PushSe
     // The workers bound concurrency. The SDK's own queue would ignore priorities.
     maxConcurrentRequests: Infinity,
   });
+  const sendWithinLimit = createPushRateLimiter(db);
 
   async function sendRequest(pushes: Push[], priority: PushPriority): Promise<OutcomeEntry[]> {
-    await reservePushCapacity(db, pushes.length, priority);
-    const tickets = await expo.sendPushNotificationsAsync(pushes.map(toExpoMessage));
+    const tickets = await sendWithinLimit(pushes.length, priority, () =>
+      expo.sendPushNotificationsAsync(pushes.map(toExpoMessage)),
+    );
     return pushes.map(({ pushToken }, index) => {
       const ticket = tickets[index];
       if (!ticket) throw new Error(`Expo returned no ticket at index ${index}`);

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import type { Database } from '../../db/database';
 import { broadcasts } from '../../db/schema/alerts';
@@ -8,15 +8,18 @@ import { grants } from '../../db/schema/patients';
 import { getOnlyRow } from '../../db/statements';
 import type { JobContext } from '../../jobs/job-context';
 import { enqueueBatchJobs } from '../../jobs/queue';
+import { BULK_BATCH_SIZE } from '../../outbound/push-rate-limit';
 import { deliverNotice } from './deliver-notice';
 import { JOB_PRIORITIES } from './job-priorities';
 import { getDefaultExpiry } from './notice-expiry';
 import { buildNoticeMail, enqueueNoticeMails } from './notice-mails';
-import { hasPushDevice } from './reachability';
-import { selectMailRecipients, selectRecipients } from './recipients';
+import {
+  hasNoTicket,
+  selectMailOnlyRecipients,
+  selectMailRecipients,
+  selectPushRecipients,
+} from './recipients';
 
-/** One request to the push service. */
-const RECIPIENTS_PER_JOB = 100;
 const PRIORITIES = {
   urgent_broadcast: {
     batch: JOB_PRIORITIES.urgentBroadcast,
@@ -52,17 +55,16 @@ export async function enqueueBroadcastNotices(
   const now = new Date(publishedAt);
   const batchOptions = {
     priority: PRIORITIES[kind].batch,
-    batchSize: RECIPIENTS_PER_JOB,
+    batchSize: BULK_BATCH_SIZE,
     payload: { broadcastId },
   };
-  const pushRecipients = selectRecipients(transaction, kind, now, grantFilter);
+  const pushRecipients = selectPushRecipients(transaction, kind, now, grantFilter);
   await enqueueBatchJobs(
     transaction,
     { ...batchOptions, task: 'send_broadcast_batch' },
     sql`select session_id from ${pushRecipients} as recipients`,
   );
-  const mailFilter = and(grantFilter, not(hasPushDevice(now)));
-  const mailRecipients = selectMailRecipients(transaction, kind, now, mailFilter);
+  const mailRecipients = selectMailOnlyRecipients(transaction, kind, now, grantFilter);
   await enqueueBatchJobs(
     transaction,
     { ...batchOptions, task: 'enqueue_broadcast_mails' },
@@ -71,10 +73,11 @@ export async function enqueueBroadcastNotices(
 }
 
 async function enqueueMails(context: JobContext, broadcastId: string, accountFilter: SQL) {
-  const { kind, grantFilter } = await loadBroadcastNotice(context.db, broadcastId);
+  const { db, now } = context;
+  const { kind, grantFilter } = await loadBroadcastNotice(db, broadcastId);
   await enqueueNoticeMails(context, {
     notice: { noticeId: broadcastId, kind },
-    recipientFilter: and(grantFilter, accountFilter),
+    recipients: await selectMailOnlyRecipients(db, kind, now, and(grantFilter, accountFilter)),
     jobOptions: { task: 'send_broadcast_mail', priority: PRIORITIES[kind].mail },
     payload: { broadcastId },
   });
@@ -84,17 +87,18 @@ export async function sendBroadcastBatch(
   context: JobContext,
   { broadcastId, ids }: BroadcastBatch,
 ): Promise<void> {
-  const { db, now } = context;
+  const { db, jobId, now } = context;
   const { kind, grantFilter, expiresAt, retractedAt } = await loadBroadcastNotice(db, broadcastId);
   if (retractedAt !== null) return;
   const defaultExpiry = getDefaultExpiry(now);
+  const deviceFilter = and(grantFilter, inArray(devices.sessionId, ids), hasNoTicket(jobId));
   try {
     await deliverNotice(context, {
       kind,
       id: broadcastId,
       expiresAt: expiresAt !== null && expiresAt < defaultExpiry ? expiresAt : defaultExpiry,
       priority: 'bulk',
-      recipientFilter: and(grantFilter, inArray(devices.sessionId, ids)),
+      recipients: await selectPushRecipients(db, kind, now, deviceFilter),
     });
   } finally {
     // For the accounts whose last token was just rejected.

@@ -1,10 +1,13 @@
-import { NOTICE_ROUTING, NOTICE_WORDING, type NoticeKind, SECOND_MS } from '@portal/domain';
-import { and, eq, notExists, type SQL } from 'drizzle-orm';
-import { devices, pushTickets } from '../../db/schema/notifications';
+import {
+  type Language,
+  NOTICE_ROUTING,
+  NOTICE_WORDING,
+  type NoticeKind,
+  SECOND_MS,
+} from '@portal/domain';
 import type { JobContext } from '../../jobs/job-context';
 import type { Push, PushPriority } from '../../outbound/push-sender';
 import { recordOutcomes } from './receipts';
-import { selectRecipients } from './recipients';
 
 interface Delivery {
   kind: NoticeKind;
@@ -12,23 +15,16 @@ interface Delivery {
   id: string;
   expiresAt: string;
   priority: PushPriority;
-  recipientFilter: SQL | undefined;
+  recipients: { pushToken: string; patientId: string; language: Language }[];
 }
 
 /** Throws if a push failed, so that the job is retried for the devices that have no ticket. */
 export async function deliverNotice(context: JobContext, delivery: Delivery): Promise<void> {
-  const { db, logger, pushSender, jobId, now } = context;
-  const { kind, id, expiresAt, priority, recipientFilter } = delivery;
+  const { logger, pushSender, now } = context;
+  const { kind, id, expiresAt, priority, recipients } = delivery;
   const ttlSeconds = Math.ceil((Date.parse(expiresAt) - now.getTime()) / SECOND_MS);
   if (ttlSeconds <= 0) return;
 
-  const hasNoTicket = notExists(
-    db
-      .select()
-      .from(pushTickets)
-      .where(and(eq(pushTickets.jobId, jobId), eq(pushTickets.pushToken, devices.pushToken))),
-  );
-  const recipients = await selectRecipients(db, kind, now, and(recipientFilter, hasNoTicket));
   const { type, category } = NOTICE_ROUTING[kind];
   const pushes = recipients.map<Push>(({ pushToken, patientId, language }) => ({
     pushToken,

@@ -1,30 +1,22 @@
 import { type Language, NOTICE_WORDING, type NoticeKind } from '@portal/domain';
-import { and, not, type SQL } from 'drizzle-orm';
 import { noticeMails } from '../../db/schema/notifications';
 import type { JobContext } from '../../jobs/job-context';
 import { enqueueJobs, type JobOptions } from '../../jobs/queue';
 import type { Mail } from '../../outbound/mailer';
-import { hasPushDevice } from './reachability';
-import { selectMailRecipients } from './recipients';
 
 interface MailFanOut {
   notice: Pick<typeof noticeMails.$inferInsert, 'noticeId' | 'kind' | 'chartId'>;
-  recipientFilter: SQL | undefined;
+  recipients: { accountId: string }[];
   jobOptions: JobOptions;
   /** Each job receives it with its `accountId`. */
   payload: object;
 }
 
-/**
- * Adds one job per recipient without a push device, so that a failing mailbox delays no other.
- * Idempotent for one `noticeId`.
- */
+/** Adds one job per recipient, so that a failing mailbox delays no other. Idempotent per `noticeId`. */
 export async function enqueueNoticeMails(
   { db, now }: JobContext,
-  { notice, recipientFilter, jobOptions, payload }: MailFanOut,
+  { notice, recipients, jobOptions, payload }: MailFanOut,
 ): Promise<void> {
-  const filter = and(recipientFilter, not(hasPushDevice(now)));
-  const recipients = await selectMailRecipients(db, notice.kind, now, filter);
   if (recipients.length === 0) return;
 
   const createdAt = now.toISOString();

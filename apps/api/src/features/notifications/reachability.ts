@@ -9,7 +9,7 @@ import { charts, grants } from '../../db/schema/patients';
 export const hasVerifiedEmail = isNotNull(accounts.emailVerifiedAt);
 
 /** A condition on `accounts`. A token that the push service rejected has no row in `devices`. */
-export function hasPushDevice(now: Date): SQL {
+export function hasPushDevice(now: SQL | Date): SQL {
   return sql`exists (
     select from ${sessions}
     join ${devices} on ${devices.sessionId} = ${sessions.id}
