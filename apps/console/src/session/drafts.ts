@@ -2,8 +2,9 @@ import { useSessionStorage } from '@mantine/hooks';
 import { useCallback } from 'react';
 import * as v from 'valibot';
 import { useStaff } from './staff-context';
+import { parseStoredValue, STORAGE_PREFIX } from './storage';
 
-const KEY_PREFIX = 'console.draft.';
+const KEY_PREFIX = `${STORAGE_PREFIX}draft.`;
 
 function getOwnerPrefix(staffId: string): string {
   return `${KEY_PREFIX}${staffId}.`;
@@ -12,10 +13,7 @@ function getOwnerPrefix(staffId: string): string {
 /** A draft belongs to one staff member, and outlasts a session that expires or times out. */
 export function useDraft<Draft>(name: string, schema: v.GenericSchema<unknown, Draft>) {
   const parseDraft = useCallback(
-    (storedValue: string | undefined) => {
-      const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), storedValue);
-      return result.success ? result.output : undefined;
-    },
+    (storedValue: string | undefined) => parseStoredValue(schema, storedValue),
     [schema],
   );
   return useSessionStorage<Draft | undefined>({

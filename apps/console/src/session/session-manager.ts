@@ -11,14 +11,16 @@ import {
   type ServerClock,
   type TokenSource,
 } from '@portal/api-client';
-import { type Session, SessionSchema, type SignIn } from '@portal/domain';
+import type { Session, SignIn } from '@portal/domain';
 import type { QueryClient } from '@tanstack/react-query';
-import * as v from 'valibot';
 import { createQueryClient } from './query-client';
-
-const STORAGE_PREFIX = 'console.';
-const SESSION_KEY = `${STORAGE_PREFIX}session`;
-const StoredSessionSchema = v.pipe(v.string(), v.parseJson(), SessionSchema);
+import {
+  clearConsoleStorage,
+  loadTokens,
+  removeTokens,
+  STORAGE_PREFIX,
+  storeTokens,
+} from './storage';
 
 export interface StaffSession {
   apiUrl: string;
@@ -43,18 +45,6 @@ export interface SessionManager {
   getState: () => SessionState;
   subscribe: (listener: () => void) => () => void;
   signIn: (credentials: SignIn) => Promise<void>;
-}
-
-/** A desk computer is shared, so tokens are in sessionStorage and last only as long as the tab. */
-function storeTokens(tokens: Session): void {
-  sessionStorage.setItem(SESSION_KEY, JSON.stringify(tokens));
-}
-
-/** Includes reply drafts, which hold patient data. They survive an expiry, but not a sign-out. */
-function clearConsoleStorage(): void {
-  for (const key of Object.keys(sessionStorage)) {
-    if (key.startsWith(STORAGE_PREFIX)) sessionStorage.removeItem(key);
-  }
 }
 
 export function createSessionManager(apiUrl: string): SessionManager {
@@ -85,7 +75,7 @@ export function createSessionManager(apiUrl: string): SessionManager {
       if (hasEnded) return;
       hasEnded = true;
       inactivityTimer.stop();
-      sessionStorage.removeItem(SESSION_KEY);
+      removeTokens();
       setStatus({ status });
     }
 
@@ -122,8 +112,8 @@ export function createSessionManager(apiUrl: string): SessionManager {
     setStatus({ status: 'signedIn', session: { apiUrl, api, tokenSource, clock, signOut } });
   }
 
-  const storedSession = v.safeParse(StoredSessionSchema, sessionStorage.getItem(SESSION_KEY));
-  if (storedSession.success) startSession(storedSession.output);
+  const storedTokens = loadTokens();
+  if (storedTokens) startSession(storedTokens);
 
   return {
     passwordResetClient: auth,

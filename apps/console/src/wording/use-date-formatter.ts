@@ -39,8 +39,10 @@ function createDateFormatter(timeZone: string, now: Date) {
   };
 }
 
+export type DateFormatter = ReturnType<typeof createDateFormatter>;
+
 /** Formats in the practice's time zone and by the server's clock. Call it per list, not per row. */
-export function useDateFormatter() {
+export function useDateFormatter(): DateFormatter {
   const { timeZone } = useStaff().profile.practice;
   const now = useNow();
   return useMemo(() => createDateFormatter(timeZone, now), [timeZone, now]);

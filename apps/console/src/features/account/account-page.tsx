@@ -6,7 +6,7 @@ import { useStaff } from '../../session/staff-context';
 import { useAction } from '../../session/use-action';
 import { openDialog } from '../../ui/dialogs';
 import { Page } from '../../ui/page';
-import { PasswordForm } from '../auth/password-form';
+import { ChangePasswordForm } from './change-password-form';
 import { DevicesSection } from './devices-section';
 import { ChangeEmailForm, ConfirmEmailForm } from './email-forms';
 import { useAccountProfile } from './queries';
@@ -43,7 +43,10 @@ function CredentialsCard({ email, isEmailVerified }: AccountProfile) {
           >
             Change e-mail
           </Button>
-          <Button variant="default" onClick={() => openDialog('Change password', <PasswordForm />)}>
+          <Button
+            variant="default"
+            onClick={() => openDialog('Change password', <ChangePasswordForm />)}
+          >
             Change password
           </Button>
         </Group>

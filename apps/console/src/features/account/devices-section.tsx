@@ -1,10 +1,11 @@
-import { Badge, Button, Group, PasswordInput, Title } from '@mantine/core';
+import { Badge, Button, Group, Title } from '@mantine/core';
 import { assertSuccess } from '@portal/api-client';
 import { RemoteSignOutSchema, type SignedInDevice } from '@portal/domain';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { PagedContent } from '../../layout/paged-content';
 import { useStaff } from '../../session/staff-context';
+import { CurrentPasswordInput } from '../../ui/current-password-input';
 import { type Column, DataTable } from '../../ui/data-table';
 import { closeDialog, openDialog } from '../../ui/dialogs';
 import { useDateFormatter } from '../../wording/use-date-formatter';
@@ -25,12 +26,7 @@ function SignOutForm({ sessionId }: { sessionId?: string }) {
   });
   return (
     <Form form={form} submitLabel="Sign out now" isDestructive onCancel={closeDialog}>
-      <PasswordInput
-        label="Current password"
-        autoComplete="current-password"
-        data-autofocus
-        {...form.getInputProps('currentPassword')}
-      />
+      <CurrentPasswordInput data-autofocus {...form.getInputProps('currentPassword')} />
     </Form>
   );
 }

@@ -1,9 +1,10 @@
-import { PasswordInput, Text, TextInput } from '@mantine/core';
+import { Text, TextInput } from '@mantine/core';
 import { assertSuccess } from '@portal/api-client';
 import { EmailChangeSchema, EmailConfirmationSchema } from '@portal/domain';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useStaff } from '../../session/staff-context';
+import { CurrentPasswordInput } from '../../ui/current-password-input';
 import { closeDialog } from '../../ui/dialogs';
 import { EmailCodeInput } from './email-code-input';
 import { ACCOUNT_QUERY_KEY } from './queries';
@@ -46,11 +47,7 @@ export function ChangeEmailForm() {
         data-autofocus
         {...form.getInputProps('newEmail')}
       />
-      <PasswordInput
-        label="Current password"
-        autoComplete="current-password"
-        {...form.getInputProps('currentPassword')}
-      />
+      <CurrentPasswordInput {...form.getInputProps('currentPassword')} />
     </Form>
   );
 }

@@ -1,7 +1,8 @@
-import { CURSOR_PAGING, readResponse } from '@portal/api-client';
-import { AccountProfileSchema, createPageSchema, SignedInDeviceSchema } from '@portal/domain';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { readResponse } from '@portal/api-client';
+import { AccountProfileSchema, SignedInDeviceSchema } from '@portal/domain';
+import { useQuery } from '@tanstack/react-query';
 import { useStaff } from '../../session/staff-context';
+import { usePagedQuery } from '../../session/use-paged-query';
 
 export const ACCOUNT_QUERY_KEY = ['account'] as const;
 
@@ -14,14 +15,10 @@ export function useAccountProfile() {
 }
 
 export function useSignedInDevices() {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
+  return usePagedQuery({
     queryKey: [...ACCOUNT_QUERY_KEY, 'devices'],
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        createPageSchema(SignedInDeviceSchema),
-        api.GET('/staff/account/sessions', { params: { query: { cursor } } }),
-      ),
+    itemSchema: SignedInDeviceSchema,
+    requestPage: (api, cursor) =>
+      api.GET('/staff/account/sessions', { params: { query: { cursor } } }),
   });
 }

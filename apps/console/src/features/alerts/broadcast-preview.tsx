@@ -6,14 +6,13 @@ import { QueryContent } from '../../layout/query-content';
 import { useStaff } from '../../session/staff-context';
 import { useWrite } from '../../session/use-action';
 import { closeDialog } from '../../ui/dialogs';
+import { formatCount } from '../../wording/format-count';
 import { BroadcastCard } from './broadcast-card';
 import { BROADCAST_QUERY_KEY, useRecipientCount } from './queries';
 
 function describeRecipients({ accountCount, patientCount }: RecipientCount): string {
   if (accountCount === 0) return 'No patient uses the app yet, so no one will receive this.';
-  const accounts = `${accountCount.toLocaleString('en-US')} ${accountCount === 1 ? 'account' : 'accounts'}`;
-  const patients = `${patientCount.toLocaleString('en-US')} ${patientCount === 1 ? 'patient' : 'patients'}`;
-  return `This goes to ${accounts}, covering ${patients}.`;
+  return `This goes to ${formatCount(accountCount, 'account')}, covering ${formatCount(patientCount, 'patient')}.`;
 }
 
 interface BroadcastPreviewProps {

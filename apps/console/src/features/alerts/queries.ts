@@ -1,21 +1,16 @@
-import { CURSOR_PAGING, readResponse } from '@portal/api-client';
-import { createPageSchema, RecipientCountSchema, StaffBroadcastSchema } from '@portal/domain';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { readResponse } from '@portal/api-client';
+import { RecipientCountSchema, StaffBroadcastSchema } from '@portal/domain';
+import { useQuery } from '@tanstack/react-query';
 import { useStaff } from '../../session/staff-context';
+import { usePagedQuery } from '../../session/use-paged-query';
 
 export const BROADCAST_QUERY_KEY = ['broadcast'] as const;
-const BroadcastPageSchema = createPageSchema(StaffBroadcastSchema);
 
 export function useBroadcasts() {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
+  return usePagedQuery({
     queryKey: [...BROADCAST_QUERY_KEY, 'list'],
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        BroadcastPageSchema,
-        api.GET('/staff/broadcasts', { params: { query: { cursor } } }),
-      ),
+    itemSchema: StaffBroadcastSchema,
+    requestPage: (api, cursor) => api.GET('/staff/broadcasts', { params: { query: { cursor } } }),
   });
 }
 

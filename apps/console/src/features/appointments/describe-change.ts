@@ -1,5 +1,6 @@
 import type { StaffAppointment } from '@portal/domain';
-import { type DateFormatter, describeStart } from './wording';
+import type { DateFormatter } from '../../wording/use-date-formatter';
+import { describeStart } from './wording';
 
 function describeCancellation({ cancelCause, startsAt }: StaffAppointment): string {
   if (cancelCause === 'no_show') return 'Already marked as a no-show.';

@@ -1,7 +1,7 @@
 import { Anchor, Text } from '@mantine/core';
 import { type Chart, getFullName } from '@portal/domain';
 import { Link } from 'react-router';
-import type { DateFormatter } from './wording';
+import type { DateFormatter } from '../../wording/use-date-formatter';
 
 export function PatientCell({ patient, formatter }: { patient: Chart; formatter: DateFormatter }) {
   return (

@@ -1,14 +1,16 @@
-import { type ApiClient, CURSOR_PAGING, readAllPages, readResponse } from '@portal/api-client';
+import { type ApiClient, readAllPages, readResponse } from '@portal/api-client';
 import {
   AppointmentCountsSchema,
   createPageSchema,
   MAX_PAGE_SIZE,
   StaffAppointmentSchema,
 } from '@portal/domain';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useStaff } from '../../session/staff-context';
+import { usePagedQuery } from '../../session/use-paged-query';
 
 export const APPOINTMENT_QUERY_KEY = ['appointment'] as const;
+const VISIT_PAGE_SIZE = 5;
 const AppointmentPageSchema = createPageSchema(StaffAppointmentSchema);
 
 export function fetchAppointment(api: ApiClient, id: string) {
@@ -44,16 +46,23 @@ export function useDayVisits(date: string, providerId?: string) {
   });
 }
 
+export function usePatientVisits(patientId: string) {
+  return usePagedQuery({
+    queryKey: [...APPOINTMENT_QUERY_KEY, 'patient', patientId],
+    itemSchema: StaffAppointmentSchema,
+    requestPage: (api, cursor) =>
+      api.GET('/staff/appointments', {
+        params: { query: { patientId, order: 'desc', limit: VISIT_PAGE_SIZE, cursor } },
+      }),
+  });
+}
+
 export function useOpenRequests() {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
+  return usePagedQuery({
     queryKey: [...APPOINTMENT_QUERY_KEY, 'requests'],
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        AppointmentPageSchema,
-        api.GET('/staff/appointment-requests', { params: { query: { cursor } } }),
-      ),
+    itemSchema: StaffAppointmentSchema,
+    requestPage: (api, cursor) =>
+      api.GET('/staff/appointment-requests', { params: { query: { cursor } } }),
   });
 }
 

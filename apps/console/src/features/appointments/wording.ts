@@ -1,7 +1,5 @@
 import { type PreferredWindow, toWallTime } from '@portal/domain';
-import type { useDateFormatter } from '../../wording/use-date-formatter';
-
-export type DateFormatter = ReturnType<typeof useDateFormatter>;
+import type { DateFormatter } from '../../wording/use-date-formatter';
 
 export const VISIT_TYPE_LABELS = { in_person: 'In person', phone: 'Phone' };
 

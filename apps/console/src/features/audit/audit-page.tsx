@@ -1,37 +1,29 @@
 import { Button } from '@mantine/core';
-import { Download } from 'lucide-react';
 import { useState } from 'react';
+import { DownloadButton } from '../../layout/download-button';
 import { PagedContent } from '../../layout/paged-content';
-import { useStaff } from '../../session/staff-context';
-import { useAction } from '../../session/use-action';
 import { Page } from '../../ui/page';
 import { AuditFilters, type AuditFilterValues } from './audit-filters';
 import { AuditTable } from './audit-table';
 import { downloadAuditEvents, useAuditEvents } from './queries';
 
 export function AuditPage() {
-  const staff = useStaff();
   const [values, setValues] = useState<AuditFilterValues>({});
   const updateValues = (changedValues: AuditFilterValues) =>
     setValues({ ...values, ...changedValues });
   const { patient, actor, category, from, to } = values;
   const filter = { patientId: patient?.id, actorId: actor?.value, category, from, to };
   const query = useAuditEvents(filter);
-  const download = useAction({ submit: () => downloadAuditEvents(staff, filter) });
 
   const actions = (
     <>
       <Button variant="subtle" onClick={() => setValues({})}>
         Clear filters
       </Button>
-      <Button
-        variant="outline"
-        leftSection={<Download size={18} />}
-        loading={download.isPending}
-        onClick={() => download.mutate()}
-      >
-        Export CSV
-      </Button>
+      <DownloadButton
+        label="Export CSV"
+        downloadFile={(session) => downloadAuditEvents(session, filter)}
+      />
     </>
   );
   return (

@@ -1,4 +1,4 @@
-import { assertSuccess, CURSOR_PAGING, readAllPages, readResponse } from '@portal/api-client';
+import { assertSuccess, readAllPages, readResponse } from '@portal/api-client';
 import {
   AuditEventSchema,
   type AuditFilter,
@@ -7,21 +7,18 @@ import {
   PracticeKeySchema,
   StaffMemberSchema,
 } from '@portal/domain';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { createFileClient, saveFile } from '../../session/files';
 import type { StaffSession } from '../../session/session-manager';
 import { useStaff } from '../../session/staff-context';
+import { usePagedQuery } from '../../session/use-paged-query';
 
 export function useAuditEvents(filter: AuditFilter) {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
+  return usePagedQuery({
     queryKey: ['audit-event', filter],
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        createPageSchema(AuditEventSchema),
-        api.GET('/staff/audit-events', { params: { query: { ...filter, cursor } } }),
-      ),
+    itemSchema: AuditEventSchema,
+    requestPage: (api, cursor) =>
+      api.GET('/staff/audit-events', { params: { query: { ...filter, cursor } } }),
     // Each request adds a row to the trail.
     refetchOnWindowFocus: false,
     gcTime: 0,

@@ -8,8 +8,8 @@ import type { StaffSession } from '../../session/session-manager';
 import { StaffContext } from '../../session/staff-context';
 import { CenteredPage } from '../../ui/centered-page';
 import { LoadingState } from '../../ui/content-states';
+import { ChangePasswordForm } from '../account/change-password-form';
 import { EnrollmentGate } from '../two-step/enrollment-gate';
-import { PasswordForm } from './password-form';
 
 interface StaffProviderProps {
   session: StaffSession;
@@ -28,7 +28,7 @@ export function StaffProvider({ session, children }: StaffProviderProps) {
       <StaffContext value={staff}>
         {staff.profile.mustChangePassword ? (
           <CenteredPage title="Choose your password">
-            <PasswordForm />
+            <ChangePasswordForm />
           </CenteredPage>
         ) : (
           <EnrollmentGate>{children}</EnrollmentGate>

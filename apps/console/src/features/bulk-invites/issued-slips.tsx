@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { ignoreRepeatClick } from '../../ui/ignore-repeat-click';
 import { Printout } from '../../ui/printout';
 import { formatCount } from '../../wording/format-count';
-import { InviteSlip } from '../patients/invite-slip';
-import { type SlipLanguage, SlipLanguageControl } from '../patients/slip-language-control';
+import { InviteSlip } from '../patients/invites/invite-slip';
+import { type SlipLanguage, SlipLanguageControl } from '../patients/invites/slip-language-control';
 
 /** Holds the only copy of the codes, so only Done closes it. */
 export function IssuedSlips({ batch, onClose }: { batch: InviteBatch; onClose: () => void }) {

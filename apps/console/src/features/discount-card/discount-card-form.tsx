@@ -1,10 +1,10 @@
 import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { assertSuccess } from '@portal/api-client';
 import { type DiscountCard, DiscountCardInputSchema } from '@portal/domain';
+import { EditForm } from '../../forms/edit-form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useStaff } from '../../session/staff-context';
 import { closeDialog } from '../../ui/dialogs';
-import { EditForm } from '../patients/edit-form';
 import { DISCOUNT_CARD_QUERY_KEY } from './queries';
 
 interface DiscountCardFormProps {

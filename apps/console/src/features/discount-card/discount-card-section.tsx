@@ -6,7 +6,7 @@ import { QueryContent } from '../../layout/query-content';
 import { useStaff } from '../../session/staff-context';
 import { EmptyState } from '../../ui/content-states';
 import { openDialog } from '../../ui/dialogs';
-import { FactCard } from '../patients/fact-card';
+import { FactCard } from '../../ui/fact-card';
 import { PatientSection } from '../patients/patient-section';
 import { DiscountCardForm } from './discount-card-form';
 import { DISCOUNT_CARD_QUERY_KEY, useDiscountCard } from './queries';

@@ -1,8 +1,6 @@
-import { Anchor, Button, Stack, Text } from '@mantine/core';
+import { Anchor, Stack, Text } from '@mantine/core';
 import type { StaffDocument } from '@portal/domain';
-import { Download } from 'lucide-react';
-import { useStaff } from '../../session/staff-context';
-import { useAction } from '../../session/use-action';
+import { DownloadButton } from '../../layout/download-button';
 import { downloadPdf } from './queries';
 
 export function DocumentContent({
@@ -10,8 +8,6 @@ export function DocumentContent({
 }: {
   document: StaffDocument;
 }) {
-  const staff = useStaff();
-  const download = useAction({ submit: () => downloadPdf(staff, id) });
   return (
     <Stack>
       {body && <Text style={{ whiteSpace: 'pre-wrap' }}>{body}</Text>}
@@ -21,15 +17,7 @@ export function DocumentContent({
         </Anchor>
       )}
       {kind === 'pdf' && (
-        <Button
-          variant="outline"
-          mr="auto"
-          leftSection={<Download size={18} />}
-          loading={download.isPending}
-          onClick={() => download.mutate()}
-        >
-          Download PDF
-        </Button>
+        <DownloadButton label="Download PDF" downloadFile={(session) => downloadPdf(session, id)} />
       )}
     </Stack>
   );

@@ -1,25 +1,19 @@
-import { assertSuccess, CURSOR_PAGING, readResponse } from '@portal/api-client';
-import { createPageSchema, type NewDocument, StaffDocumentSchema } from '@portal/domain';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { assertSuccess } from '@portal/api-client';
+import { type NewDocument, StaffDocumentSchema } from '@portal/domain';
 import { createFileClient, saveFile } from '../../session/files';
 import type { StaffSession } from '../../session/session-manager';
-import { useStaff } from '../../session/staff-context';
+import { usePagedQuery } from '../../session/use-paged-query';
 
 export const DOCUMENT_QUERY_KEY = ['document'] as const;
-const DocumentPageSchema = createPageSchema(StaffDocumentSchema);
 
 export type NewPdf = Pick<NewDocument, 'patientId' | 'title' | 'body'> & { file: File };
 
 export function useDocuments(patientId: string) {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
+  return usePagedQuery({
     queryKey: [...DOCUMENT_QUERY_KEY, patientId],
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        DocumentPageSchema,
-        api.GET('/staff/documents', { params: { query: { patientId, cursor } } }),
-      ),
+    itemSchema: StaffDocumentSchema,
+    requestPage: (api, cursor) =>
+      api.GET('/staff/documents', { params: { query: { patientId, cursor } } }),
   });
 }
 

@@ -1,6 +1,5 @@
 import { CURSOR_PAGING, readResponse } from '@portal/api-client';
 import {
-  createPageSchema,
   InboxSummarySchema,
   MessagePageSchema,
   SECOND_MS,
@@ -10,9 +9,9 @@ import {
 } from '@portal/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useStaff } from '../../session/staff-context';
+import { usePagedQuery } from '../../session/use-paged-query';
 
 export const THREAD_QUERY_KEY = ['thread'] as const;
-const ThreadPageSchema = createPageSchema(StaffThreadSchema);
 
 export function useInboxSummary() {
   const { api } = useStaff();
@@ -30,15 +29,11 @@ export function useOpenThreadCount() {
 }
 
 export function useThreads(filter: StaffThreadQuery['filter']) {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
+  return usePagedQuery({
     queryKey: [...THREAD_QUERY_KEY, 'list', filter],
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        ThreadPageSchema,
-        api.GET('/staff/threads', { params: { query: { filter, cursor } } }),
-      ),
+    itemSchema: StaffThreadSchema,
+    requestPage: (api, cursor) =>
+      api.GET('/staff/threads', { params: { query: { filter, cursor } } }),
   });
 }
 

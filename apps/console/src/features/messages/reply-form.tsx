@@ -1,9 +1,10 @@
 import { Alert, Button, Group, Text, Textarea } from '@mantine/core';
 import { UnreachableError } from '@portal/api-client';
 import { MessageBodySchema, toFieldError } from '@portal/domain';
-import { type KeyboardEvent, type MouseEvent, useState } from 'react';
+import { type KeyboardEvent, useState } from 'react';
 import * as v from 'valibot';
 import { ErrorAlert } from '../../layout/error-alert';
+import { ignoreRepeatClick } from '../../ui/ignore-repeat-click';
 import { describeFieldError } from '../../wording/describe-field-error';
 import { type ReplyContext, useReply } from './use-reply';
 
@@ -23,10 +24,6 @@ export function ReplyForm({ onSend, ...context }: ReplyContext & { onSend: () =>
   // Neither a held key nor a double click may send again past a refusal that nobody has read.
   function handleKeyDown(event: KeyboardEvent): void {
     if (event.key === 'Enter' && (event.ctrlKey || event.metaKey) && !event.repeat) submitReply();
-  }
-
-  function handleClick(event: MouseEvent): void {
-    if (event.detail <= 1) submitReply();
   }
 
   return (
@@ -60,7 +57,7 @@ export function ReplyForm({ onSend, ...context }: ReplyContext & { onSend: () =>
         }}
       />
       <Group gap="sm">
-        <Button loading={isSending} onClick={handleClick}>
+        <Button loading={isSending} onClick={ignoreRepeatClick(submitReply)}>
           Send
         </Button>
         <Text size="xs" c="dimmed">

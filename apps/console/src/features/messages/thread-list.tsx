@@ -3,7 +3,7 @@ import { getFullName, type StaffThread } from '@portal/domain';
 import { useState } from 'react';
 import { NavLink } from 'react-router';
 import { PagedContent } from '../../layout/paged-content';
-import { useDateFormatter } from '../../wording/use-date-formatter';
+import { type DateFormatter, useDateFormatter } from '../../wording/use-date-formatter';
 import classes from './inbox.module.css';
 import { useThreads } from './queries';
 
@@ -14,10 +14,10 @@ const EMPTY_STATES = {
 
 interface ThreadLinkProps {
   thread: StaffThread;
-  dateFormatter: ReturnType<typeof useDateFormatter>;
+  formatter: DateFormatter;
 }
 
-function ThreadLink({ thread, dateFormatter }: ThreadLinkProps) {
+function ThreadLink({ thread, formatter }: ThreadLinkProps) {
   const { awaitingReplySince, lastMessage, lastMessageAt, unreadCount } = thread;
   return (
     <NavLink to={`/inbox/${thread.id}`} className={classes.threadLink}>
@@ -42,8 +42,8 @@ function ThreadLink({ thread, dateFormatter }: ThreadLinkProps) {
       </Text>
       <Text size="xs" c="dimmed" mt={2}>
         {awaitingReplySince
-          ? `Waiting ${dateFormatter.formatElapsed(awaitingReplySince)}`
-          : lastMessageAt && dateFormatter.formatDateTime(lastMessageAt)}
+          ? `Waiting ${formatter.formatElapsed(awaitingReplySince)}`
+          : lastMessageAt && formatter.formatDateTime(lastMessageAt)}
       </Text>
     </NavLink>
   );
@@ -52,7 +52,7 @@ function ThreadLink({ thread, dateFormatter }: ThreadLinkProps) {
 export function ThreadList() {
   const [filter, setFilter] = useState<keyof typeof EMPTY_STATES>('open');
   const query = useThreads(filter);
-  const dateFormatter = useDateFormatter();
+  const formatter = useDateFormatter();
   return (
     <Stack gap="xs">
       <SegmentedControl
@@ -72,7 +72,7 @@ export function ThreadList() {
             <Card component="ul" aria-label="Conversations" padding={0} m={0}>
               {threads.map((thread) => (
                 <li key={thread.id}>
-                  <ThreadLink thread={thread} dateFormatter={dateFormatter} />
+                  <ThreadLink thread={thread} formatter={formatter} />
                 </li>
               ))}
             </Card>

@@ -5,20 +5,20 @@ import { QueryContent } from '../../layout/query-content';
 import { openDialog } from '../../ui/dialogs';
 import { Page } from '../../ui/page';
 import { BookVisitButton } from '../appointments/book-visit-button';
+import { VisitsSection } from '../appointments/visits-section';
 import { DiscountCardSection } from '../discount-card/discount-card-section';
 import { DocumentsSection } from '../documents/documents-section';
 import { UnreachableAlert } from '../notifications/reachability';
-import { AccessSection } from './access-section';
-import { DetailsSection } from './details-section';
-import { IdentityForm } from './identity-form';
+import { DemographicsSection } from '../preregistration/demographics-section';
+import { CorrectChartForm } from './correct-chart-form';
+import { GrantsSection } from './grants-section';
 import { useChart } from './queries';
 import { useDescribeChart } from './use-describe-chart';
-import { VisitsSection } from './visits-section';
 
 function ChartOverview({ chart }: { chart: ChartDetails }) {
   const describeChart = useDescribeChart();
   const openIdentityDialog = () =>
-    openDialog('Correct this patient', <IdentityForm chart={chart} />);
+    openDialog('Correct this patient', <CorrectChartForm chart={chart} />);
   const actions = (
     <>
       <Button variant="subtle" onClick={openIdentityDialog}>
@@ -40,13 +40,13 @@ function ChartOverview({ chart }: { chart: ChartDetails }) {
         <Grid.Col span={{ base: 10, lg: 7 }}>
           <Stack gap="lg">
             <VisitsSection chart={chart} />
-            <AccessSection chart={chart} />
+            <GrantsSection chart={chart} />
             <DocumentsSection chart={chart} />
           </Stack>
         </Grid.Col>
         <Grid.Col span={{ base: 10, lg: 3 }}>
           <Stack gap="lg">
-            <DetailsSection chart={chart} />
+            <DemographicsSection chart={chart} />
             <DiscountCardSection chart={chart} />
           </Stack>
         </Grid.Col>

@@ -9,7 +9,7 @@ import { type Column, DataTable } from '../../ui/data-table';
 import { openDialog } from '../../ui/dialogs';
 import { Page } from '../../ui/page';
 import { useDateFormatter } from '../../wording/use-date-formatter';
-import { AddPatientForm } from './add-patient-form';
+import { AddChartForm } from './add-chart-form';
 import { describeSearchDateError } from './birth-date-wording';
 import { SEARCH_DEBOUNCE_MS, useChartSearch } from './queries';
 
@@ -60,7 +60,7 @@ export function SearchPage({ searchText, onSearch }: SearchPageProps) {
   const [debouncedText] = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const search = useChartSearch(debouncedText);
   const dateError = describeSearchDateError(search.error, country);
-  const openAddDialog = () => openDialog('Add a patient', <AddPatientForm />);
+  const openAddDialog = () => openDialog('Add a patient', <AddChartForm />);
 
   return (
     <Page title="Patients" actions={<Button onClick={openAddDialog}>Add a patient</Button>}>

@@ -1,53 +1,15 @@
-import { Button, TextInput } from '@mantine/core';
-import { assertSuccess, readResponse } from '@portal/api-client';
-import {
-  IssuedPracticeKeySchema,
-  KEY_ROLES,
-  NewPracticeKeySchema,
-  type PracticeKey,
-} from '@portal/domain';
+import { Button } from '@mantine/core';
+import { assertSuccess } from '@portal/api-client';
+import type { PracticeKey } from '@portal/domain';
 import { openConfirmDialog } from '../../forms/confirm-dialog';
-import { Form } from '../../forms/form';
-import { useSchemaForm } from '../../forms/use-schema-form';
 import { PagedContent } from '../../layout/paged-content';
 import { useStaff } from '../../session/staff-context';
 import { type Column, DataTable } from '../../ui/data-table';
-import { closeDialog } from '../../ui/dialogs';
+import { TabHeader } from '../../ui/tab-header';
 import { useDateFormatter } from '../../wording/use-date-formatter';
-import { OneTimeSecret } from './one-time-secret';
+import { NewKeyForm } from './new-key-form';
 import { PRACTICE_KEY_QUERY_KEY, usePracticeKeys } from './queries';
-import { ROLE_LABELS, RoleField } from './role-field';
-import { TabHeader } from './tab-header';
-
-function NewKeyForm() {
-  const { api } = useStaff();
-  const form = useSchemaForm({
-    schema: NewPracticeKeySchema,
-    initialValues: { name: '', role: 'desk' },
-    submit: (body) => readResponse(IssuedPracticeKeySchema, api.POST('/staff/keys', { body })),
-    invalidates: [PRACTICE_KEY_QUERY_KEY],
-  });
-  if (form.mutation.data) {
-    return (
-      <OneTimeSecret
-        label="Key"
-        secret={form.mutation.data.key}
-        instructions="Enter this key in the system that needs it. Guard it like a password."
-      />
-    );
-  }
-  return (
-    <Form form={form} submitLabel="Create key" onCancel={closeDialog}>
-      <TextInput
-        label="Name"
-        description="The system that will use it."
-        data-autofocus
-        {...form.getInputProps('name')}
-      />
-      <RoleField roles={KEY_ROLES} {...form.getInputProps('role')} />
-    </Form>
-  );
-}
+import { ROLE_LABELS } from './role-field';
 
 function RevokeButton({ practiceKey: { id, name } }: { practiceKey: PracticeKey }) {
   const { api } = useStaff();

@@ -3,8 +3,8 @@ import { useNavigate, useParams } from 'react-router';
 import { useStaff } from '../../session/staff-context';
 import { EmptyState } from '../../ui/content-states';
 import { Page } from '../../ui/page';
+import { ProvidersTab } from '../providers/providers-tab';
 import { KeysTab } from './keys-tab';
-import { ProvidersTab } from './providers-tab';
 import { SettingsTab } from './settings-tab';
 import { StaffTab } from './staff-tab';
 

@@ -1,20 +1,14 @@
-import { CURSOR_PAGING, readResponse } from '@portal/api-client';
-import {
-  createPageSchema,
-  PracticeKeySchema,
-  PracticeSettingsSchema,
-  StaffMemberSchema,
-  StaffProviderSchema,
-} from '@portal/domain';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { readResponse } from '@portal/api-client';
+import { PracticeKeySchema, PracticeSettingsSchema, StaffMemberSchema } from '@portal/domain';
+import { useQuery } from '@tanstack/react-query';
 import { useStaff } from '../../session/staff-context';
+import { usePagedQuery } from '../../session/use-paged-query';
 
 export const SETTINGS_QUERY_KEY = ['practice'] as const;
-export const PROVIDER_QUERY_KEY = ['provider'] as const;
-export const MEMBER_QUERY_KEY = ['staff-member'] as const;
+export const STAFF_MEMBER_QUERY_KEY = ['staff-member'] as const;
 export const PRACTICE_KEY_QUERY_KEY = ['practice-key'] as const;
 
-export function useSettings() {
+export function usePracticeSettings() {
   const { api } = useStaff();
   return useQuery({
     queryKey: SETTINGS_QUERY_KEY,
@@ -24,41 +18,18 @@ export function useSettings() {
   });
 }
 
-export function useAllProviders() {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
-    queryKey: [...PROVIDER_QUERY_KEY, 'including-inactive'],
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        createPageSchema(StaffProviderSchema),
-        api.GET('/staff/providers', { params: { query: { cursor, includeInactive: true } } }),
-      ),
-  });
-}
-
 export function useStaffMembers() {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
-    queryKey: MEMBER_QUERY_KEY,
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        createPageSchema(StaffMemberSchema),
-        api.GET('/staff/members', { params: { query: { cursor } } }),
-      ),
+  return usePagedQuery({
+    queryKey: STAFF_MEMBER_QUERY_KEY,
+    itemSchema: StaffMemberSchema,
+    requestPage: (api, cursor) => api.GET('/staff/members', { params: { query: { cursor } } }),
   });
 }
 
 export function usePracticeKeys() {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
+  return usePagedQuery({
     queryKey: PRACTICE_KEY_QUERY_KEY,
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        createPageSchema(PracticeKeySchema),
-        api.GET('/staff/keys', { params: { query: { cursor } } }),
-      ),
+    itemSchema: PracticeKeySchema,
+    requestPage: (api, cursor) => api.GET('/staff/keys', { params: { query: { cursor } } }),
   });
 }

@@ -13,7 +13,6 @@ import {
 } from '@mantine/core';
 import { readResponse } from '@portal/api-client';
 import {
-  failWith,
   type PracticeSettings,
   PracticeSettingsSchema,
   PracticeUpdateSchema,
@@ -26,31 +25,8 @@ import { useSchemaForm } from '../../forms/use-schema-form';
 import { QueryContent } from '../../layout/query-content';
 import { PROFILE_QUERY_KEY } from '../../session/profile-query';
 import { useStaff } from '../../session/staff-context';
-import { SETTINGS_QUERY_KEY, useSettings } from './queries';
-
-/** Lowering the age ends grants irreversibly, so it requires a confirmation. */
-function createFormSchema(currentEndAge: number) {
-  return v.pipe(
-    v.object({ ...PracticeUpdateSchema.entries, isLowerAgeConfirmed: v.boolean() }),
-    v.forward(
-      v.check(
-        (values) => values.childAccessEndAge >= currentEndAge || values.isLowerAgeConfirmed,
-        failWith('required'),
-      ),
-      ['isLowerAgeConfirmed'],
-    ),
-  );
-}
-
-function toFormValues(settings: PracticeSettings) {
-  return { ...settings, expectedVersion: settings.version, isLowerAgeConfirmed: false };
-}
-
-/** The browser's list omits aliases, and `currentTimeZone` may be one. */
-function listTimeZoneOptions(currentTimeZone: string) {
-  const timeZones = new Set([...Intl.supportedValuesOf('timeZone'), currentTimeZone]);
-  return [...timeZones].map((value) => ({ value, label: value.replaceAll('_', ' ') }));
-}
+import { SETTINGS_QUERY_KEY, usePracticeSettings } from './queries';
+import { createFormSchema, listTimeZoneOptions, toFormValues } from './settings-form-values';
 
 function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -163,7 +139,7 @@ function SettingsForm({ settings }: { settings: PracticeSettings }) {
 }
 
 export function SettingsTab() {
-  const query = useSettings();
+  const query = usePracticeSettings();
   return (
     <Stack>
       <QueryContent query={query}>

@@ -15,8 +15,8 @@ import { useSchemaForm } from '../../forms/use-schema-form';
 import { PROFILE_QUERY_KEY } from '../../session/profile-query';
 import { useStaff } from '../../session/staff-context';
 import { closeDialog } from '../../ui/dialogs';
-import { OneTimeSecret } from './one-time-secret';
-import { MEMBER_QUERY_KEY } from './queries';
+import { OneTimeSecret } from '../../ui/one-time-secret';
+import { STAFF_MEMBER_QUERY_KEY } from './queries';
 import { RoleField } from './role-field';
 
 function TemporaryPassword({ credentials }: { credentials: StaffCredentials }) {
@@ -35,7 +35,7 @@ export function NewMemberForm() {
     schema: NewStaffMemberSchema,
     initialValues: { email: '', name: '', role: 'desk' },
     submit: (body) => readResponse(StaffCredentialsSchema, api.POST('/staff/members', { body })),
-    invalidates: [MEMBER_QUERY_KEY],
+    invalidates: [STAFF_MEMBER_QUERY_KEY],
   });
   if (form.mutation.data) return <TemporaryPassword credentials={form.mutation.data} />;
   return (
@@ -59,7 +59,7 @@ export function EditMemberForm({ member }: { member: StaffMember }) {
     initialValues: { name, role, active, expectedVersion: version },
     submit: (body) =>
       assertSuccess(api.PUT('/staff/members/{id}', { params: { path: { id } }, body })),
-    invalidates: [MEMBER_QUERY_KEY, PROFILE_QUERY_KEY],
+    invalidates: [STAFF_MEMBER_QUERY_KEY, PROFILE_QUERY_KEY],
     successMessage: 'Staff member saved',
     onSuccess: closeDialog,
   });
@@ -86,7 +86,7 @@ export function ResetPasswordForm({ member: { id, name, version } }: { member: S
         StaffCredentialsSchema,
         api.POST('/staff/members/{id}/reset-password', { params: { path: { id } }, body }),
       ),
-    invalidates: [MEMBER_QUERY_KEY],
+    invalidates: [STAFF_MEMBER_QUERY_KEY],
   });
   if (form.mutation.data) return <TemporaryPassword credentials={form.mutation.data} />;
   return (

@@ -4,11 +4,11 @@ import { PagedContent } from '../../layout/paged-content';
 import { useStaff } from '../../session/staff-context';
 import { type Column, DataTable } from '../../ui/data-table';
 import { openDialog } from '../../ui/dialogs';
+import { TabHeader } from '../../ui/tab-header';
 import { ResetTwoStepButton } from '../two-step/reset-two-step-button';
 import { useStaffMembers } from './queries';
 import { ROLE_LABELS } from './role-field';
 import { EditMemberForm, NewMemberForm, ResetPasswordForm } from './staff-forms';
-import { TabHeader } from './tab-header';
 
 function renderIdentity({ name, email }: StaffMember) {
   return (

@@ -1,29 +1,26 @@
 import { Anchor, Box, Button, Card, Group, Text, Title } from '@mantine/core';
 import { assertSuccess, hasProblemCode } from '@portal/api-client';
 import { getFullName, type Preregistration } from '@portal/domain';
-import type { MouseEvent } from 'react';
 import { Link } from 'react-router';
 import { useStaff } from '../../session/staff-context';
 import { useAction } from '../../session/use-action';
+import { ignoreRepeatClick } from '../../ui/ignore-repeat-click';
 import { showErrorToast } from '../../ui/toasts';
 import { describeError } from '../../wording/describe-error';
-import type { useDateFormatter } from '../../wording/use-date-formatter';
+import type { DateFormatter } from '../../wording/use-date-formatter';
 import { ChangeCountBadge } from './change-count-badge';
 import { ChangeTable } from './change-table';
 import { PREREGISTRATION_QUERY_KEY } from './queries';
 
 interface PreregistrationCardProps {
   preregistration: Preregistration;
-  dateFormatter: ReturnType<typeof useDateFormatter>;
+  formatter: DateFormatter;
 }
 
-function describeVisit({
-  preregistration: { appointment },
-  dateFormatter,
-}: PreregistrationCardProps) {
+function describeVisit({ preregistration: { appointment }, formatter }: PreregistrationCardProps) {
   if (!appointment?.startsAt) return 'Not for a visit';
   const label = appointment.status === 'cancelled' ? 'Canceled visit' : 'Visit';
-  return `${label}: ${dateFormatter.formatDateTime(appointment.startsAt)}`;
+  return `${label}: ${formatter.formatDateTime(appointment.startsAt)}`;
 }
 
 function ReviewButton({ id, patientName }: { id: string; patientName: string }) {
@@ -41,13 +38,8 @@ function ReviewButton({ id, patientName }: { id: string; patientName: string }) 
       ),
   });
 
-  // The second click of a double click can land on the next card, which has moved up.
-  function handleClick(event: MouseEvent): void {
-    if (event.detail <= 1) review.mutate();
-  }
-
   return (
-    <Button loading={review.isPending} onClick={handleClick}>
+    <Button loading={review.isPending} onClick={ignoreRepeatClick(() => review.mutate())}>
       Mark reviewed
     </Button>
   );
@@ -55,7 +47,7 @@ function ReviewButton({ id, patientName }: { id: string; patientName: string }) 
 
 export function PreregistrationCard(props: PreregistrationCardProps) {
   const { id, patient, changes, submittedAt } = props.preregistration;
-  const { formatDateTime, formatPlainDate } = props.dateFormatter;
+  const { formatDateTime, formatPlainDate } = props.formatter;
   const patientName = getFullName(patient);
   return (
     <Card component="article" aria-label={patientName} padding={0}>

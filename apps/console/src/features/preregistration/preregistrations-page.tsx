@@ -11,7 +11,7 @@ const EMPTY_STATE = {
 
 export function PreregistrationsPage() {
   const query = usePreregistrations();
-  const dateFormatter = useDateFormatter();
+  const formatter = useDateFormatter();
   return (
     <Page title="Preregistrations">
       <PagedContent query={query} empty={EMPTY_STATE}>
@@ -20,7 +20,7 @@ export function PreregistrationsPage() {
             <PreregistrationCard
               key={preregistration.id}
               preregistration={preregistration}
-              dateFormatter={dateFormatter}
+              formatter={formatter}
             />
           ))
         }

@@ -1,25 +1,22 @@
-import { CURSOR_PAGING, readResponse } from '@portal/api-client';
+import { readResponse } from '@portal/api-client';
 import {
-  createPageSchema,
+  DemographicsSchema,
   PreregistrationSchema,
   PreregistrationSummarySchema,
 } from '@portal/domain';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useStaff } from '../../session/staff-context';
+import { usePagedQuery } from '../../session/use-paged-query';
+import { PATIENT_QUERY_KEY } from '../patients/queries';
 
 export const PREREGISTRATION_QUERY_KEY = ['preregistration'] as const;
-const PreregistrationPageSchema = createPageSchema(PreregistrationSchema);
 
 export function usePreregistrations() {
-  const { api } = useStaff();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
+  return usePagedQuery({
     queryKey: [...PREREGISTRATION_QUERY_KEY, 'list'],
-    queryFn: ({ pageParam: cursor }) =>
-      readResponse(
-        PreregistrationPageSchema,
-        api.GET('/staff/preregistrations', { params: { query: { cursor } } }),
-      ),
+    itemSchema: PreregistrationSchema,
+    requestPage: (api, cursor) =>
+      api.GET('/staff/preregistrations', { params: { query: { cursor } } }),
   });
 }
 
@@ -31,4 +28,16 @@ export function useUnreviewedCount() {
       readResponse(PreregistrationSummarySchema, api.GET('/staff/preregistrations/summary')),
   });
   return summary?.unreviewedCount;
+}
+
+export function useDemographics(id: string) {
+  const { api } = useStaff();
+  return useQuery({
+    queryKey: [...PATIENT_QUERY_KEY, 'demographics', id],
+    queryFn: () =>
+      readResponse(
+        DemographicsSchema,
+        api.GET('/staff/patients/{id}/demographics', { params: { path: { id } } }),
+      ),
+  });
 }

@@ -2,12 +2,12 @@ import { NativeSelect } from '@mantine/core';
 import { IdSchema, type ProviderDelay } from '@portal/domain';
 import { useState } from 'react';
 import * as v from 'valibot';
+import { ConflictAlert } from '../../forms/conflict-alert';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useStaff } from '../../session/staff-context';
 import { closeDialog, openDialog } from '../../ui/dialogs';
-import { ConflictAlert } from '../appointments/conflict-alert';
-import { ProviderSelect } from '../appointments/provider-select';
+import { ProviderSelect } from '../providers/provider-select';
 import { DELAY_QUERY_KEY, saveDelay, useProviderDelays } from './queries';
 
 const MINUTE_CHOICES = [10, 15, 20, 30, 45, 60, 90, 120];

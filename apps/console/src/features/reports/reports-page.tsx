@@ -1,10 +1,8 @@
-import { Button, Group, SegmentedControl, SimpleGrid, Text } from '@mantine/core';
+import { Group, SegmentedControl, SimpleGrid, Text } from '@mantine/core';
 import { addDays, getIntervalStart, MAX_REPORT_DAYS, type ReportQuery } from '@portal/domain';
-import { Download } from 'lucide-react';
 import { useState } from 'react';
+import { DownloadButton } from '../../layout/download-button';
 import { QueryContent } from '../../layout/query-content';
-import { useStaff } from '../../session/staff-context';
-import { useAction } from '../../session/use-action';
 import { Page } from '../../ui/page';
 import { useDateFormatter } from '../../wording/use-date-formatter';
 import { MetricCard, type ReportView } from './metric-card';
@@ -19,7 +17,6 @@ const VIEW_OPTIONS: { value: ReportView; label: string }[] = [
 ];
 
 export function ReportsPage() {
-  const staff = useStaff();
   const { today } = useDateFormatter();
   const [view, setView] = useState<ReportView>('charts');
   const [query, setQuery] = useState<ReportQuery>({
@@ -28,17 +25,9 @@ export function ReportsPage() {
     interval: 'week',
   });
   const result = useReport(query);
-  const download = useAction({ submit: () => downloadReport(staff, query) });
 
   const downloadButton = (
-    <Button
-      variant="outline"
-      leftSection={<Download size={18} />}
-      loading={download.isPending}
-      onClick={() => download.mutate()}
-    >
-      Export CSV
-    </Button>
+    <DownloadButton label="Export CSV" downloadFile={(session) => downloadReport(session, query)} />
   );
   return (
     <Page title="Reports" actions={downloadButton}>

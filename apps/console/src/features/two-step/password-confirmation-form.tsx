@@ -1,9 +1,10 @@
-import { PasswordInput, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { type TwoStepPassword, TwoStepPasswordSchema } from '@portal/domain';
 import type { ComponentProps } from 'react';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { PROFILE_QUERY_KEY } from '../../session/profile-query';
+import { CurrentPasswordInput } from '../../ui/current-password-input';
 
 interface PasswordConfirmationFormProps<Result> extends Omit<ComponentProps<typeof Form>, 'form'> {
   submit: (body: TwoStepPassword) => Promise<Result>;
@@ -26,13 +27,7 @@ export function PasswordConfirmationForm<Result>({
   return (
     <Form form={form} {...formProps}>
       <Text>{children}</Text>
-      <PasswordInput
-        label="Current password"
-        autoComplete="current-password"
-        autoFocus
-        data-autofocus
-        {...form.getInputProps('currentPassword')}
-      />
+      <CurrentPasswordInput autoFocus data-autofocus {...form.getInputProps('currentPassword')} />
     </Form>
   );
 }

@@ -1,5 +1,5 @@
 import type { RecoveryCodes } from '@portal/domain';
-import { OneTimeSecret } from '../practices/one-time-secret';
+import { OneTimeSecret } from '../../ui/one-time-secret';
 
 export function RecoveryCodeList({
   recoveryCodes,

@@ -3,7 +3,7 @@ import { assertSuccess } from '@portal/api-client';
 import type { StaffMember } from '@portal/domain';
 import { openConfirmDialog } from '../../forms/confirm-dialog';
 import { useStaff } from '../../session/staff-context';
-import { MEMBER_QUERY_KEY } from '../practices/queries';
+import { STAFF_MEMBER_QUERY_KEY } from '../practices/queries';
 
 export function ResetTwoStepButton({ member: { id, name, version } }: { member: StaffMember }) {
   const { api } = useStaff();
@@ -14,7 +14,7 @@ export function ResetTwoStepButton({ member: { id, name, version } }: { member: 
       message: `${name} will be signed out everywhere, and their password alone will let them set it up again. First make sure that the request really comes from them.`,
       confirmLabel: 'Reset two-step',
       submit: () => assertSuccess(api.POST('/staff/members/{id}/reset-two-step', request)),
-      invalidates: [MEMBER_QUERY_KEY],
+      invalidates: [STAFF_MEMBER_QUERY_KEY],
       successMessage: 'Two-step sign-in reset',
     });
   }

@@ -1,15 +1,15 @@
 import { Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
 import { getFullName, type StaffAppointment } from '@portal/domain';
 import { type Column, DataTable } from '../../../ui/data-table';
-import { useDateFormatter } from '../../../wording/use-date-formatter';
+import { type DateFormatter, useDateFormatter } from '../../../wording/use-date-formatter';
 import {
   openCancelVisitDialog,
   openConfirmRequestDialog,
   openDeclineRequestDialog,
-} from '../dialogs';
+} from '../actions/dialogs';
 import { PatientCell } from '../patient-cell';
 import { RequestedChanges } from '../requested-changes';
-import { type DateFormatter, describeWindow } from '../wording';
+import { describeWindow } from '../wording';
 
 interface CellProps {
   request: StaffAppointment;

@@ -1,6 +1,6 @@
 import { Box, Text } from '@mantine/core';
 import { listBookedIntervals, type PreferredWindow, type StaffAppointment } from '@portal/domain';
-import type { DateFormatter } from '../wording';
+import type { DateFormatter } from '../../../wording/use-date-formatter';
 
 interface BookedTimesProps {
   window: PreferredWindow;

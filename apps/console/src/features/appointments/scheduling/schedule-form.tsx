@@ -1,13 +1,13 @@
 import { TextInput } from '@mantine/core';
 import { assertSuccess, hasProblemCode } from '@portal/api-client';
 import { SchedulingSchema, type StaffAppointment, toWallTime } from '@portal/domain';
+import { ConflictAlert } from '../../../forms/conflict-alert';
 import { Form } from '../../../forms/form';
 import { useSchemaForm } from '../../../forms/use-schema-form';
 import { useStaff } from '../../../session/staff-context';
 import { closeDialog } from '../../../ui/dialogs';
 import { useDateFormatter } from '../../../wording/use-date-formatter';
 import { AppointmentSummary } from '../appointment-summary';
-import { ConflictAlert } from '../conflict-alert';
 import { APPOINTMENT_QUERY_KEY } from '../queries';
 import { useAppointmentSnapshot } from '../use-appointment-snapshot';
 import { OverlapQuestion } from './overlap-question';

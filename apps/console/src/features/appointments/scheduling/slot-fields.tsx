@@ -14,8 +14,8 @@ import {
 import { useState } from 'react';
 import { useNow } from '../../../session/use-now';
 import { useDateFormatter } from '../../../wording/use-date-formatter';
+import { ProviderSelect } from '../../providers/provider-select';
 import { DayStepper } from '../day-stepper';
-import { ProviderSelect } from '../provider-select';
 import type { Slot } from './slot';
 import { WindowPanel } from './window-panel';
 

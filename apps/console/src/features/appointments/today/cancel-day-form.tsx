@@ -9,13 +9,14 @@ import {
 } from '@portal/domain';
 import { useState } from 'react';
 import * as v from 'valibot';
+import { ConflictAlert } from '../../../forms/conflict-alert';
 import { Form } from '../../../forms/form';
 import { useSchemaForm } from '../../../forms/use-schema-form';
 import { useStaff } from '../../../session/staff-context';
 import { closeDialog } from '../../../ui/dialogs';
+import { formatCount } from '../../../wording/format-count';
 import { useDateFormatter } from '../../../wording/use-date-formatter';
-import { ConflictAlert } from '../conflict-alert';
-import { ProviderSelect } from '../provider-select';
+import { ProviderSelect } from '../../providers/provider-select';
 import { APPOINTMENT_QUERY_KEY, useDayVisits } from '../queries';
 
 const CancelDayFormSchema = v.object({
@@ -75,7 +76,7 @@ export function CancelDayForm({ date, initialProviderId, initialVisits }: Cancel
   return (
     <Form
       form={form}
-      submitLabel={preview.length === 1 ? 'Cancel 1 visit' : `Cancel ${preview.length} visits`}
+      submitLabel={`Cancel ${formatCount(preview.length, 'visit')}`}
       isDestructive
       cancelLabel="Go back"
       onCancel={closeDialog}

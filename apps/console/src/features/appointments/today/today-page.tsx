@@ -1,40 +1,20 @@
 import { Button, Group } from '@mantine/core';
-import { isCanceledWithDay, isValidPlainDate } from '@portal/domain';
-import { useSearchParams } from 'react-router';
+import { isCanceledWithDay } from '@portal/domain';
 import { QueryContent } from '../../../layout/query-content';
 import { EmptyState } from '../../../ui/content-states';
 import { openDialog } from '../../../ui/dialogs';
 import { Page } from '../../../ui/page';
 import { useDateFormatter } from '../../../wording/use-date-formatter';
 import { FreedSlotsAlert } from '../../earlier-times/freed-slots-alert';
+import { ProviderSelect } from '../../providers/provider-select';
 import { AnnounceDelayButton } from '../../queue/announce-delay-button';
 import { DelayAlerts } from '../../queue/delay-alerts';
 import { BookVisitButton } from '../book-visit-button';
 import { DayStepper } from '../day-stepper';
-import { ProviderSelect } from '../provider-select';
 import { useDayVisits } from '../queries';
 import { CancelDayForm } from './cancel-day-form';
+import { useDayFilter } from './use-day-filter';
 import { VisitTable } from './visit-table';
-
-/** The URL omits today's date, so that a page left open overnight moves to the new day. */
-function useDayFilter(today: string) {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const dateParam = searchParams.get('date') ?? '';
-
-  function setParam(name: string, value: string): void {
-    const nextParams = new URLSearchParams(searchParams);
-    if (value === '') nextParams.delete(name);
-    else nextParams.set(name, value);
-    setSearchParams(nextParams, { replace: true });
-  }
-
-  return {
-    date: isValidPlainDate(dateParam) ? dateParam : today,
-    providerId: searchParams.get('provider') ?? '',
-    setDate: (date: string) => setParam('date', date === today ? '' : date),
-    setProviderId: (providerId: string) => setParam('provider', providerId),
-  };
-}
 
 export function TodayPage() {
   const { today, formatPlainDay } = useDateFormatter();

@@ -2,12 +2,12 @@ import { Card, Table, Text, VisuallyHidden } from '@mantine/core';
 import type { StaffAppointment } from '@portal/domain';
 import { memo, useDeferredValue } from 'react';
 import { useNow } from '../../../session/use-now';
-import { useDateFormatter } from '../../../wording/use-date-formatter';
+import { type DateFormatter, useDateFormatter } from '../../../wording/use-date-formatter';
 import { UnreachableMark } from '../../notifications/reachability';
+import { PreregistrationBadge } from '../../preregistration/preregistration-badge';
+import { VisitActions } from '../actions/visit-actions';
 import { PatientCell } from '../patient-cell';
-import type { DateFormatter } from '../wording';
-import { VisitActions } from './visit-actions';
-import { PreregistrationBadge, StatusBadge } from './visit-badges';
+import { StatusBadge } from '../status-badge';
 
 const INITIAL_ROW_COUNT = 20;
 

@@ -4,10 +4,10 @@ import { PagedContent } from '../../layout/paged-content';
 import { useNow } from '../../session/use-now';
 import { type Column, DataTable } from '../../ui/data-table';
 import { useDateFormatter } from '../../wording/use-date-formatter';
-import { VisitActions } from '../appointments/today/visit-actions';
-import { StatusBadge } from '../appointments/today/visit-badges';
-import { PatientSection } from './patient-section';
+import { PatientSection } from '../patients/patient-section';
+import { VisitActions } from './actions/visit-actions';
 import { usePatientVisits } from './queries';
+import { StatusBadge } from './status-badge';
 
 export function VisitsSection({ chart }: { chart: Chart }) {
   const query = usePatientVisits(chart.id);

@@ -1,6 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { openDialog } from '../../ui/dialogs';
+import { openDialog } from './dialogs';
 
 interface TabHeaderProps {
   description: string;

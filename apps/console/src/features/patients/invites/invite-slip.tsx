@@ -9,7 +9,7 @@ import {
   LANGUAGES,
 } from '@portal/domain';
 import { QRCodeSVG } from 'qrcode.react';
-import { useStaff } from '../../session/staff-context';
+import { useStaff } from '../../../session/staff-context';
 import classes from './invite-slip.module.css';
 import type { SlipLanguage } from './slip-language-control';
 import { SLIP_WORDING } from './slip-wording';

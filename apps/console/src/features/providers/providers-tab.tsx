@@ -1,11 +1,12 @@
 import { Badge, Button } from '@mantine/core';
 import type { StaffProvider } from '@portal/domain';
-import { PagedContent } from '../../layout/paged-content';
+import { QueryContent } from '../../layout/query-content';
+import { EmptyState } from '../../ui/content-states';
 import { type Column, DataTable } from '../../ui/data-table';
 import { openDialog } from '../../ui/dialogs';
+import { TabHeader } from '../../ui/tab-header';
 import { EditProviderForm, NewProviderForm } from './provider-forms';
-import { useAllProviders } from './queries';
-import { TabHeader } from './tab-header';
+import { useProviders } from './queries';
 
 function renderStatus({ active, subscribed, subscriptionEnabled }: StaffProvider) {
   if (!active) return <Badge color="gray">Inactive</Badge>;
@@ -34,7 +35,7 @@ const COLUMNS: Column<StaffProvider>[] = [
 ];
 
 export function ProvidersTab() {
-  const query = useAllProviders();
+  const query = useProviders();
   return (
     <>
       <TabHeader
@@ -42,12 +43,15 @@ export function ProvidersTab() {
         actionLabel="Add a provider"
         form={<NewProviderForm />}
       />
-      <PagedContent
-        query={query}
-        empty={{ title: 'No providers yet', hint: 'Add one to start booking visits.' }}
-      >
-        {(providers) => <DataTable label="Providers" columns={COLUMNS} items={providers} />}
-      </PagedContent>
+      <QueryContent query={query}>
+        {(providers) =>
+          providers.length > 0 ? (
+            <DataTable label="Providers" columns={COLUMNS} items={providers} />
+          ) : (
+            <EmptyState title="No providers yet" hint="Add one to start booking visits." />
+          )
+        }
+      </QueryContent>
     </>
   );
 }

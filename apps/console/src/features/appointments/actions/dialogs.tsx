@@ -1,8 +1,8 @@
 import type { StaffAppointment } from '@portal/domain';
-import { openDialog } from '../../ui/dialogs';
+import { openDialog } from '../../../ui/dialogs';
+import { ScheduleForm } from '../scheduling/schedule-form';
+import { SLOT_DIALOG_WIDTH } from '../scheduling/slot-fields';
 import { NoteForm } from './note-form';
-import { ScheduleForm } from './scheduling/schedule-form';
-import { SLOT_DIALOG_WIDTH } from './scheduling/slot-fields';
 
 export function openConfirmRequestDialog(request: StaffAppointment): void {
   openDialog(

@@ -1,7 +1,7 @@
 import { ActionIcon, Box, Button, Group, Menu } from '@mantine/core';
 import { getFullName, type StaffAppointment } from '@portal/domain';
 import { Ellipsis } from 'lucide-react';
-import type { DateFormatter } from '../wording';
+import type { DateFormatter } from '../../../wording/use-date-formatter';
 import { useCommandRunner } from './use-command-runner';
 import { getVisitCommands, type VisitCommand } from './visit-commands';
 

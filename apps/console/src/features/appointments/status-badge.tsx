@@ -1,14 +1,6 @@
 import { Badge } from '@mantine/core';
 import { LATE_ARRIVAL_LIMIT_MS, type StaffAppointment } from '@portal/domain';
-import { ChangeCountBadge } from '../../preregistration/change-count-badge';
-import type { DateFormatter } from '../wording';
-
-export function PreregistrationBadge({ visit }: { visit: StaffAppointment }) {
-  const { preregStatus, preregChangeCount: changeCount } = visit;
-  if (preregStatus === 'not_started') return <Badge color="gray">Not started</Badge>;
-  if (preregStatus === 'reviewed') return <Badge color="green">Reviewed</Badge>;
-  return <ChangeCountBadge changeCount={changeCount} />;
-}
+import type { DateFormatter } from '../../wording/use-date-formatter';
 
 interface StatusBadgeProps {
   visit: StaffAppointment;

@@ -1,12 +1,12 @@
 import { SimpleGrid, TextInput, Title } from '@mantine/core';
 import { assertSuccess } from '@portal/api-client';
 import { createPartialDemographicsSchema, type Demographics } from '@portal/domain';
+import { EditForm } from '../../forms/edit-form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useStaff } from '../../session/staff-context';
 import { closeDialog } from '../../ui/dialogs';
-import { DEMOGRAPHICS_LABELS as LABELS } from './demographics-labels';
-import { EditForm } from './edit-form';
-import { PATIENT_QUERY_KEY } from './queries';
+import { DEMOGRAPHICS_LABELS as LABELS } from '../patients/demographics-labels';
+import { PATIENT_QUERY_KEY } from '../patients/queries';
 
 export function DemographicsForm({ demographics }: { demographics: Demographics }) {
   const { api, profile } = useStaff();

@@ -1,6 +1,6 @@
 import { NativeSelect, type NativeSelectProps } from '@mantine/core';
 import { describeError } from '../../wording/describe-error';
-import { useProviders } from '../providers/queries';
+import { useProviders } from './queries';
 
 interface ProviderSelectProps extends Omit<NativeSelectProps, 'value' | 'onChange'> {
   /** The label of the empty value. */

@@ -7,7 +7,7 @@ import { useStaff } from '../../session/staff-context';
 import { type Column, DataTable } from '../../ui/data-table';
 import { openDialog } from '../../ui/dialogs';
 import { useDateFormatter } from '../../wording/use-date-formatter';
-import { InviteForm } from './invite-form';
+import { IssueInviteForm } from './invites/issue-invite-form';
 import { PatientSection } from './patient-section';
 import { PATIENT_QUERY_KEY, useGrants } from './queries';
 import { RELATIONSHIP_LABELS } from './relationship-labels';
@@ -50,11 +50,11 @@ function RevokeInvitesButton({ chart }: { chart: Chart }) {
   );
 }
 
-export function AccessSection({ chart }: { chart: ChartDetails }) {
+export function GrantsSection({ chart }: { chart: ChartDetails }) {
   const query = useGrants(chart.id);
   const { formatDate } = useDateFormatter();
   const openInviteDialog = () =>
-    openDialog(`Invite for ${getFullName(chart)}`, <InviteForm chart={chart} />, 'lg');
+    openDialog(`Invite for ${getFullName(chart)}`, <IssueInviteForm chart={chart} />, 'lg');
   const columns: Column<Grant>[] = [
     {
       header: 'Account',

@@ -4,8 +4,8 @@ import {
   openConfirmRequestDialog,
   openDeclineRequestDialog,
   openMoveVisitDialog,
-} from '../dialogs';
-import type { StatusAction } from '../status-actions';
+} from './dialogs';
+import type { StatusAction } from './status-actions';
 
 /** A command opens a dialog, or else performs its action with one click. */
 export type VisitCommand =

@@ -1,14 +1,14 @@
 import { Text, Textarea } from '@mantine/core';
 import { StaffActionSchema, type StaffAppointment } from '@portal/domain';
-import { Form } from '../../forms/form';
-import { useSchemaForm } from '../../forms/use-schema-form';
-import { useStaff } from '../../session/staff-context';
-import { closeDialog } from '../../ui/dialogs';
-import { AppointmentSummary } from './appointment-summary';
-import { ConflictAlert } from './conflict-alert';
-import { APPOINTMENT_QUERY_KEY } from './queries';
+import { ConflictAlert } from '../../../forms/conflict-alert';
+import { Form } from '../../../forms/form';
+import { useSchemaForm } from '../../../forms/use-schema-form';
+import { useStaff } from '../../../session/staff-context';
+import { closeDialog } from '../../../ui/dialogs';
+import { AppointmentSummary } from '../appointment-summary';
+import { APPOINTMENT_QUERY_KEY } from '../queries';
+import { useAppointmentSnapshot } from '../use-appointment-snapshot';
 import { sendStatusAction } from './status-actions';
-import { useAppointmentSnapshot } from './use-appointment-snapshot';
 
 interface NoteFormProps {
   appointment: StaffAppointment;

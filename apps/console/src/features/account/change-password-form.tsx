@@ -5,9 +5,10 @@ import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { PROFILE_QUERY_KEY } from '../../session/profile-query';
 import { useStaff } from '../../session/staff-context';
+import { CurrentPasswordInput } from '../../ui/current-password-input';
 import { closeDialog } from '../../ui/dialogs';
 
-export function PasswordForm() {
+export function ChangePasswordForm() {
   const { api, profile, signOut } = useStaff();
   const isRequired = profile.mustChangePassword;
   const form = useSchemaForm({
@@ -26,9 +27,8 @@ export function PasswordForm() {
       cancelLabel={isRequired ? 'Sign out' : 'Cancel'}
       onCancel={isRequired ? signOut : closeDialog}
     >
-      <PasswordInput
+      <CurrentPasswordInput
         label={isRequired ? 'Temporary password' : 'Current password'}
-        autoComplete="current-password"
         data-autofocus
         {...form.getInputProps('currentPassword')}
       />

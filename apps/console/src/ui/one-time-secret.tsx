@@ -1,5 +1,5 @@
 import { Button, CopyButton, Group, Stack, Text, Textarea } from '@mantine/core';
-import { closeDialog } from '../../ui/dialogs';
+import { closeDialog } from './dialogs';
 
 interface OneTimeSecretProps {
   label: string;

@@ -12,15 +12,15 @@ import {
 } from '@portal/domain';
 import { Printer } from 'lucide-react';
 import { useState } from 'react';
-import { Form } from '../../forms/form';
-import { useSchemaForm } from '../../forms/use-schema-form';
-import { useStaff } from '../../session/staff-context';
-import { useNow } from '../../session/use-now';
-import { closeDialog } from '../../ui/dialogs';
-import { Printout } from '../../ui/printout';
-import { useDateFormatter } from '../../wording/use-date-formatter';
+import { Form } from '../../../forms/form';
+import { useSchemaForm } from '../../../forms/use-schema-form';
+import { useStaff } from '../../../session/staff-context';
+import { useNow } from '../../../session/use-now';
+import { closeDialog } from '../../../ui/dialogs';
+import { Printout } from '../../../ui/printout';
+import { useDateFormatter } from '../../../wording/use-date-formatter';
+import { RELATIONSHIP_LABELS } from '../relationship-labels';
 import { InviteSlip, type InviteSlipProps } from './invite-slip';
-import { RELATIONSHIP_LABELS } from './relationship-labels';
 import { type SlipLanguage, SlipLanguageControl } from './slip-language-control';
 
 function IssuedInvite(slipProps: Omit<InviteSlipProps, 'slipLanguage'>) {
@@ -46,7 +46,7 @@ function IssuedInvite(slipProps: Omit<InviteSlipProps, 'slipLanguage'>) {
   );
 }
 
-export function InviteForm({ chart }: { chart: ChartDetails }) {
+export function IssueInviteForm({ chart }: { chart: ChartDetails }) {
   const { api } = useStaff();
   const { formatDate } = useDateFormatter();
   const now = useNow();

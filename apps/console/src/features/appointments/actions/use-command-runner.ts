@@ -6,10 +6,10 @@ import { useStaff } from '../../../session/staff-context';
 import { useWrite } from '../../../session/use-action';
 import { showErrorToast } from '../../../ui/toasts';
 import { describeError } from '../../../wording/describe-error';
+import type { DateFormatter } from '../../../wording/use-date-formatter';
 import { describeChange } from '../describe-change';
 import { APPOINTMENT_QUERY_KEY, fetchAppointment } from '../queries';
-import { sendStatusAction, type StatusAction } from '../status-actions';
-import type { DateFormatter } from '../wording';
+import { sendStatusAction, type StatusAction } from './status-actions';
 import type { VisitCommand } from './visit-commands';
 
 /** A click this soon after a row changed was aimed at its previous button. */

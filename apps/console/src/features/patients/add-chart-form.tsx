@@ -48,7 +48,7 @@ function DuplicateWarning({ identity, isAdding, onAdd }: DuplicateWarningProps) 
   );
 }
 
-export function AddPatientForm() {
+export function AddChartForm() {
   const { api } = useStaff();
   const navigate = useNavigate();
   const schema = useIdentitySchema();

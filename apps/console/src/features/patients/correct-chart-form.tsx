@@ -1,14 +1,14 @@
 import { assertSuccess } from '@portal/api-client';
 import type { ChartDetails } from '@portal/domain';
+import { EditForm } from '../../forms/edit-form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useStaff } from '../../session/staff-context';
 import { closeDialog } from '../../ui/dialogs';
 import { useDateFormatter } from '../../wording/use-date-formatter';
-import { EditForm } from './edit-form';
 import { IdentityFields, useIdentitySchema } from './identity-fields';
 import { PATIENT_QUERY_KEY } from './queries';
 
-export function IdentityForm({ chart }: { chart: ChartDetails }) {
+export function CorrectChartForm({ chart }: { chart: ChartDetails }) {
   const { api } = useStaff();
   const { formatPlainDate } = useDateFormatter();
   const form = useSchemaForm({

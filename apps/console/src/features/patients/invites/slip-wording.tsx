@@ -1,6 +1,6 @@
 import type { Language, Relationship } from '@portal/domain';
 import type { ReactNode } from 'react';
-import { RELATIONSHIP_LABELS } from './relationship-labels';
+import { RELATIONSHIP_LABELS } from '../relationship-labels';
 
 interface SlipWording {
   formatTitle: (patientName: string) => string;

@@ -2,9 +2,9 @@ import { Button } from '@mantine/core';
 import { type Chart, type Demographics, getFullName } from '@portal/domain';
 import { QueryContent } from '../../layout/query-content';
 import { openDialog } from '../../ui/dialogs';
+import { FactCard } from '../../ui/fact-card';
+import { PatientSection } from '../patients/patient-section';
 import { DemographicsForm } from './demographics-form';
-import { FactCard } from './fact-card';
-import { PatientSection } from './patient-section';
 import { useDemographics } from './queries';
 
 function joinNonEmpty(separator: string, parts: string[]): string {
@@ -26,7 +26,7 @@ function listFacts({ address, ...details }: Demographics): Record<string, string
   };
 }
 
-export function DetailsSection({ chart }: { chart: Chart }) {
+export function DemographicsSection({ chart }: { chart: Chart }) {
   const query = useDemographics(chart.id);
   const editButton = query.data && (
     <Button

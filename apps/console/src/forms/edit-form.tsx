@@ -1,8 +1,8 @@
 import { Alert } from '@mantine/core';
 import { hasProblemCode } from '@portal/api-client';
 import type { ComponentProps } from 'react';
-import { Form } from '../../forms/form';
-import { closeDialog } from '../../ui/dialogs';
+import { closeDialog } from '../ui/dialogs';
+import { Form } from './form';
 
 type EditFormProps = Pick<ComponentProps<typeof Form>, 'form' | 'submitLabel' | 'children'>;
 
