@@ -1,6 +1,6 @@
 import { Badge, Card, Group, SegmentedControl, Stack, Text } from '@mantine/core';
 import { getFullName, type StaffThread } from '@portal/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { NavLink } from 'react-router';
 import { PagedContent } from '../../layout/paged-content';
 import { type DateFormatter, useDateFormatter } from '../../wording/use-date-formatter';
@@ -17,7 +17,8 @@ interface ThreadLinkProps {
   formatter: DateFormatter;
 }
 
-function ThreadLink({ thread, formatter }: ThreadLinkProps) {
+/** A refetch preserves the identity of unchanged threads, so only a changed one renders. */
+const ThreadLink = memo(function ThreadLink({ thread, formatter }: ThreadLinkProps) {
   const { awaitingReplySince, lastMessage, lastMessageAt, unreadCount } = thread;
   return (
     <NavLink to={`/inbox/${thread.id}`} className={classes.threadLink}>
@@ -47,7 +48,7 @@ function ThreadLink({ thread, formatter }: ThreadLinkProps) {
       </Text>
     </NavLink>
   );
-}
+});
 
 export function ThreadList() {
   const [filter, setFilter] = useState<keyof typeof EMPTY_STATES>('open');

@@ -1,6 +1,7 @@
-import { Alert, Group, Text } from '@mantine/core';
+import { Alert } from '@mantine/core';
 import type { Reachability } from '@portal/domain';
 import { BellOff } from 'lucide-react';
+import cellClasses from '../../ui/cell.module.css';
 
 const WORDING = {
   no_account: {
@@ -26,12 +27,10 @@ export function UnreachableMark({ reachability }: ReachabilityProps) {
   if (reachability === 'reachable') return null;
   const { label, explanation } = WORDING[reachability];
   return (
-    <Group gap={4} wrap="nowrap" title={explanation}>
+    <div className={cellClasses.mark} title={explanation}>
       <BellOff size={14} />
-      <Text size="sm" fw={600}>
-        {label}
-      </Text>
-    </Group>
+      {label}
+    </div>
   );
 }
 

@@ -1,9 +1,10 @@
-import { ActionIcon, Box, Button, Group, Menu } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { getFullName, type StaffAppointment } from '@portal/domain';
-import { Ellipsis } from 'lucide-react';
 import type { DateFormatter } from '../../../wording/use-date-formatter';
 import { useCommandRunner } from './use-command-runner';
+import classes from './visit-actions.module.css';
 import { getVisitCommands, type VisitCommand } from './visit-commands';
+import { VisitMenu } from './visit-menu';
 
 interface VisitActionsProps {
   visit: StaffAppointment;
@@ -27,37 +28,24 @@ export function VisitActions({ visit, now, formatter }: VisitActionsProps) {
   });
 
   return (
-    <Group gap={4} wrap="nowrap" opacity={isBusy ? 0.6 : 1}>
-      <Box w={104}>
+    <div className={classes.actions} data-busy={isBusy}>
+      <div>
         {primary && (
           <Button
             variant={primary.action === 'callIn' ? 'filled' : 'outline'}
             {...getButtonProps(primary)}
           />
         )}
-      </Box>
-      <Box w={80}>{secondary && <Button variant="subtle" {...getButtonProps(secondary)} />}</Box>
+      </div>
+      <div>{secondary && <Button variant="subtle" {...getButtonProps(secondary)} />}</div>
       {menu.length > 0 && (
-        <Menu
-          position="bottom-end"
-          withinPortal={false}
-          floatingStrategy="fixed"
-          withInitialFocusPlaceholder={false}
-        >
-          <Menu.Target>
-            <ActionIcon variant="subtle" size="input-sm" aria-label={`More actions: ${name}`}>
-              <Ellipsis size={18} />
-            </ActionIcon>
-          </Menu.Target>
-          <Menu.Dropdown>
-            {menu.map((command) => (
-              <Menu.Item key={command.action} disabled={isBusy} onClick={() => runCommand(command)}>
-                {command.label}
-              </Menu.Item>
-            ))}
-          </Menu.Dropdown>
-        </Menu>
+        <VisitMenu
+          label={`More actions: ${name}`}
+          commands={menu}
+          isBusy={isBusy}
+          onSelect={runCommand}
+        />
       )}
-    </Group>
+    </div>
   );
 }

@@ -1,13 +1,15 @@
-import { Card, Table, Text, VisuallyHidden } from '@mantine/core';
+import { Card, Table, VisuallyHidden } from '@mantine/core';
 import type { StaffAppointment } from '@portal/domain';
 import { memo, useDeferredValue } from 'react';
 import { useNow } from '../../../session/use-now';
+import cellClasses from '../../../ui/cell.module.css';
 import { type DateFormatter, useDateFormatter } from '../../../wording/use-date-formatter';
 import { UnreachableMark } from '../../notifications/reachability';
 import { PreregistrationBadge } from '../../preregistration/preregistration-badge';
 import { VisitActions } from '../actions/visit-actions';
 import { PatientCell } from '../patient-cell';
 import { StatusBadge } from '../status-badge';
+import classes from './visit-table.module.css';
 
 const INITIAL_ROW_COUNT = 20;
 
@@ -21,35 +23,31 @@ interface VisitRowProps {
 const VisitRow = memo(function VisitRow({ visit, now, formatter }: VisitRowProps) {
   const { startsAt, patient, provider, visitType, reason } = visit;
   return (
-    <Table.Tr>
-      <Table.Td pl="md">
+    <tr className={classes.row}>
+      <td>
         <b>{startsAt && formatter.formatTime(startsAt)}</b>
-        {visitType === 'phone' && (
-          <Text size="sm" c="dimmed">
-            Phone
-          </Text>
-        )}
-      </Table.Td>
-      <Table.Td>
+        {visitType === 'phone' && <div className={cellClasses.detail}>Phone</div>}
+      </td>
+      <td>
         <PatientCell patient={patient} formatter={formatter} />
         <UnreachableMark reachability={visit.reachability} />
-      </Table.Td>
-      <Table.Td>
+      </td>
+      <td>
         {provider.name}
-        <Text size="sm" c="dimmed" truncate title={reason}>
+        <div className={cellClasses.truncatedDetail} title={reason}>
           {reason}
-        </Text>
-      </Table.Td>
-      <Table.Td>
+        </div>
+      </td>
+      <td>
         <PreregistrationBadge visit={visit} />
-      </Table.Td>
-      <Table.Td>
+      </td>
+      <td>
         <StatusBadge visit={visit} now={now} formatter={formatter} />
-      </Table.Td>
-      <Table.Td>
+      </td>
+      <td>
         <VisitActions visit={visit} now={now} formatter={formatter} />
-      </Table.Td>
-    </Table.Tr>
+      </td>
+    </tr>
   );
 });
 
