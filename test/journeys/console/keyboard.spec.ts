@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import {
   bookVisit,
+  PASSWORD,
   requestVisit,
   sendPatientMessage,
   VALID_DEMOGRAPHICS,
@@ -25,6 +26,15 @@ function createKeyboard({ page, getField }) {
       await tabTo(locator);
       await page.keyboard.press(key);
     },
+    async selectOption(label, name) {
+      await tabTo(getField(label));
+      const option = page.getByRole('option', { name });
+      await expect(async () => {
+        await page.keyboard.press('ArrowDown');
+        expect(await option.getAttribute('data-combobox-selected')).toBe('true');
+      }).toPass({ intervals: [0] });
+      await page.keyboard.press('Enter');
+    },
     async typeText(label, text) {
       await tabTo(getField(label));
       await page.keyboard.type(text);
@@ -34,7 +44,7 @@ function createKeyboard({ page, getField }) {
 
 test('every page works by keyboard and keeps the focus', async ({ desk, clinic, account }) => {
   const { page, dialog, getButton, getField, getPageLink, getRow, getText } = desk;
-  const { pressKey, typeText } = createKeyboard(desk);
+  const { pressKey, selectOption, typeText } = createKeyboard(desk);
   const main = page.getByRole('main');
   await bookVisit(clinic, account.patientId, 0);
   await requestVisit(clinic, account);
@@ -43,6 +53,11 @@ test('every page works by keyboard and keeps the focus', async ({ desk, clinic, 
   await desk.signIn({ role: 'manager' });
 
   await test.step('Today', async () => {
+    await pressKey(getButton('More actions: Maya Reyes'));
+    await expect(page.getByRole('menuitem').first()).toBeFocused();
+    await page.keyboard.press('Escape');
+    await expect(getButton('More actions: Maya Reyes')).toBeFocused();
+
     await pressKey(getButton('Check in: Maya Reyes'));
     await expect(getButton('Call in: Maya Reyes')).toBeFocused();
     await pressKey(getButton('Call in: Maya Reyes'));
@@ -105,6 +120,25 @@ test('every page works by keyboard and keeps the focus', async ({ desk, clinic, 
     await expect(main).toBeFocused();
   });
 
+  await test.step('Reports', async () => {
+    await pressKey(getPageLink('Reports'));
+    await selectOption('Group by', 'Month');
+    await pressKey(page.getByRole('radio', { name: 'Charts' }), 'ArrowRight');
+    await expect(page.getByRole('table', { name: 'No-shows' }).getByRole('row')).toHaveCount(5);
+    await expect(page.getByRole('radio', { name: 'Tables' })).toBeFocused();
+  });
+
+  await test.step('Import', async () => {
+    await pressKey(getPageLink('Import'));
+    const dropZone = main.locator('[tabindex="0"]', { hasText: 'Drop a file here' });
+    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressKey(dropZone)]);
+    const buffer = Buffer.from('MRN,First name,Last name,DOB\nR7,Omar,Haddad,1980-05-17');
+    await fileChooser.setFiles({ name: 'patients.csv', mimeType: 'text/csv', buffer });
+    await pressKey(getButton('Preview'));
+    await pressKey(getButton('Import'));
+    await expect(getText('Import complete')).toBeFocused();
+  });
+
   await test.step('Practice', async () => {
     await pressKey(getPageLink('Practice'));
     await pressKey(page.getByRole('tab', { name: 'Settings' }), 'ArrowRight');
@@ -114,5 +148,23 @@ test('every page works by keyboard and keeps the focus', async ({ desk, clinic, 
     await pressKey(getButton('Add provider'));
     await expect(getRow('Dr. Park')).toBeVisible();
     await expect(getButton('Add a provider')).toBeFocused();
+  });
+
+  await test.step('Audit trail', async () => {
+    await pressKey(getPageLink('Audit trail'));
+    await selectOption('Kind of action', 'Record views');
+    await expect(page.getByRole('row').nth(1)).toContainText('Viewed the record');
+    await expect(getField('Kind of action')).toBeFocused();
+    await Promise.all([page.waitForEvent('download'), pressKey(getButton('Export CSV'))]);
+    await expect(getButton('Export CSV')).toBeFocused();
+  });
+
+  await test.step('My account', async () => {
+    await pressKey(getPageLink('My account'));
+    await pressKey(getButton('Sign out all other devices'));
+    await typeText('Current password', PASSWORD);
+    await pressKey(getButton('Sign out now'));
+    await expect(page.getByRole('row')).toHaveText([/^Device/, /This device/]);
+    await expect(main).toBeFocused();
   });
 });
