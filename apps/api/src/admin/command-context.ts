@@ -1,4 +1,5 @@
 import { type Command, Option } from 'commander';
+import type { PracticeScope } from '../access/scopes';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 
@@ -8,6 +9,11 @@ export interface CommandContext {
   clock: Clock;
   /** Migrates the database, runs `operation` on it and prints the result. */
   runOperation: (operation: (db: Database) => Promise<object>) => Promise<void>;
+  /** The same, with the operator's scope for the practice that `--practice` names. */
+  runPracticeOperation: (
+    options: PracticeOption,
+    operation: (db: Database, scope: PracticeScope) => Promise<object>,
+  ) => Promise<void>;
 }
 
 export interface PracticeOption {

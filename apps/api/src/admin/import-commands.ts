@@ -13,7 +13,6 @@ import {
 } from '@portal/domain';
 import cliProgress from 'cli-progress';
 import { type Command, InvalidArgumentError } from 'commander';
-import { authorizeOperator } from '../access/operator-access';
 import { findErrorCode, unwrapQueryError } from '../db/errors';
 import { importDirectory } from '../features/directory-import/import-directory';
 import { readTaxonomy } from '../features/directory-import/taxonomy';
@@ -113,7 +112,7 @@ function registerDirectoryCommand(importCommand: Command, context: CommandContex
 function registerPracticeFileCommand(
   importCommand: Command,
   kind: ImportKind,
-  { clock, runOperation }: CommandContext,
+  { runPracticeOperation }: CommandContext,
 ): void {
   const command = importCommand
     .command(kind)
@@ -130,14 +129,13 @@ function registerPracticeFileCommand(
     command.option('--unmark-deceased', 'remove the deceased marks of patients listed as alive');
   }
   command.action(async (path: string, options: ImportCommandOptions) => {
-    const { practice, map: mapping = {}, dryRun = false, unmarkDeceased } = options;
+    const { map: mapping = {}, dryRun = false, unmarkDeceased } = options;
     const input = { kind, bytes: await readImportFile(path), mapping, dryRun, unmarkDeceased };
-    await runOperation(async (db) => {
-      const scope = await authorizeOperator(db, practice, clock.now());
-      return importWithProgressBar(async (onProgress) =>
+    await runPracticeOperation(options, (db, scope) =>
+      importWithProgressBar(async (onProgress) =>
         (await runImport(db, scope, { ...input, onProgress })).toResult(),
-      );
-    });
+      ),
+    );
   });
 }
 

@@ -1,10 +1,10 @@
 import { NewPracticeSchema } from '@portal/domain';
-import { authorizeOperator } from '../access/operator-access';
 import { addPractice, setLicense } from '../features/practices/practices';
 import { parseInput } from '../http/validation';
 import { type CommandContext, createChoiceOption, type PracticeOption } from './command-context';
 
-export function registerPracticeCommands({ program, clock, runOperation }: CommandContext): void {
+export function registerPracticeCommands(context: CommandContext): void {
+  const { program, clock, runOperation, runPracticeOperation } = context;
   program
     .command('add-practice')
     .description('add a practice')
@@ -27,12 +27,8 @@ export function registerPracticeCommands({ program, clock, runOperation }: Comma
     .requiredOption('--practice <id>')
     .addOption(createChoiceOption('--subscribed <boolean>', ['true', 'false']))
     .action((options: PracticeOption & { subscribed: string }) =>
-      runOperation(async (db) =>
-        setLicense(
-          db,
-          await authorizeOperator(db, options.practice, clock.now()),
-          options.subscribed === 'true',
-        ),
+      runPracticeOperation(options, (db, scope) =>
+        setLicense(db, scope, options.subscribed === 'true'),
       ),
     );
 }

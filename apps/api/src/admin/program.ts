@@ -1,9 +1,11 @@
 import { Command } from 'commander';
+import { authorizeOperator } from '../access/operator-access';
 import type { Clock } from '../clock';
 import { runWithClient } from '../db/connect-client';
 import { createDatabase, type Database } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
 import { registerAlertCommands } from './alert-commands';
+import type { CommandContext } from './command-context';
 import { registerImportCommands } from './import-commands';
 import { registerPracticeCommands } from './practice-commands';
 import { registerStaffCommands } from './staff-commands';
@@ -41,7 +43,13 @@ export function createAdminProgram({ getDatabaseUrl, clock }: AdminOptions): Com
     process.stdout.write(`${formatResult(result, json)}\n`);
   }
 
-  const context = { program, clock, runOperation };
+  const context: CommandContext = {
+    program,
+    clock,
+    runOperation,
+    runPracticeOperation: ({ practice }, operation) =>
+      runOperation(async (db) => operation(db, await authorizeOperator(db, practice, clock.now()))),
+  };
   registerPracticeCommands(context);
   registerStaffCommands(context);
   registerAlertCommands(context);

@@ -1,13 +1,12 @@
 import { KEY_ROLES, NewPracticeKeySchema, NewStaffMemberSchema, STAFF_ROLES } from '@portal/domain';
 import * as v from 'valibot';
-import { authorizeOperator } from '../access/operator-access';
 import { addKey } from '../features/practices/keys';
 import { addStaffMember } from '../features/practices/staff-members';
 import { resetSignIn } from '../features/two-step/staff-resets';
 import { parseInput } from '../http/validation';
 import { type CommandContext, createChoiceOption, type PracticeOption } from './command-context';
 
-export function registerStaffCommands({ program, clock, runOperation }: CommandContext): void {
+export function registerStaffCommands({ program, runPracticeOperation }: CommandContext): void {
   program
     .command('add-staff')
     .description('add a staff member and print their first password')
@@ -17,9 +16,7 @@ export function registerStaffCommands({ program, clock, runOperation }: CommandC
     .addOption(createChoiceOption('--role <role>', STAFF_ROLES))
     .action((options: PracticeOption) => {
       const member = parseInput(NewStaffMemberSchema, options);
-      return runOperation(async (db) =>
-        addStaffMember(db, await authorizeOperator(db, options.practice, clock.now()), member),
-      );
+      return runPracticeOperation(options, (db, scope) => addStaffMember(db, scope, member));
     });
 
   program
@@ -29,9 +26,7 @@ export function registerStaffCommands({ program, clock, runOperation }: CommandC
     .requiredOption('--email <address>')
     .action((options: PracticeOption) => {
       const { email } = parseInput(v.pick(NewStaffMemberSchema, ['email']), options);
-      return runOperation(async (db) =>
-        resetSignIn(db, await authorizeOperator(db, options.practice, clock.now()), email),
-      );
+      return runPracticeOperation(options, (db, scope) => resetSignIn(db, scope, email));
     });
 
   program
@@ -42,8 +37,6 @@ export function registerStaffCommands({ program, clock, runOperation }: CommandC
     .option('--name <name>', 'what the key is for')
     .action((options: PracticeOption) => {
       const key = parseInput(NewPracticeKeySchema, options);
-      return runOperation(async (db) =>
-        addKey(db, await authorizeOperator(db, options.practice, clock.now()), key),
-      );
+      return runPracticeOperation(options, (db, scope) => addKey(db, scope, key));
     });
 }

@@ -36,12 +36,17 @@ export class ImportReport {
     for await (const row of iterateWithoutBlocking(rows)) {
       try {
         const outcome = planRow(row);
-        if (outcome === 'deferred') deferredRows.push(row);
-        else this.addOutcome(row, outcome);
+        if (outcome === 'deferred') {
+          deferredRows.push(row);
+          continue;
+        }
+        this.addOutcome(row, outcome);
       } catch (error) {
         if (!(error instanceof InvalidRowError)) throw error;
-        this.addRejection(row, error.message);
+        this.rejectedRows.push({ ...row, type: 'rejection', reason: error.message });
       }
+      this.finishedCount += 1;
+      if (this.finishedCount % BATCH_SIZE === 0) this.onProgress(this.finishedCount);
     }
     return deferredRows;
   }
@@ -80,17 +85,6 @@ export class ImportReport {
   private addOutcome({ row, warnings = [] }: RecordRow, outcome: Outcome): void {
     this.counts[outcome] += 1;
     if (outcome !== 'skipped') this.warnings.push(...warnings.map((reason) => ({ row, reason })));
-    this.advanceProgress();
-  }
-
-  private addRejection({ row, cells }: RecordRow, reason: string): void {
-    this.rejectedRows.push({ type: 'rejection', row, cells, reason });
-    this.advanceProgress();
-  }
-
-  private advanceProgress(): void {
-    this.finishedCount += 1;
-    if (this.finishedCount % BATCH_SIZE === 0) this.onProgress(this.finishedCount);
   }
 }
 
