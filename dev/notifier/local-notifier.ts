@@ -14,8 +14,8 @@ import type { NotificationCenter } from './notification-center';
 import { listCachedReminders, refreshReminderQueries } from './reminders';
 import { fetchSnapshot, type Snapshot } from './snapshot';
 
-/** Every screen polls the patients, and a saved appointment updates its item. */
-const POLL_TRIGGER_KEYS = [PATIENTS_QUERY_KEY, ITEM_QUERIES.queryKey];
+/** Every screen polls one of these, and a saved toggle or appointment updates one. */
+const POLL_TRIGGER_KEYS = [PATIENTS_QUERY_KEY, PREFS_QUERY_KEY, ITEM_QUERIES.queryKey];
 const SCHEDULE_TRIGGER_KEYS = [PATIENTS_QUERY_KEY, PREFS_QUERY_KEY, LIST_QUERIES.queryKey];
 
 /** Returns a function that queues a run of `task`, unless one is already waiting to start. */

@@ -3,6 +3,7 @@ import { createAppointmentsQuery } from '@portal/patient/src/features/appointmen
 import { createNotificationPrefsQuery } from '@portal/patient/src/features/notifications/queries';
 import { createPatientsQuery } from '@portal/patient/src/features/patients/queries';
 import type { Account } from '@portal/patient/src/session/account';
+import { POLL_INTERVAL_MS } from '@portal/patient/src/session/query-client';
 import { buildNotifications, type Notice, type Recipient } from './build-notifications';
 import type { ScheduledNotification } from './notification-center';
 
@@ -49,7 +50,8 @@ export function listCachedReminders(account: Account, language: Language): Sched
 export async function refreshReminderQueries(account: Account): Promise<void> {
   const { api, queryClient } = account;
   await Promise.allSettled([
-    queryClient.query(createNotificationPrefsQuery(api)),
+    // Fetched toggles start another poll, so without `staleTime` this would loop.
+    queryClient.query({ ...createNotificationPrefsQuery(api), staleTime: POLL_INTERVAL_MS }),
     ...listUpcomingQueries(account).map((query) => queryClient.infiniteQuery(query)),
   ]);
 }

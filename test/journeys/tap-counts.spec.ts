@@ -25,6 +25,8 @@ test('common tasks take few taps', async ({ app, page, api, clinic, account }) =
   });
   await bookVisit(clinic, account.patientId, 5 * DAY_MS, { providerId: lastProvider.id });
   await app.signIn(account);
+  // The card moves the tiles when it loads, and a retried click would count twice.
+  await expect(app.getText('Next appointment')).toBeVisible();
 
   await test.step('show the card: 1', async () => {
     const signInTapCount = await getTapCount();
