@@ -1,5 +1,5 @@
 import { Modal, NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
-import { assertSuccess, hasProblemCode } from '@portal/api-client';
+import { assertSuccess } from '@portal/api-client';
 import { BookingSchema, type Chart, DEFAULT_VISIT_MINUTES, VISIT_TYPES } from '@portal/domain';
 import { nanoid } from 'nanoid';
 import { useState } from 'react';
@@ -8,7 +8,7 @@ import { useSchemaForm } from '../../forms/use-schema-form';
 import { useStaff } from '../../session/staff-context';
 import { PatientSelect } from '../patients/patient-select';
 import { APPOINTMENT_QUERY_KEY } from './queries';
-import { OverlapQuestion } from './scheduling/overlap-question';
+import { renderOverlapQuestion } from './scheduling/overlap-question';
 import { SLOT_DIALOG_WIDTH, SlotFields } from './scheduling/slot-fields';
 import { VISIT_TYPE_LABELS } from './wording';
 
@@ -53,13 +53,14 @@ export function BookVisitDialog({ patient, providerId = '', date, onClose }: Boo
     form.setFieldValue('patientId', chart?.id ?? '');
   }
 
-  const overlapQuestion = hasProblemCode(form.mutation.error, 'provider_overlap') ? (
-    <OverlapQuestion {...form.getInputProps('allowOverlap', { type: 'checkbox' })} />
-  ) : undefined;
-
   return (
     <Modal opened title="Book a visit" size={SLOT_DIALOG_WIDTH} onClose={onClose}>
-      <Form form={form} submitLabel="Book visit" onCancel={onClose} refusal={overlapQuestion}>
+      <Form
+        form={form}
+        submitLabel="Book visit"
+        onCancel={onClose}
+        refusal={renderOverlapQuestion(form)}
+      >
         <SimpleGrid cols={3}>
           <PatientSelect
             label="Patient"

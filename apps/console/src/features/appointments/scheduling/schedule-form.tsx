@@ -1,5 +1,5 @@
 import { TextInput } from '@mantine/core';
-import { assertSuccess, hasProblemCode } from '@portal/api-client';
+import { assertSuccess } from '@portal/api-client';
 import { SchedulingSchema, type StaffAppointment, toWallTime } from '@portal/domain';
 import { ConflictAlert } from '../../../forms/conflict-alert';
 import { Form } from '../../../forms/form';
@@ -10,7 +10,7 @@ import { useDateFormatter } from '../../../wording/use-date-formatter';
 import { AppointmentSummary } from '../appointment-summary';
 import { APPOINTMENT_QUERY_KEY } from '../queries';
 import { useAppointmentSnapshot } from '../use-appointment-snapshot';
-import { OverlapQuestion } from './overlap-question';
+import { renderOverlapQuestion } from './overlap-question';
 import { SlotFields } from './slot-fields';
 
 const WORDING = {
@@ -48,9 +48,6 @@ export function ScheduleForm({ appointment, action }: ScheduleFormProps) {
     successMessage: WORDING[action].successMessage,
     onSuccess: closeDialog,
   });
-  const overlapQuestion = hasProblemCode(form.mutation.error, 'provider_overlap') ? (
-    <OverlapQuestion {...form.getInputProps('allowOverlap', { type: 'checkbox' })} />
-  ) : undefined;
 
   return (
     <Form
@@ -58,7 +55,7 @@ export function ScheduleForm({ appointment, action }: ScheduleFormProps) {
       submitLabel={WORDING[action].submitLabel}
       cancelLabel="Go back"
       onCancel={closeDialog}
-      refusal={conflict ? <ConflictAlert {...conflict} /> : overlapQuestion}
+      refusal={conflict ? <ConflictAlert {...conflict} /> : renderOverlapQuestion(form)}
     >
       <AppointmentSummary appointment={snapshot} />
       <SlotFields
