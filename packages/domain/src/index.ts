@@ -53,7 +53,6 @@ export * from './patients/adult-age';
 export * from './patients/chart-query';
 export * from './patients/demographics-correction';
 export * from './patients/full-name';
-export * from './patients/guardianship';
 export * from './patients/invite-code';
 export * from './patients/invite-link';
 export * from './patients/schemas';

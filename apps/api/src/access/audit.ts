@@ -2,6 +2,7 @@ import { type AuditAction, MINUTE_MS } from '@portal/domain';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { defineBatch, prepareBatch } from '../db/batch/statement';
 import { updatedCalls } from '../db/batch/update';
+import { buildBulkInsert } from '../db/bulk';
 import type { Database } from '../db/database';
 import { auditEvents } from '../db/schema/audit';
 import { staffMembers } from '../db/schema/practices';
@@ -37,6 +38,19 @@ export async function recordChange(
   subjectId: string,
 ): Promise<void> {
   await transaction.insert(auditEvents).values(getChangeAuditValues(scope, action, subjectId));
+}
+
+/** Like `recordChange`, in one statement for any number of changes. */
+export async function recordChanges(
+  transaction: Database,
+  action: AuditAction,
+  changes: { scope: ChartScope; subjectId: string }[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const rows = changes.map(({ scope, subjectId }) =>
+    getChangeAuditValues(scope, action, subjectId),
+  );
+  await transaction.execute(buildBulkInsert(auditEvents, rows));
 }
 
 /** For changes that the scheduler makes. Call it in the transaction of those changes. */

@@ -13,7 +13,7 @@ import { assertCurrentPassword, createWrongPasswordError } from '../auth/current
 import { assertUncommonPassword } from '../auth/password-strength';
 import { hashPassword } from '../auth/passwords';
 import { enqueueAccountMail } from './account-mail';
-import { isOtherSession } from './devices';
+import { isOtherSession } from './signed-in-devices';
 import { deleteEmailCodes } from './email-codes';
 
 /** Stores a permanent password, voids the account's mailed codes and notifies its owner. */

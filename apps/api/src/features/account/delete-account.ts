@@ -1,10 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { getChangeAuditValues, recordAccountEvent } from '../../access/audit';
+import { recordAccountEvent, recordChanges } from '../../access/audit';
 import type { FamilyScope } from '../../access/scopes';
 import { createRandomToken } from '../../access/secrets';
 import type { Database } from '../../db/database';
 import { emailCodes } from '../../db/schema/account';
-import { auditEvents } from '../../db/schema/audit';
 import { accounts, sessions } from '../../db/schema/auth';
 import { notificationPrefs } from '../../db/schema/notifications';
 import { grants } from '../../db/schema/patients';
@@ -24,11 +23,11 @@ async function revokeOwnGrants(transaction: Database, scope: FamilyScope): Promi
     .set({ revokedAt: scope.now.toISOString() })
     .where(and(eq(grants.accountId, scope.actor.id), isNull(grants.revokedAt)))
     .returning({ id: grants.id, chartId: grants.chartId });
-  const auditRows = revokedGrants.flatMap((grant) => {
+  const changes = revokedGrants.flatMap((grant) => {
     const chart = scope.charts.find(({ chartId }) => chartId === grant.chartId);
-    return chart ? [getChangeAuditValues(chart, 'grant.revoke', grant.id)] : [];
+    return chart ? [{ scope: chart, subjectId: grant.id }] : [];
   });
-  if (auditRows.length > 0) await transaction.insert(auditEvents).values(auditRows);
+  await recordChanges(transaction, 'grant.revoke', changes);
 }
 
 /** Charts, visits, messages and the audit trail stay. The address becomes free for a new account. */

@@ -20,7 +20,6 @@ import type { AccountKind } from '../../db/schema/auth';
 import { defineRoute, type Route } from '../../http/route';
 import { changePassword } from './change-password';
 import { deleteAccount } from './delete-account';
-import { listSignedInDevices, signOutDevices } from './devices';
 import {
   confirmEmail,
   getAccountProfile,
@@ -29,6 +28,7 @@ import {
 } from './email-address';
 import { setAccountLanguage } from './language';
 import { completePasswordReset, requestPasswordReset } from './reset-password';
+import { listSignedInDevices, signOutDevices } from './signed-in-devices';
 
 function defineResetRoutes(kind: AccountKind, pathPrefix: string): Route[] {
   return [

@@ -1,7 +1,8 @@
 import { addMilliseconds, HOUR_MS, type NewBroadcast, type StaffBroadcast } from '@portal/domain';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import { assertSubscribed } from '../../access/license';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
 import { broadcasts } from '../../db/schema/alerts';
@@ -65,8 +66,7 @@ export function publishBroadcast(
 ): Promise<StaffBroadcast> {
   return db.transaction(async (transaction) => {
     // Serializes a publisher's requests, so that a concurrent duplicate finds the first one's row.
-    const lockName = `broadcasts:${scope.practiceId ?? 'network'}`;
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${lockName}))`);
+    await acquireAdvisoryLock(transaction, `broadcasts:${scope.practiceId ?? 'network'}`);
     const stored =
       (await findByIdempotencyKey(transaction, scope, input, idempotencyKey)) ??
       (await findRecentDuplicate(transaction, scope, input));

@@ -1,20 +1,17 @@
 import { type DayCancellation, isCanceledWithDay } from '@portal/domain';
 import { and, eq, inArray } from 'drizzle-orm';
-import { getChangeAuditValues } from '../../access/audit';
+import { recordChanges } from '../../access/audit';
 import { createNotFoundError } from '../../access/policy';
 import type { PracticeScope } from '../../access/scopes';
 import { narrowToChart } from '../../access/staff-access';
 import { buildVersionedUpdate } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
-import { auditEvents } from '../../db/schema/audit';
 import { reminders } from '../../db/schema/notifications';
 import { ApiError } from '../../http/api-error';
-import { enqueueJobs } from '../../jobs/queue';
 import type { Services } from '../../services';
 import { discardDaySlots } from '../earlier-times/slot-offers';
-import type { ChartNotice } from '../notifications/chart-notice-schema';
-import { JOB_PRIORITIES } from '../notifications/job-priorities';
+import { enqueueChartNotices } from '../notifications/chart-notices';
 import { lockProvider } from './provider-slots';
 import { getStatusChanges } from './staff-actions';
 import { startsOnDate } from './staff-queries';
@@ -72,17 +69,17 @@ async function cancelVisits(
     status: 'cancelled' as const,
     updatedAt: now,
   }));
-  const auditRows = visits.map(({ id, chartId }) =>
-    getChangeAuditValues(narrowToChart(scope, chartId), 'appointment.cancelByStaff', id),
-  );
+  const changes = visits.map(({ id, chartId }) => ({
+    scope: narrowToChart(scope, chartId),
+    subjectId: id,
+  }));
   const visitIds = visits.map(({ id }) => id);
   await transaction.execute(buildVersionedUpdate(appointments, 'id', updates));
-  await transaction.insert(auditEvents).values(auditRows);
+  await recordChanges(transaction, 'appointment.cancelByStaff', changes);
   await transaction.delete(reminders).where(inArray(reminders.appointmentId, visitIds));
-  await enqueueJobs(
+  await enqueueChartNotices(
     transaction,
-    { task: 'send_chart_notice', priority: JOB_PRIORITIES.chartNotice },
-    visits.map(({ id, chartId }): ChartNotice => ({ kind: 'appointment_cancelled', chartId, id })),
+    visits.map(({ id, chartId }) => ({ kind: 'appointment_cancelled', chartId, id })),
   );
 }
 

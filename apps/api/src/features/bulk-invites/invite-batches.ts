@@ -1,12 +1,11 @@
 import { type BulkInviteFilter, getDefaultRelationship, type InviteBatch } from '@portal/domain';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { getChangeAuditValues } from '../../access/audit';
+import { recordChanges } from '../../access/audit';
 import { assertSubscribed } from '../../access/license';
 import type { PracticeScope } from '../../access/scopes';
 import { narrowToChart } from '../../access/staff-access';
-import { buildBulkInsert } from '../../db/bulk';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
-import { auditEvents } from '../../db/schema/audit';
 import { invites } from '../../db/schema/patients';
 import { isAnyOf } from '../../db/statements';
 import { generateInvite, type InviteServices } from '../patients/issue-invite';
@@ -14,8 +13,7 @@ import { listCandidateGroups, selectCandidates } from './candidates';
 
 /** Makes a concurrent batch wait, so that it sees the codes of this one. */
 async function lockBatches(transaction: Database, { practiceId }: PracticeScope): Promise<void> {
-  const lockKey = `bulk invites ${practiceId}`;
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+  await acquireAdvisoryLock(transaction, `bulk invites ${practiceId}`);
 }
 
 /** Returns the only copy of each code. A patient who holds a valid code gets no other. */
@@ -36,12 +34,11 @@ export function issueInviteBatch(
         { ...chart, timeZone: scope.timeZone },
         scope.now,
       );
-      const { invite, row } = generateInvite(services, chartScope, relationship);
-      const auditRow = getChangeAuditValues(chartScope, 'invite.create', row.id);
-      return { chart, invite, row, auditRow };
+      return { chart, chartScope, ...generateInvite(services, chartScope, relationship) };
     });
     await transaction.insert(invites).values(slips.map(({ row }) => row));
-    await transaction.insert(auditEvents).values(slips.map(({ auditRow }) => auditRow));
+    const changes = slips.map(({ chartScope, row }) => ({ scope: chartScope, subjectId: row.id }));
+    await recordChanges(transaction, 'invite.create', changes);
 
     return {
       slips: slips.map(({ chart, invite }) => ({ chart, invite })),
@@ -51,7 +48,7 @@ export function issueInviteBatch(
 }
 
 /** Deletes the unused codes of the invited candidates, so that the next batch includes them. */
-export function voidCandidateInvites(
+export function revokeCandidateInvites(
   db: Database,
   scope: PracticeScope,
   filter: BulkInviteFilter,
@@ -68,11 +65,11 @@ export function voidCandidateInvites(
       .delete(invites)
       .where(and(isAnyOf(invites.chartId, chartIds), isNull(invites.usedAt)))
       .returning({ chartId: invites.chartId });
-    if (deletedInvites.length === 0) return;
 
-    const auditRows = [...new Set(deletedInvites.map(({ chartId }) => chartId))].map((chartId) =>
-      getChangeAuditValues(narrowToChart(scope, chartId), 'invite.revoke', chartId),
-    );
-    await transaction.execute(buildBulkInsert(auditEvents, auditRows));
+    const changes = [...new Set(deletedInvites.map(({ chartId }) => chartId))].map((chartId) => ({
+      scope: narrowToChart(scope, chartId),
+      subjectId: chartId,
+    }));
+    await recordChanges(transaction, 'invite.revoke', changes);
   });
 }

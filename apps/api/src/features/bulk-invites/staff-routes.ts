@@ -7,7 +7,7 @@ import {
 import { requireStaff } from '../../access/staff-access';
 import { defineRoute } from '../../http/route';
 import { summarizeCandidates } from './candidates';
-import { issueInviteBatch, voidCandidateInvites } from './invite-batches';
+import { issueInviteBatch, revokeCandidateInvites } from './invite-batches';
 
 const bulkInvites = { path: '/staff/bulk-invites', access: requireStaff(['manager']) };
 
@@ -34,6 +34,6 @@ export const staffBulkInviteRoutes = [
     method: 'DELETE',
     summary: 'Invalidate the unused codes of the patients who have a coming visit and no account',
     query: BulkInviteFilterSchema,
-    handle: ({ db }, { scope, query }) => voidCandidateInvites(db, scope, query),
+    handle: ({ db }, { scope, query }) => revokeCandidateInvites(db, scope, query),
   }),
 ];

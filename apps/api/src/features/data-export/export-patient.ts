@@ -1,10 +1,9 @@
 import { Readable } from 'node:stream';
 import { MAX_PAGE_SIZE, type Page, type PageQuery, type PatientDocument } from '@portal/domain';
-import { getChangeAuditValues } from '../../access/audit';
+import { recordChanges } from '../../access/audit';
 import { assertChartsStillHeld, selectChart } from '../../access/patient-access';
 import type { ChartScope, PatientScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
-import { auditEvents } from '../../db/schema/audit';
 import type { Services } from '../../services';
 import { listAppointments } from '../appointments/queries';
 import { findDiscountCard } from '../discount-card/cards';
@@ -110,10 +109,8 @@ export async function exportPatient(
   scope: PatientScope,
 ): Promise<Readable> {
   await floodLimiter.countRequest('dataExport', scope.actor.id);
-  const auditRows = scope.charts.map((chartScope) =>
-    getChangeAuditValues(chartScope, 'dataExport.download', chartScope.chartId),
-  );
-  await db.insert(auditEvents).values(auditRows);
+  const downloads = scope.charts.map((chart) => ({ scope: chart, subjectId: chart.chartId }));
+  await recordChanges(db, 'dataExport.download', downloads);
   // This URL only makes the entries' identities absolute. Nothing is served under it.
   const baseUrl = new URL('/fhir', patientAppUrl).href;
   const json = serializeBundle(readEntries(db, scope), { baseUrl, timestamp: scope.now });

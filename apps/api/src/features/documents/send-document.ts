@@ -8,7 +8,7 @@ import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
 import { documentFiles, documents } from '../../db/schema/documents';
 import { ApiError } from '../../http/api-error';
-import { enqueueChartNotice } from '../notifications/chart-notices';
+import { enqueueChartNotices } from '../notifications/chart-notices';
 import { lockChart } from '../patients/charts';
 import { getStaffDocument } from './staff-queries';
 
@@ -75,7 +75,7 @@ export function sendDocument(
       await transaction.insert(documentFiles).values({ documentId: id, content: input.file });
     }
     await recordChange(transaction, scope, 'document.send', id);
-    await enqueueChartNotice(transaction, { kind: 'document', chartId, id });
+    await enqueueChartNotices(transaction, [{ kind: 'document', chartId, id }]);
     return getStaffDocument(transaction, scope, id);
   });
 }

@@ -1,21 +1,18 @@
 import { addDays, getOfferExpiry, getStartOfDay } from '@portal/domain';
 import { and, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
-import { getChangeAuditValues, recordChange } from '../../access/audit';
+import { recordChange, recordChanges } from '../../access/audit';
 import { assertSubscribed } from '../../access/license';
 import { createNotFoundError } from '../../access/policy';
 import type { PracticeScope } from '../../access/scopes';
 import { narrowToChart } from '../../access/staff-access';
 import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
-import { auditEvents } from '../../db/schema/audit';
 import { earlierOffers, freedSlots } from '../../db/schema/earlier-times';
 import { ApiError } from '../../http/api-error';
-import { enqueueJobs } from '../../jobs/queue';
 import type { Services } from '../../services';
 import { lockProvider } from '../appointments/provider-slots';
 import { publishAppointmentChange } from '../appointments/transition';
-import type { ChartNotice } from '../notifications/chart-notice-schema';
-import { JOB_PRIORITIES } from '../notifications/job-priorities';
+import { enqueueChartNotices } from '../notifications/chart-notices';
 import { isOfferOfSlot } from './conditions';
 import { listSlotCandidates } from './staff-queries';
 
@@ -56,14 +53,14 @@ async function sendOffers(transaction: Database, scope: PracticeScope, offers: O
         visitStartsAt: sql`excluded.visit_starts_at`,
       },
     });
-  const auditRows = offers.map(({ chartId, appointmentId }) =>
-    getChangeAuditValues(narrowToChart(scope, chartId), 'appointment.sendOffer', appointmentId),
-  );
-  await transaction.insert(auditEvents).values(auditRows);
-  await enqueueJobs(
+  const changes = offers.map(({ chartId, appointmentId }) => ({
+    scope: narrowToChart(scope, chartId),
+    subjectId: appointmentId,
+  }));
+  await recordChanges(transaction, 'appointment.sendOffer', changes);
+  await enqueueChartNotices(
     transaction,
-    { task: 'send_chart_notice', priority: JOB_PRIORITIES.chartNotice },
-    offers.map(({ chartId, appointmentId: id }): ChartNotice => ({
+    offers.map(({ chartId, appointmentId: id }) => ({
       kind: 'earlier_offer',
       chartId,
       id,

@@ -3,9 +3,8 @@ import { and, gt, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import { recordSystemChanges } from '../../access/audit';
 import type { Database } from '../../db/database';
 import { grants } from '../../db/schema/patients';
-import { enqueueJobs } from '../../jobs/queue';
 import type { ChartNotice } from '../notifications/chart-notice-schema';
-import { JOB_PRIORITIES } from '../notifications/job-priorities';
+import { enqueueChartNotices } from '../notifications/chart-notices';
 
 /** The scheduler's next run takes the remainder. */
 const BATCH_SIZE = 1000;
@@ -46,11 +45,7 @@ export function enqueueGrantEndNotices(db: Database, now: Date): Promise<void> {
       chartId,
       id: subjectId,
     }));
-    await enqueueJobs(
-      transaction,
-      { task: 'send_chart_notice', priority: JOB_PRIORITIES.chartNotice },
-      notices,
-    );
+    await enqueueChartNotices(transaction, notices);
   });
 }
 

@@ -1,7 +1,7 @@
 import type { ImportKind } from '@portal/domain';
-import { sql } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import type { PracticeScope } from '../../access/scopes';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 import { isConstraintViolation } from '../../db/errors';
 import { sendHint } from '../../live/live-hub';
@@ -32,8 +32,7 @@ export interface ImportOptions extends ImportInput {
 
 /** Waits for the practice's running import, and blocks its others until the transaction ends. */
 export async function lockImports(transaction: Database, practiceId: string): Promise<void> {
-  const lockKey = `import ${practiceId}`;
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+  await acquireAdvisoryLock(transaction, `import ${practiceId}`);
 }
 
 async function importRows(

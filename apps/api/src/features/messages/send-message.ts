@@ -10,7 +10,7 @@ import { ApiError } from '../../http/api-error';
 import type { LiveHub } from '../../live/live-hub';
 import { getPracticeTopic, getThreadTopic } from '../../live/topics';
 import type { Services } from '../../services';
-import { enqueueChartNotice } from '../notifications/chart-notices';
+import { enqueueChartNotices } from '../notifications/chart-notices';
 import { appendMessage } from './append-message';
 import { findOwnMessage, getSenderSide } from './message-queries';
 import { assertNoUnseenMessage } from './unseen-messages';
@@ -36,12 +36,14 @@ function storeMessage(db: Database, scope: ChartScope, threadId: string, newMess
     const message = await appendMessage(transaction, scope, threadId, textMessage);
     if (message) {
       await assertNoUnseenMessage(transaction, scope, threadId, newMessage.lastSeenSequence);
-      await enqueueChartNotice(transaction, {
-        kind: 'message',
-        chartId: scope.chartId,
-        id: threadId,
-        messageId: message.id,
-      });
+      await enqueueChartNotices(transaction, [
+        {
+          kind: 'message',
+          chartId: scope.chartId,
+          id: threadId,
+          messageId: message.id,
+        },
+      ]);
     }
     return message;
   });

@@ -1,7 +1,7 @@
 import type { Appointment, StaffAction } from '@portal/domain';
 import type { ChartScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
-import { enqueueChartNotice } from './chart-notices';
+import { enqueueChartNotices } from './chart-notices';
 import { rebuildReminders } from './reminders';
 
 type NotifiedAction = StaffAction | 'book';
@@ -51,5 +51,5 @@ export async function notifyStaffAction(
     await rebuildReminders(transaction, [appointment], now);
   }
   const kind = findNoticeKind(action, appointment);
-  if (kind) await enqueueChartNotice(transaction, { kind, chartId, id: appointment.id });
+  if (kind) await enqueueChartNotices(transaction, [{ kind, chartId, id: appointment.id }]);
 }

@@ -18,10 +18,11 @@ import {
   selectPushRecipients,
 } from './recipients';
 
-/** Notifies every account that holds the chart. Call it in the transaction of the cause. */
-export function enqueueChartNotice(transaction: Database, notice: ChartNotice): Promise<void> {
-  const priority = JOB_PRIORITIES[notice.kind === 'your_turn' ? 'yourTurn' : 'chartNotice'];
-  return enqueueJobs(transaction, { task: 'send_chart_notice', priority }, [notice]);
+/** Notifies every account that holds a notice's chart. Call it in the transaction of the cause. */
+export function enqueueChartNotices(transaction: Database, notices: ChartNotice[]): Promise<void> {
+  const hasYourTurn = notices.some(({ kind }) => kind === 'your_turn');
+  const priority = JOB_PRIORITIES[hasYourTurn ? 'yourTurn' : 'chartNotice'];
+  return enqueueJobs(transaction, { task: 'send_chart_notice', priority }, notices);
 }
 
 /** Its parameters are fields of the notice. */

@@ -5,8 +5,8 @@ import {
 } from '@portal/domain';
 import { accountAccess } from '../../access/patient-access';
 import { defineRoute } from '../../http/route';
-import { registerDevice } from './devices';
 import { getPrefs, updatePrefs } from './prefs';
+import { registerDevice } from './register-device';
 
 export const patientNotificationRoutes = [
   defineRoute({

@@ -5,9 +5,7 @@ import { isOneOf } from '../../db/columns';
 import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
 import { reminders } from '../../db/schema/notifications';
-import { enqueueJobs } from '../../jobs/queue';
-import type { ChartNotice } from './chart-notice-schema';
-import { JOB_PRIORITIES } from './job-priorities';
+import { enqueueChartNotices } from './chart-notices';
 
 /** Adds no reminder that is already past. One whose time is unchanged keeps its row and state. */
 export async function rebuildReminders(
@@ -71,10 +69,9 @@ export function enqueueDueReminders(db: Database, now: Date): Promise<void> {
         id: reminders.appointmentId,
         sendAt: reminders.sendAt,
       });
-    await enqueueJobs(
+    await enqueueChartNotices(
       transaction,
-      { task: 'send_chart_notice', priority: JOB_PRIORITIES.chartNotice },
-      dueReminders.map((row): ChartNotice => ({ ...row, kind: `${row.kind}_reminder` })),
+      dueReminders.map((row) => ({ ...row, kind: `${row.kind}_reminder` })),
     );
   });
 }

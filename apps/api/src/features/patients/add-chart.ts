@@ -1,8 +1,9 @@
 import type { Chart, NewChart } from '@portal/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import type { PracticeScope } from '../../access/scopes';
 import { narrowToChart } from '../../access/staff-access';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
 import { threads } from '../../db/schema/messages';
@@ -56,8 +57,7 @@ export async function addChart(
 
   return db.transaction(async (transaction) => {
     // Serializes additions of one person, so that the later request sees the earlier chart.
-    const lockKey = `${practiceId} ${newChart.dateOfBirth}`;
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+    await acquireAdvisoryLock(transaction, `${practiceId} ${newChart.dateOfBirth}`);
     if (idempotencyKey) {
       const stored = await findStoredChart(transaction, scope, newChart, idempotencyKey);
       if (stored) return stored;

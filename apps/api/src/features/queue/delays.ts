@@ -14,12 +14,10 @@ import type { Database } from '../../db/database';
 import { appointments } from '../../db/schema/appointments';
 import { providers } from '../../db/schema/providers';
 import { ApiError } from '../../http/api-error';
-import { enqueueJobs } from '../../jobs/queue';
 import { getPracticeTopic } from '../../live/topics';
 import type { Services } from '../../services';
 import { startsOnDate } from '../appointments/staff-queries';
-import type { ChartNotice } from '../notifications/chart-notice-schema';
-import { JOB_PRIORITIES } from '../notifications/job-priorities';
+import { enqueueChartNotices } from '../notifications/chart-notices';
 import { isAwaitingArrival } from './delay-notice-expiry';
 
 export function listProviderDelays(
@@ -54,10 +52,9 @@ async function notifyArrivingPatients(
       ),
     );
   const kind = minutes > 0 ? 'delay_announced' : 'delay_cleared';
-  await enqueueJobs(
+  await enqueueChartNotices(
     transaction,
-    { task: 'send_chart_notice', priority: JOB_PRIORITIES.chartNotice },
-    visits.map((visit): ChartNotice => ({ ...visit, kind })),
+    visits.map((visit) => ({ ...visit, kind })),
   );
 }
 

@@ -15,7 +15,7 @@ import { ApiError } from '../../http/api-error';
 import { getAccessTopic } from '../../live/topics';
 import type { Services } from '../../services';
 import { enqueueAccountMail } from '../account/account-mail';
-import { isOtherSession } from '../account/devices';
+import { isOtherSession } from '../account/signed-in-devices';
 import { getAccount, lockAccount } from '../auth/accounts';
 import { assertCurrentPassword } from '../auth/current-password';
 import { getTwoStepStatus } from './queries';

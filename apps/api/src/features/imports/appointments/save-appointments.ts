@@ -2,10 +2,9 @@ import { inArray } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { appointments } from '../../../db/schema/appointments';
 import { grants } from '../../../db/schema/patients';
-import { enqueueJobs } from '../../../jobs/queue';
 import { findNoticeKind } from '../../notifications/appointment-notices';
 import type { ChartNotice } from '../../notifications/chart-notice-schema';
-import { JOB_PRIORITIES } from '../../notifications/job-priorities';
+import { enqueueChartNotices } from '../../notifications/chart-notices';
 import { rebuildReminders } from '../../notifications/reminders';
 import { splitIntoBatches } from '../batches';
 import type { ImportContext, WriteStep } from '../planner';
@@ -37,9 +36,8 @@ async function enqueueNotices(transaction: Database, notices: ChartNotice[]): Pr
     .from(grants)
     .where(inArray(grants.chartId, chartIds));
   const heldChartIds = new Set(heldCharts.map(({ chartId }) => chartId));
-  await enqueueJobs(
+  await enqueueChartNotices(
     transaction,
-    { task: 'send_chart_notice', priority: JOB_PRIORITIES.chartNotice },
     notices.filter(({ chartId }) => heldChartIds.has(chartId)),
   );
 }
