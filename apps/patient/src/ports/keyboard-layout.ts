@@ -1,5 +1,5 @@
-import type { ComponentType, ReactNode } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
+import type { ComponentType, ReactNode, RefCallback } from 'react';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 
 export interface AvoidingViewProps extends ViewProps {
   /** Added to the padding. */
@@ -14,7 +14,7 @@ export interface KeyboardLayout {
   /** Pads its bottom by the height that the keyboard covers. */
   AvoidingView: ComponentType<AvoidingViewProps>;
   /** Scrolls the focused field above the keyboard. */
-  AwareScrollView: ComponentType<ScrollViewProps>;
+  AwareScrollView: ComponentType<ScrollViewProps & { ref?: RefCallback<ScrollView> }>;
   /** Renders its children only while the keyboard is closed. */
   HiddenWhileOpen: ComponentType<{ children: ReactNode }>;
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardLayout } from './keyboard-layout';
 import { CONTENT_COLUMN, createThemedStyles, spacing } from './theme';
@@ -33,11 +33,22 @@ export function Screen({ header, children, footer, isModal }: ScreenProps) {
   );
 }
 
+interface ScrollContentProps {
+  /** A change scrolls to the top. */
+  scrollResetKey?: string;
+  children: ReactNode;
+}
+
 /** The scrolling content of a screen. It keeps the focused field above the keyboard. */
-export function ScrollContent({ children }: { children: ReactNode }) {
+export function ScrollContent({ scrollResetKey, children }: ScrollContentProps) {
   const keyboard = useKeyboardLayout();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
   return (
     <keyboard.AwareScrollView
+      ref={(scrollView) => void (scrollViewRef.current = scrollView)}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={useStyles().scrollContent}

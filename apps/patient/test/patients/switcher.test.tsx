@@ -1,8 +1,10 @@
 import { expect, test } from '@jest/globals';
+import { DAY_MS } from '@portal/domain';
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createProblemResponse, mockRoute } from '../support/mock-api';
 import { fillField, pressControl, renderApp, renderSignedIn } from '../support/render-app';
-import { buildPage, EMPTY_HOME, LEO, MAYA } from '../support/sample-data';
+import { buildAppointment, buildPage, EMPTY_HOME, LEO, MAYA } from '../support/sample-data';
 
 const findChip = (name) => screen.findByRole('button', { name: `${name}, switch patient` });
 
@@ -14,6 +16,31 @@ test('the selected patient survives a restart', async () => {
   screen.unmount();
   renderApp('', services);
   expect(await findChip('Leo Reyes')).toBeOnTheScreen();
+});
+
+async function switchFromMayaToLeo() {
+  mockRoute('get', '/patients', buildPage([MAYA, LEO]));
+  mockRoute('get', '/home', ({ query }) =>
+    query.patientId === MAYA.id
+      ? { ...EMPTY_HOME, nextAppointment: buildAppointment(DAY_MS) }
+      : createProblemResponse('internal_error'),
+  );
+  await renderSignedIn();
+  await screen.findByText('Next appointment');
+  await pressControl('Maya Reyes, switch patient');
+  ScrollView.prototype.scrollTo.mockClear();
+  await pressControl(/^Leo Reyes, Born/);
+  await findChip('Leo Reyes');
+}
+
+test("Home drops the previous patient's visit even if the next one's cannot load", async () => {
+  await switchFromMayaToLeo();
+  expect(screen.queryByText('Next appointment')).toBeNull();
+});
+
+test('Home scrolls to the top for another patient', async () => {
+  await switchFromMayaToLeo();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
 
 test('an added patient becomes the selected one', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import { memo } from 'react';
 import { useTranslation } from '../../locales/language-context';
 import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -8,7 +9,7 @@ import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useAccountProfile } from './queries';
 
-export function VerifyEmailPrompt() {
+export const VerifyEmailPrompt = memo(function VerifyEmailPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: profile } = useAccountProfile();
@@ -27,4 +28,4 @@ export function VerifyEmailPrompt() {
       </Row>
     </PressableCard>
   );
-}
+});

@@ -36,7 +36,7 @@ export function HomeScreen() {
 
   return (
     <Screen header={header} footer={<EmergencyLine />}>
-      <ScrollContent>
+      <ScrollContent scrollResetKey={patient.id}>
         {query.data?.urgentAlert && <UrgentAlertBanner alert={query.data.urgentAlert} />}
         <AccessEndedNotice />
         {nextAppointment && <NextAppointmentCard appointment={nextAppointment} />}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
@@ -19,6 +19,7 @@ import { SelectedPatientContext } from './selected-patient-context';
 export function SelectedPatientProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const screenName = useRoute().name;
   const query = usePatients();
   const selectedId = useAtomValue(selectedPatientIdAtom);
   const patient = query.data?.find(({ id }) => id === selectedId) ?? query.data?.[0];
@@ -26,8 +27,10 @@ export function SelectedPatientProvider({ children }: { children: ReactNode }) {
 
   if (patient) {
     // The key discards the screen's state, so that nothing of one patient shows under another.
+    // Home resets its own state, which is faster than mounting it again.
+    const key = screenName === 'Home' ? undefined : patient.id;
     return (
-      <SelectedPatientContext key={patient.id} value={patient}>
+      <SelectedPatientContext key={key} value={patient}>
         {children}
       </SelectedPatientContext>
     );

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
+import { memo } from 'react';
 import { useTranslation } from '../../locales/language-context';
 import { IconButton } from '../../ui/icon-button';
 
-export function SettingsButton() {
+export const SettingsButton = memo(function SettingsButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -13,4 +14,4 @@ export function SettingsButton() {
       onPress={() => navigation.navigate('Settings')}
     />
   );
-}
+});
