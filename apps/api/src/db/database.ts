@@ -34,6 +34,13 @@ export function createPool(
   return pool;
 }
 
+const connectionsByTransaction = new WeakMap<Database, Database>();
+
+/** For a transaction, returns its pooled connection, which outlives it. Otherwise returns `db`. */
+export function getStatementOwner(db: Database): Database {
+  return connectionsByTransaction.get(db) ?? db;
+}
+
 /** Drizzle's own version never releases a connection on which BEGIN fails, as in an outage. */
 function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
   const databasesByClient = new WeakMap<pg.PoolClient, Database>();
@@ -42,7 +49,10 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
     try {
       const db = databasesByClient.get(client) ?? createDatabase(client);
       databasesByClient.set(client, db);
-      return await db.transaction(callback, config);
+      return await db.transaction((transaction) => {
+        connectionsByTransaction.set(transaction, db);
+        return callback(transaction);
+      }, config);
     } finally {
       client.release();
     }

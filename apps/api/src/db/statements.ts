@@ -1,8 +1,8 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { Database } from './database';
+import { type Database, getStatementOwner } from './database';
 
 /**
- * Builds a prepared statement once per pool or transaction. Building the SQL of a query costs
+ * Builds a prepared statement once per pool or connection. Building the SQL of a query costs
  * Drizzle about as much as PostgreSQL needs to run it.
  */
 export function defineStatement<Statement>(
@@ -10,8 +10,9 @@ export function defineStatement<Statement>(
 ): (db: Database) => Statement {
   const statements = new WeakMap<Database, Statement>();
   return (db) => {
-    const statement = statements.get(db) ?? buildStatement(db);
-    statements.set(db, statement);
+    const owner = getStatementOwner(db);
+    const statement = statements.get(owner) ?? buildStatement(owner);
+    statements.set(owner, statement);
     return statement;
   };
 }
