@@ -1,18 +1,11 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { execa } from 'execa';
+import { buildConsole } from './build-console';
 import { bundleServer } from './bundle-server';
 import { compressAssets } from './compress-assets';
 import { buildWebApp } from './export-app';
 
 const OUTPUT_DIRECTORY = resolve('apps/api/dist');
-
-const runTool = execa({ preferLocal: true, stdio: 'inherit', env: { NODE_ENV: 'production' } });
-
-async function buildConsole(directory: string): Promise<void> {
-  await runTool({ cwd: 'apps/console' })`vite build --outDir ${directory} --emptyOutDir`;
-  await compressAssets(directory);
-}
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await mkdir(OUTPUT_DIRECTORY);

@@ -1,7 +1,7 @@
 import { MINUTE_MS, NOTICE_WORDING } from '@portal/domain';
 import { expect, onTestFinished, vi } from 'vitest';
 import { verifyEmail } from '../../apps/api/test/support/account';
-import { publishAlert } from '../../apps/api/test/support/alerts';
+import { publishAlert } from '../../apps/api/test/support/broadcasts';
 import { issueCard } from '../../apps/api/test/support/discount-card';
 import { sendDocument, uploadPdf } from '../../apps/api/test/support/documents';
 import {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { DAY_MS } from '@portal/domain';
-import { publishAlert } from '../../apps/api/test/support/alerts';
+import { publishAlert } from '../../apps/api/test/support/broadcasts';
 import { expectAccessibleScreen } from '../support/accessibility';
 import { test } from '../support/fixtures';
 

@@ -1,20 +1,20 @@
 import { patientAccountRoutes, staffAccountRoutes } from './features/account/routes';
-import { patientAlertRoutes } from './features/alerts/patient-routes';
-import { staffAlertRoutes } from './features/alerts/staff-routes';
 import { patientAppointmentRoutes } from './features/appointments/patient-routes';
 import { staffAppointmentRoutes } from './features/appointments/staff-routes';
 import { patientAuditRoutes } from './features/audit/patient-routes';
 import { staffAuditRoutes } from './features/audit/staff-routes';
 import { patientAuthRoutes, staffAuthRoutes } from './features/auth/routes';
+import { patientBroadcastRoutes } from './features/broadcasts/patient-routes';
+import { staffBroadcastRoutes } from './features/broadcasts/staff-routes';
 import { staffBulkInviteRoutes } from './features/bulk-invites/staff-routes';
 import { patientDataExportRoutes } from './features/data-export/patient-routes';
 import { patientDiscountCardRoutes } from './features/discount-card/patient-routes';
 import { staffDiscountCardRoutes } from './features/discount-card/staff-routes';
 import { patientDocumentRoutes } from './features/documents/patient-routes';
 import { staffDocumentRoutes } from './features/documents/staff-routes';
-import { familyRoutes } from './features/family/patient-routes';
 import { patientEarlierTimeRoutes } from './features/earlier-times/patient-routes';
 import { staffEarlierTimeRoutes } from './features/earlier-times/staff-routes';
+import { familyRoutes } from './features/family/patient-routes';
 import { patientGuardianshipRoutes } from './features/guardianship/patient-routes';
 import { patientHomeRoutes } from './features/home/patient-routes';
 import { staffImportRoutes } from './features/imports/staff-routes';
@@ -49,7 +49,7 @@ export const routes = [
   ...patientPreregistrationRoutes,
   ...patientMessageRoutes,
   ...patientDocumentRoutes,
-  ...patientAlertRoutes,
+  ...patientBroadcastRoutes,
   ...patientDiscountCardRoutes,
   ...patientNotificationRoutes,
   ...patientGuardianshipRoutes,
@@ -67,7 +67,7 @@ export const routes = [
   ...staffPreregistrationRoutes,
   ...staffMessageRoutes,
   ...staffDocumentRoutes,
-  ...staffAlertRoutes,
+  ...staffBroadcastRoutes,
   ...staffDiscountCardRoutes,
   ...staffPracticeRoutes,
   ...managerPracticeRoutes,

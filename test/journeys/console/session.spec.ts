@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { MINUTE_MS } from '@portal/domain';
-import { publishAlert } from '../../../apps/api/test/support/alerts';
+import { publishAlert } from '../../../apps/api/test/support/broadcasts';
 import { buildStaffMember } from '../../../apps/api/test/support/practices';
 import { expectAccessibleScreen } from '../../support/accessibility';
 import { test } from '../../support/fixtures';

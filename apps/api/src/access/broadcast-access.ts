@@ -1,5 +1,5 @@
 import { and, eq, gt, gte, isNull, or, sql } from 'drizzle-orm';
-import { broadcasts } from '../db/schema/alerts';
+import { broadcasts } from '../db/schema/broadcasts';
 import { grants } from '../db/schema/patients';
 import { bind } from '../db/statements';
 import { isGrantActive } from './active-grant';

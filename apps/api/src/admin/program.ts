@@ -4,7 +4,7 @@ import type { Clock } from '../clock';
 import { runWithClient } from '../db/connect-client';
 import { createDatabase, type Database } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
-import { registerAlertCommands } from './alert-commands';
+import { registerBroadcastCommands } from './broadcast-commands';
 import type { CommandContext } from './command-context';
 import { registerImportCommands } from './import-commands';
 import { registerPracticeCommands } from './practice-commands';
@@ -52,7 +52,7 @@ export function createAdminProgram({ getDatabaseUrl, clock }: AdminOptions): Com
   };
   registerPracticeCommands(context);
   registerStaffCommands(context);
-  registerAlertCommands(context);
+  registerBroadcastCommands(context);
   registerImportCommands(context);
   return program;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildAlert, publishAlert } from '../support/alerts';
+import { buildAlert, publishAlert } from '../support/broadcasts';
 import { issueCard, VALID_CARD } from '../support/discount-card';
 import {
   createAccount,
@@ -14,7 +14,6 @@ import {
 import { buildStaffMember, buildUpdate } from '../support/practices';
 import { ACCOUNT_CASES } from './account-cases';
 import { BULK_INVITE_CASES } from './bulk-invite-cases';
-import { REPORT_CASES } from './report-cases';
 import {
   buildChartRequest,
   buildDayCancellationRequest,
@@ -25,8 +24,9 @@ import {
   createSiblingCode,
   createUsedCode,
   defineAccountCase,
-  defineAlertCase,
   defineAccountCommandCase,
+  defineAlertCase,
+  defineClosedVisitRequest,
   defineInviteCase,
   defineOwnRecordItemCase,
   definePatientCase,
@@ -37,12 +37,12 @@ import {
   defineStaffItemCase,
   defineStaffListCase,
   defineStaffSocketCase,
-  defineClosedVisitRequest,
   defineVisitRequest,
 } from './case-builders';
 import { EARLIER_TIME_CASES } from './earlier-time-cases';
 import { IMPORT_CASES } from './import-cases';
 import { QUEUE_CASES } from './queue-cases';
+import { REPORT_CASES } from './report-cases';
 import { TWO_STEP_CASES } from './two-step-cases';
 import { MARKED_DEMOGRAPHICS, MARKER } from './victim';
 

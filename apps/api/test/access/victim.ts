@@ -1,7 +1,7 @@
 import { DAY_MS } from '@portal/domain';
 import pg from 'pg';
+import { publishAlert } from '../support/broadcasts';
 import { sendDocument } from '../support/documents';
-import { publishAlert } from '../support/alerts';
 import {
   bookVisit,
   createAccount,

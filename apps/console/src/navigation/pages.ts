@@ -3,13 +3,13 @@ import {
   Bell,
   Calendar,
   ChartLine,
-  Clock,
   ClipboardCheck,
+  Clock,
   FileUp,
   type LucideIcon,
+  MessageCircle,
   ScrollText,
   Settings,
-  MessageCircle,
   UserRound,
   Users,
 } from 'lucide-react';
@@ -72,7 +72,8 @@ export const PAGES: ConsolePage[] = [
     path: 'broadcasts',
     label: 'Broadcasts',
     icon: Bell,
-    loadComponent: async () => (await import('../features/alerts/broadcasts-page')).BroadcastsPage,
+    loadComponent: async () =>
+      (await import('../features/broadcasts/broadcasts-page')).BroadcastsPage,
   },
   {
     path: 'reports',

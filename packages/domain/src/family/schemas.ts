@@ -12,7 +12,6 @@ const FamilyMemberSchema = v.object({
     v.description("The item of `visits` that the patient's Home shows."),
   ),
 });
-export type FamilyMember = v.InferOutput<typeof FamilyMemberSchema>;
 
 export const FamilySchema = v.object({
   members: v.array(FamilyMemberSchema),

@@ -1,8 +1,8 @@
 import { and, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import type { Database } from '../../db/database';
-import { broadcasts } from '../../db/schema/alerts';
 import { sessions } from '../../db/schema/auth';
+import { broadcasts } from '../../db/schema/broadcasts';
 import { devices } from '../../db/schema/notifications';
 import { grants } from '../../db/schema/patients';
 import { getOnlyRow } from '../../db/statements';

@@ -2,7 +2,7 @@ import { Anchor, type ComboboxItem, Text } from '@mantine/core';
 import type { ActorKind, AuditEvent } from '@portal/domain';
 import { type Column, DataTable } from '../../ui/data-table';
 import { useDateFormatter } from '../../wording/use-date-formatter';
-import { PatientCell } from '../appointments/patient-cell';
+import { PatientCell } from '../patients/patient-cell';
 
 const ACTOR_KIND_LABELS: Record<ActorKind, string> = {
   patient: 'Patient or guardian',

@@ -14,8 +14,8 @@ import { useAction } from '../../session/use-action';
 import { type Column, DataTable } from '../../ui/data-table';
 import { ignoreRepeatClick } from '../../ui/ignore-repeat-click';
 import { useDateFormatter } from '../../wording/use-date-formatter';
-import { PatientCell } from '../appointments/patient-cell';
 import { APPOINTMENT_QUERY_KEY } from '../appointments/queries';
+import { PatientCell } from '../patients/patient-cell';
 
 const TITLE = 'Did these visits move?';
 const EMPTY_STATE = { title: 'Every move is answered', hint: 'An import may add more.' };

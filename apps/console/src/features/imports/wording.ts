@@ -1,5 +1,5 @@
 import type { ImportField, ImportKind } from '@portal/domain';
-import { DEMOGRAPHICS_LABELS } from '../patients/demographics-labels';
+import { DEMOGRAPHICS_LABELS } from '../preregistration/demographics-labels';
 
 const FIELD_LABELS: Record<ImportField, string> = {
   ...DEMOGRAPHICS_LABELS,

@@ -1,6 +1,6 @@
 import { Table, Text } from '@mantine/core';
 import type { FieldChange } from '@portal/domain';
-import { DEMOGRAPHICS_LABELS } from '../patients/demographics-labels';
+import { DEMOGRAPHICS_LABELS } from './demographics-labels';
 
 const BLANK_VALUE = (
   <Text span size="sm" c="dimmed" fs="italic">

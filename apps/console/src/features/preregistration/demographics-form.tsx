@@ -5,8 +5,8 @@ import { EditForm } from '../../forms/edit-form';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useStaff } from '../../session/staff-context';
 import { closeDialog } from '../../ui/dialogs';
-import { DEMOGRAPHICS_LABELS as LABELS } from '../patients/demographics-labels';
 import { PATIENT_QUERY_KEY } from '../patients/queries';
+import { DEMOGRAPHICS_LABELS as LABELS } from './demographics-labels';
 
 export function DemographicsForm({ demographics }: { demographics: Demographics }) {
   const { api, profile } = useStaff();

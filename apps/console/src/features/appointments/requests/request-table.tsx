@@ -2,12 +2,12 @@ import { Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
 import { getFullName, type StaffAppointment } from '@portal/domain';
 import { type Column, DataTable } from '../../../ui/data-table';
 import { type DateFormatter, useDateFormatter } from '../../../wording/use-date-formatter';
+import { PatientCell } from '../../patients/patient-cell';
 import {
   openCancelVisitDialog,
   openConfirmRequestDialog,
   openDeclineRequestDialog,
 } from '../actions/dialogs';
-import { PatientCell } from '../patient-cell';
 import { RequestedChanges } from '../requested-changes';
 import { describeWindow } from '../wording';
 

@@ -5,9 +5,9 @@ import { useNow } from '../../../session/use-now';
 import cellClasses from '../../../ui/cell.module.css';
 import { type DateFormatter, useDateFormatter } from '../../../wording/use-date-formatter';
 import { UnreachableMark } from '../../notifications/reachability';
+import { PatientCell } from '../../patients/patient-cell';
 import { PreregistrationBadge } from '../../preregistration/preregistration-badge';
 import { VisitActions } from '../actions/visit-actions';
-import { PatientCell } from '../patient-cell';
 import { StatusBadge } from '../status-badge';
 import classes from './visit-table.module.css';
 

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@portal/domain';
 import { describe, expect, onTestFinished } from 'vitest';
 import { authorizeNetworkOperator } from '../../src/access/operator-access';
-import { publishBroadcast } from '../../src/features/alerts/publish-broadcast';
-import { retractBroadcast } from '../../src/features/alerts/retract-broadcast';
-import { buildAlert, publishAlert } from '../support/alerts';
+import { publishBroadcast } from '../../src/features/broadcasts/publish-broadcast';
+import { retractBroadcast } from '../../src/features/broadcasts/retract-broadcast';
+import { buildAlert, publishAlert } from '../support/broadcasts';
 import { createAccount, createClinic, linkNewChart, revokeAccess } from '../support/factories';
 import { test } from '../support/fixtures';
 import { expectProblem, listAllItems, listIds } from '../support/responses';

@@ -12,7 +12,7 @@ import { publishBroadcast } from './publish-broadcast';
 import { retractBroadcast } from './retract-broadcast';
 import { countRecipients, listStaffBroadcasts } from './staff-queries';
 
-export const staffAlertRoutes = [
+export const staffBroadcastRoutes = [
   defineRoute({
     method: 'GET',
     path: '/staff/broadcasts',

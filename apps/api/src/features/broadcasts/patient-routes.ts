@@ -7,7 +7,7 @@ import { getBroadcast, listBroadcasts, markBroadcastRead } from './queries';
 
 const receivedBroadcast = { access: broadcastAccess, params: IdParamsSchema };
 
-export const patientAlertRoutes = [
+export const patientBroadcastRoutes = [
   defineRoute({
     method: 'GET',
     path: '/broadcasts',

@@ -1,11 +1,11 @@
 import { NewBroadcastSchema, SEVERITIES } from '@portal/domain';
 import { authorizeNetworkOperator } from '../access/operator-access';
-import { publishBroadcast } from '../features/alerts/publish-broadcast';
-import { retractBroadcast } from '../features/alerts/retract-broadcast';
+import { publishBroadcast } from '../features/broadcasts/publish-broadcast';
+import { retractBroadcast } from '../features/broadcasts/retract-broadcast';
 import { parseInput } from '../http/validation';
 import { type CommandContext, createChoiceOption } from './command-context';
 
-export function registerAlertCommands({ program, clock, runOperation }: CommandContext): void {
+export function registerBroadcastCommands({ program, clock, runOperation }: CommandContext): void {
   program
     .command('publish-alert')
     .description('publish an alert to the patients of every practice')

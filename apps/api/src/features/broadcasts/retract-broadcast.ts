@@ -3,7 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { recordChange } from '../../access/audit';
 import { createNotFoundError } from '../../access/policy';
 import type { Database } from '../../db/database';
-import { broadcasts } from '../../db/schema/alerts';
+import { broadcasts } from '../../db/schema/broadcasts';
 import { isPublishedBy, type PublisherScope, selectOwnBroadcasts } from './staff-queries';
 
 /** Idempotent, and allowed after a license has lapsed. */

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@portal/domain';
 import { expect } from 'vitest';
-import { buildAlert, publishAlert } from '../support/alerts';
+import { buildAlert, publishAlert } from '../support/broadcasts';
 import { createAccount, createChart, revokeAccess, setClinicLicense } from '../support/factories';
 import { test } from '../support/fixtures';
 import { expectFieldError, expectProblem, listIds, runConcurrently } from '../support/responses';

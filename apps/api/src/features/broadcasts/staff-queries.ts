@@ -3,7 +3,7 @@ import { and, countDistinct, eq, isNull, type SQL } from 'drizzle-orm';
 import { isGrantActive } from '../../access/active-grant';
 import type { NetworkScope, PracticeScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
-import { broadcastReads, broadcasts } from '../../db/schema/alerts';
+import { broadcastReads, broadcasts } from '../../db/schema/broadcasts';
 import { grants } from '../../db/schema/patients';
 import { getOnlyRow } from '../../db/statements';
 import { broadcastColumns, newestFirst } from './queries';

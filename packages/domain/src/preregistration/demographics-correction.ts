@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createPhoneSchema, createPostalCodeSchema, EmailSchema } from '../fields/contact';
-import { DemographicsInputSchema } from '../preregistration/schemas';
+import { DemographicsInputSchema } from './schemas';
 
 function allowBlank(schema: v.GenericSchema<string>) {
   return v.pipe(

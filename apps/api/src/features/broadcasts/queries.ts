@@ -5,7 +5,7 @@ import { createNotFoundError } from '../../access/policy';
 import type { FamilyScope, PatientScope } from '../../access/scopes';
 import type { Database } from '../../db/database';
 import { defineKeyset } from '../../db/keyset';
-import { broadcastReads, broadcasts } from '../../db/schema/alerts';
+import { broadcastReads, broadcasts } from '../../db/schema/broadcasts';
 import { grants } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
 import { bind, defineStatement, isAnyOf } from '../../db/statements';

@@ -5,7 +5,7 @@ import { assertSubscribed } from '../../access/license';
 import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 import { createId } from '../../db/ids';
-import { broadcasts } from '../../db/schema/alerts';
+import { broadcasts } from '../../db/schema/broadcasts';
 import { getOnlyRow } from '../../db/statements';
 import { ApiError, InvalidInputError } from '../../http/api-error';
 import { enqueueBroadcastNotices } from '../notifications/broadcast-notices';
