@@ -98,6 +98,14 @@ export function defineKeyset(direction: 'asc' | 'desc', ...keys: SortKey[]): Key
   };
 }
 
+/**
+ * For a query with its own narrow range on the first key. PostgreSQL would start the index scan at
+ * the cursor instead of that range, and read every earlier row for the first page.
+ */
+export function hideCursorFromIndex(keyset: Keyset): Keyset {
+  return { ...keyset, isAfterCursor: sql`(${keyset.isAfterCursor}) is true` };
+}
+
 interface PrivateOrder {
   table: SQLWrapper;
   sortText: SQLWrapper;

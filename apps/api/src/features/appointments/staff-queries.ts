@@ -12,7 +12,7 @@ import { and, eq, gte, inArray, isNotNull, lt, type SQL, sql } from 'drizzle-orm
 import type { ChartScope, PracticeScope } from '../../access/scopes';
 import { recordPageReads } from '../../access/staff-access';
 import type { Database } from '../../db/database';
-import { defineKeyset, type Keyset } from '../../db/keyset';
+import { defineKeyset, hideCursorFromIndex, type Keyset } from '../../db/keyset';
 import { appointments } from '../../db/schema/appointments';
 import { charts } from '../../db/schema/patients';
 import { practices } from '../../db/schema/practices';
@@ -96,7 +96,8 @@ export function listStaffAppointments(
     providerId ? eq(appointments.providerId, providerId) : undefined,
     patientId ? eq(appointments.chartId, patientId) : undefined,
   );
-  const keyset = query.order === 'desc' ? newestFirst : earliestFirst;
+  const order = query.order === 'desc' ? newestFirst : earliestFirst;
+  const keyset = date ? hideCursorFromIndex(order) : order;
   return readStaffAppointmentPage(db, scope, { keyset, filter }, query);
 }
 
