@@ -59,6 +59,12 @@ test('a later time is remembered although no value changed', async ({ clinic }) 
   expect(await importPatient(clinic, OLDER, 'Ruiz')).toEqual(OUTDATED_RESULT);
 });
 
+test('a time in the future blocks no later import', async ({ clinic }) => {
+  await importPatient(clinic, { lastUpdated: '9999-12-31T00:00:00Z' });
+
+  expect(await importPatient(clinic, NEWER, 'Ruiz')).toEqual(buildResult({ updated: 1 }));
+});
+
 test('a coverage applies although its patient is newer', async ({ clinic }) => {
   await importPatient(clinic, NEWER);
   const coverage = {

@@ -41,8 +41,9 @@ function getReasonElement({ mapping }: ImportFileOptions): FhirReasonElement | u
   throw new InvalidFileError(`In a FHIR file, map reason to ${FHIR_REASON_ELEMENTS.join(' or ')}.`);
 }
 
-function getRevision({ resource }: Entry): Revision | undefined {
-  if (!resource?.meta) return undefined;
+/** Ignores a `lastUpdated` after `now`, which would make every later version look outdated. */
+function getRevision({ resource }: Entry, now: Date): Revision | undefined {
+  if (!resource?.meta || new Date(resource.meta.lastUpdated) > now) return undefined;
   const { resourceType, id = '', meta } = resource;
   return { resource: `${resourceType}/${id}`, updatedAt: meta.lastUpdated };
 }
@@ -83,7 +84,8 @@ async function* readRows(
       options.onProgress?.(toProgress('reading', entries.length, fraction));
     }
     const { row, resourceType, contained } = entry;
-    yield readRow({ row, revision: getRevision(entry) }, fileContext, (rowContext) => {
+    const revision = getRevision(entry, options.now);
+    yield readRow({ row, revision }, fileContext, (rowContext) => {
       if (resourceType && !RESOURCE_TYPES[options.kind].includes(resourceType)) return undefined;
       const context: FhirContext = {
         resolveReference: (reference) => resolveReference(reference, index, contained),
