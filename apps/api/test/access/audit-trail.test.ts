@@ -115,7 +115,30 @@ test("a second guardian's read has its own row", async ({ api, clinic, account }
   ]);
 });
 
-test('a read that cannot be recorded returns no data', async ({ api, clinic, account }) => {
+test("a staff member's read of a second chart has its own row", async ({
+  api,
+  clinic,
+  account,
+}) => {
+  const second = await createAccount(clinic);
+  const reader = await createKeyClient(clinic, 'manager');
+  await reader.get(`/staff/threads/${account.threadId}/messages`);
+
+  await reader.get(`/staff/threads/${second.threadId}/messages`);
+
+  expect(await listReads(api, second.patientId, reader.id)).toHaveLength(1);
+});
+
+test("a patient's read that cannot be recorded returns no data", async ({ api, clinic }) => {
+  api.clock.advanceBy(5 * MINUTE_MS);
+  const account = await createAccount(clinic);
+  await failInserts(api, 'audit_events');
+  api.clock.advanceBy(10 * MINUTE_MS);
+
+  expectProblem(await account.send('GET', `/threads/${account.threadId}`), 500, 'internal_error');
+});
+
+test('a staff read that cannot be recorded returns no data', async ({ api, clinic, account }) => {
   await failInserts(api, 'audit_events');
   api.clock.advanceBy(15 * MINUTE_MS);
 
