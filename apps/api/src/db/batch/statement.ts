@@ -11,6 +11,7 @@ const MAX_BATCH_SIZE = 100;
 /** The PostgreSQL type of each parameter that the SQL names with `bind`. */
 export type ParameterTypes = Record<string, string>;
 
+/** Sent as JSON: a missing parameter is NULL, and an undeclared one is ignored. */
 export type ParameterValues = Record<string, unknown>;
 
 /** The SQL reads the table `input`, which has a row per call, numbered in `ordinality`. */
@@ -19,8 +20,6 @@ interface BatchedStatement<Result> {
   parameterTypes: ParameterTypes;
   /** Data-modifying CTEs by name. */
   writes?: Record<string, SQL>;
-  /** The parameter that identifies the updated row. A statement can update a row only once. */
-  serializeBy?: string;
   /** The expression that each call receives, evaluated for its row of `input`. */
   result: SQL<Result>;
 }

@@ -72,7 +72,7 @@ const appendStaffReply = defineAppend('append_staff_reply', {
 /** An automatic message answers no question, so the thread keeps its position in the inbox. */
 const appendAutomaticMessage = defineAppend('append_automatic_message', {});
 
-function selectAppendStatement({ sender, kind }: Pick<Message, 'sender' | 'kind'>) {
+function getAppendStatement({ sender, kind }: Pick<Message, 'sender' | 'kind'>) {
   if (sender === 'patient') return appendPatientMessage;
   return kind === 'text' ? appendStaffReply : appendAutomaticMessage;
 }
@@ -97,7 +97,7 @@ export async function appendMessage(
     possibleEmergency: sender === 'patient' && isPossibleEmergency(body),
   };
   try {
-    const appended = await selectAppendStatement(message)(db, {
+    const appended = await getAppendStatement(message)(db, {
       ...message,
       ...getChangeAuditValues(scope, 'message.send', id),
     });

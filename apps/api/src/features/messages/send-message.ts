@@ -37,12 +37,7 @@ function storeMessage(db: Database, scope: ChartScope, threadId: string, newMess
     if (message) {
       await assertNoUnseenMessage(transaction, scope, threadId, newMessage.lastSeenSequence);
       await enqueueChartNotices(transaction, [
-        {
-          kind: 'message',
-          chartId: scope.chartId,
-          id: threadId,
-          messageId: message.id,
-        },
+        { kind: 'message', chartId: scope.chartId, id: threadId, messageId: message.id },
       ]);
     }
     return message;

@@ -106,7 +106,7 @@ export function changeAppointment(
   return 'updated';
 }
 
-/** Returns the values that have changed in the source since the last import of `visit`. */
+/** Returns the values that have changed in the source since the last import of the appointment. */
 export function pickSourceChanges(
   { imported, current }: TrackedAppointment,
   values: Partial<AppointmentValues>,
