@@ -29,7 +29,7 @@ const PATHS: Record<ScreenName, string> = {
   Messages: 'messages',
   Thread: 'messages/:threadId',
   Alerts: 'alerts',
-  Alert: 'alerts/:alertId',
+  Alert: 'alerts/:broadcastId',
   DiscountCard: 'discount-card',
   RecordViews: 'record-views',
   RecordAccess: 'record-access',

@@ -5,8 +5,6 @@ import { DeleteAccountScreen } from '../features/account/delete-account-screen';
 import { DevicesScreen } from '../features/account/devices-screen';
 import { EmailScreen } from '../features/account/email-screen';
 import { ForgotPasswordScreen } from '../features/account/forgot-password-screen';
-import { AlertScreen } from '../features/alerts/alert-screen';
-import { AlertsScreen } from '../features/alerts/alerts-screen';
 import { AppointmentScreen } from '../features/appointments/appointment-screen';
 import { AppointmentsScreen } from '../features/appointments/appointments-screen';
 import { CheckInScreen } from '../features/appointments/check-in-screen';
@@ -15,6 +13,8 @@ import { RescheduleScreen } from '../features/appointments/request/reschedule-sc
 import { RecordViewsScreen } from '../features/audit/record-views-screen';
 import { CreateAccountScreen } from '../features/auth/create-account-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
+import { BroadcastScreen } from '../features/broadcasts/broadcast-screen';
+import { BroadcastsScreen } from '../features/broadcasts/broadcasts-screen';
 import { DataExportScreen } from '../features/data-export/data-export-screen';
 import { DiscountCardScreen } from '../features/discount-card/discount-card-screen';
 import { DocumentScreen } from '../features/documents/document-screen';
@@ -72,8 +72,8 @@ function renderPatientScreens(account: Account) {
       <Stack.Screen name="Providers" component={ProvidersScreen} />
       <Stack.Screen name="Provider" component={ProviderScreen} />
       <Stack.Screen name="Preregistration" component={PreregistrationScreen} />
-      <Stack.Screen name="Alerts" component={AlertsScreen} />
-      <Stack.Screen name="Alert" component={AlertScreen} />
+      <Stack.Screen name="Alerts" component={BroadcastsScreen} />
+      <Stack.Screen name="Alert" component={BroadcastScreen} />
       <Stack.Screen name="DiscountCard" component={DiscountCardScreen} />
       <Stack.Screen name="RecordViews" component={RecordViewsScreen} />
       <Stack.Screen name="RecordAccess" component={RecordAccessScreen} />

@@ -29,7 +29,7 @@ interface ParamsByScreen {
   Messages: undefined;
   Thread: { threadId: string };
   Alerts: undefined;
-  Alert: { alertId: string };
+  Alert: { broadcastId: string };
   DiscountCard: undefined;
   RecordViews: undefined;
   RecordAccess: undefined;

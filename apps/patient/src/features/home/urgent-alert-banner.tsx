@@ -14,7 +14,7 @@ export function UrgentAlertBanner({ alert }: { alert: NonNullable<Home['urgentAl
   const styles = useStyles();
   return (
     <PressableCard
-      onPress={() => navigation.navigate('Alert', { alertId: alert.id })}
+      onPress={() => navigation.navigate('Alert', { broadcastId: alert.id })}
       style={styles.banner}
     >
       <Icon source={TriangleAlert} color="urgent" />

@@ -17,7 +17,7 @@ export function getItemRoute({ type, id }: PushData): ScreenRoute {
     case 'document':
       return { name: 'Document', params: { documentId: id } };
     case 'broadcast':
-      return { name: 'Alert', params: { alertId: id } };
+      return { name: 'Alert', params: { broadcastId: id } };
     case 'grant':
       return { name: 'RecordAccess', params: undefined };
   }

@@ -3,8 +3,8 @@ import { HOUR_MS, type Patient } from '@portal/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useQueries } from '@tanstack/react-query';
 import { useAccount } from '../../session/account-context';
-import { createAlertsQuery } from '../alerts/queries';
 import { createAppointmentsQuery } from '../appointments/queries';
+import { createBroadcastsQuery } from '../broadcasts/queries';
 import { createDiscountCardQuery } from '../discount-card/queries';
 import { createDocumentsQuery } from '../documents/queries';
 import { createHomeQuery } from '../home/queries';
@@ -31,7 +31,7 @@ function createPrefetchQuery(api: ApiClient, { id, practiceIds }: Patient) {
           ...createAppointmentsQuery(api, id, 'upcoming'),
           ...PREFETCH_OPTIONS,
         }),
-        client.infiniteQuery({ ...createAlertsQuery(api, id), ...PREFETCH_OPTIONS }),
+        client.infiniteQuery({ ...createBroadcastsQuery(api, id), ...PREFETCH_OPTIONS }),
         client.infiniteQuery({ ...createDocumentsQuery(api, id), ...PREFETCH_OPTIONS }),
         client.infiniteQuery({
           ...createProviderSearchQuery(api, UNFILTERED_SEARCH),

@@ -9,35 +9,36 @@ import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/reac
 import { useAccount } from '../../session/account-context';
 import { useScreenRefresh } from '../../session/use-screen-refresh';
 
-export const ALERT_LISTS_KEY = ['alerts'];
-const ALERT_DETAILS_KEY = ['alert'];
+// The screens call a broadcast an alert, and so do the cache entries saved on devices.
+export const BROADCAST_LISTS_KEY = ['alerts'];
+const BROADCAST_DETAILS_KEY = ['alert'];
 
-export function createAlertsQuery(api: ApiClient, patientId: string) {
+export function createBroadcastsQuery(api: ApiClient, patientId: string) {
   return infiniteQueryOptions({
-    queryKey: [...ALERT_LISTS_KEY, patientId],
+    queryKey: [...BROADCAST_LISTS_KEY, patientId],
     async queryFn({ pageParam: cursor, client }) {
       const page = await readResponse(
         createPageSchema(BroadcastSchema),
         api.GET('/broadcasts', { params: { query: { patientId, cursor } } }),
       );
-      // The list holds the full text, and a saved detail would outlive its alert's retraction.
-      client.removeQueries({ queryKey: ALERT_DETAILS_KEY, type: 'inactive' });
+      // The list holds the full text, and a saved detail would outlive its broadcast's retraction.
+      client.removeQueries({ queryKey: BROADCAST_DETAILS_KEY, type: 'inactive' });
       return page;
     },
     ...CURSOR_PAGING,
   });
 }
 
-export function useAlerts(patientId: string) {
+export function useBroadcasts(patientId: string) {
   const { api } = useAccount();
-  return useInfiniteQuery({ ...createAlertsQuery(api, patientId), ...useScreenRefresh() });
+  return useInfiniteQuery({ ...createBroadcastsQuery(api, patientId), ...useScreenRefresh() });
 }
 
 /** `data` is the copy in the patient's list until the server answers, and null after a 404. */
-export function useAlert(id: string, patientId: string) {
+export function useBroadcast(id: string, patientId: string) {
   const { api, queryClient } = useAccount();
   const { data, error, isPaused, refetch } = useQuery({
-    queryKey: [...ALERT_DETAILS_KEY, id],
+    queryKey: [...BROADCAST_DETAILS_KEY, id],
     queryFn: () =>
       readOptionalResponse(
         BroadcastSchema,
@@ -45,9 +46,9 @@ export function useAlert(id: string, patientId: string) {
       ),
     ...useScreenRefresh(),
   });
-  const listedAlert = queryClient
-    .getQueryData(createAlertsQuery(api, patientId).queryKey)
+  const listedBroadcast = queryClient
+    .getQueryData(createBroadcastsQuery(api, patientId).queryKey)
     ?.pages.flatMap((page) => page.items)
-    .find((alert) => alert.id === id);
-  return { data: data === undefined ? listedAlert : data, error, isPaused, refetch };
+    .find((broadcast) => broadcast.id === id);
+  return { data: data === undefined ? listedBroadcast : data, error, isPaused, refetch };
 }

@@ -4,19 +4,19 @@ import { PatientScreen } from '../../layout/patient-screen';
 import { useTranslation } from '../../locales/language-context';
 import { EmptyState } from '../../ui/content-states';
 import { useSelectedPatient } from '../patients/selected-patient-context';
-import { AlertRow } from './alert-row';
-import { useAlerts } from './queries';
+import { BroadcastRow } from './broadcast-row';
+import { useBroadcasts } from './queries';
 
-export function AlertsScreen() {
+export function BroadcastsScreen() {
   const { t } = useTranslation();
   const patient = useSelectedPatient();
-  const query = useAlerts(patient.id);
+  const query = useBroadcasts(patient.id);
   const emptyMessage = t('alerts.empty', { name: patient.firstName });
   return (
     <PatientScreen title={t('alerts.title')}>
       <PagedList
         query={query}
-        renderItem={(alert) => <AlertRow alert={alert} />}
+        renderItem={(broadcast) => <BroadcastRow broadcast={broadcast} />}
         emptyState={
           <EmptyState icon={Bell} title={t('alerts.emptyTitle')} message={emptyMessage} />
         }

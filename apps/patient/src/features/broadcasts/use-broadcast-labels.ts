@@ -3,8 +3,8 @@ import { useTranslation } from '../../locales/language-context';
 import { useDateFormatter } from '../../locales/use-date-formatter';
 import { useSelectedPatient } from '../patients/selected-patient-context';
 
-/** A network-wide alert has no practice, so its times use the zone of the patient's first one. */
-export function useAlertLabels({ practice, publishedAt, expiresAt }: Broadcast) {
+/** A network-wide broadcast has no practice, so its times use the zone of the patient's first one. */
+export function useBroadcastLabels({ practice, publishedAt, expiresAt }: Broadcast) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
   const [firstPractice] = useSelectedPatient().practices;

@@ -7,13 +7,13 @@ import { PressableCard } from '../../ui/card';
 import { SplitRow } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { SeverityBadge } from './severity-badge';
-import { useAlertLabels } from './use-alert-labels';
+import { useBroadcastLabels } from './use-broadcast-labels';
 
-export const AlertRow = memo(function AlertRow({ alert }: { alert: Broadcast }) {
+export const BroadcastRow = memo(function BroadcastRow({ broadcast }: { broadcast: Broadcast }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { publisher, publishedTime } = useAlertLabels(alert);
-  const { id, title, body, severity, readAt } = alert;
+  const { publisher, publishedTime } = useBroadcastLabels(broadcast);
+  const { id, title, body, severity, readAt } = broadcast;
   const isUnread = readAt === null;
   const spokenParts = [
     isUnread && t('alerts.unread'),
@@ -26,7 +26,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Broadcast }) 
   return (
     <PressableCard
       spokenLabel={spokenParts.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Alert', { alertId: id })}
+      onPress={() => navigation.navigate('Alert', { broadcastId: id })}
     >
       <SplitRow>
         <SeverityBadge severity={severity} />

@@ -13,33 +13,33 @@ import { Column, Row } from '../../ui/stack';
 import { Heading, Text } from '../../ui/text';
 import { useSelectItemPatient } from '../patients/patient-switching';
 import { useSelectedPatient } from '../patients/selected-patient-context';
-import { useAlert } from './queries';
+import { useBroadcast } from './queries';
 import { SeverityBadge } from './severity-badge';
-import { useAlertLabels } from './use-alert-labels';
-import { useAlertReadMark } from './use-alert-read-mark';
+import { useBroadcastLabels } from './use-broadcast-labels';
+import { useBroadcastReadMark } from './use-broadcast-read-mark';
 
-/** An alert can have several patients, so the selection changes only if it is none of them. */
+/** An broadcast can have several patients, so the selection changes only if it is none of them. */
 function useSelectRecipient({ patientIds }: Broadcast): void {
   const selectedId = useSelectedPatient().id;
   const [patientId] = patientIds;
   useSelectItemPatient(patientId && !patientIds.includes(selectedId) ? { patientId } : undefined);
 }
 
-function AlertDetails({ alert }: { alert: Broadcast }) {
+function AlertDetails({ broadcast }: { broadcast: Broadcast }) {
   const { t } = useTranslation();
-  const { publisher, publishedTime, expiryTime } = useAlertLabels(alert);
-  useSelectRecipient(alert);
-  useAlertReadMark(alert);
+  const { publisher, publishedTime, expiryTime } = useBroadcastLabels(broadcast);
+  useSelectRecipient(broadcast);
+  useBroadcastReadMark(broadcast);
   return (
     <>
       <Card>
         <Row>
-          <SeverityBadge severity={alert.severity} />
+          <SeverityBadge severity={broadcast.severity} />
         </Row>
-        <Heading variant="display">{alert.title}</Heading>
+        <Heading variant="display">{broadcast.title}</Heading>
         <Column gap="lg">
           <Text variant="small" color="muted">{`${publisher} · ${publishedTime}`}</Text>
-          <Text selectable>{alert.body}</Text>
+          <Text selectable>{broadcast.body}</Text>
           {expiryTime !== null && (
             <Text variant="small" color="muted">
               {t('alerts.expires', { time: expiryTime })}
@@ -47,14 +47,14 @@ function AlertDetails({ alert }: { alert: Broadcast }) {
           )}
         </Column>
       </Card>
-      {alert.practice && <CallOfficeButton practice={alert.practice} />}
+      {broadcast.practice && <CallOfficeButton practice={broadcast.practice} />}
     </>
   );
 }
 
-export function AlertScreen({ route, navigation }: ScreenProps<'Alert'>) {
+export function BroadcastScreen({ route, navigation }: ScreenProps<'Alert'>) {
   const { t } = useTranslation();
-  const query = useAlert(route.params.alertId, useSelectedPatient().id);
+  const query = useBroadcast(route.params.broadcastId, useSelectedPatient().id);
   const endedState = (
     <EmptyState icon={BellOff} title={t('alerts.endedTitle')} message={t('alerts.ended')}>
       <Button label={t('alerts.seeAll')} onPress={() => navigation.popTo('Alerts')} />
@@ -63,7 +63,7 @@ export function AlertScreen({ route, navigation }: ScreenProps<'Alert'>) {
   return (
     <PatientScreen title={t('alerts.detailTitle')} footer={<EmergencyLine />}>
       <QueryContent query={query}>
-        {(alert) => (alert ? <AlertDetails alert={alert} /> : endedState)}
+        {(broadcast) => (broadcast ? <AlertDetails broadcast={broadcast} /> : endedState)}
       </QueryContent>
     </PatientScreen>
   );
