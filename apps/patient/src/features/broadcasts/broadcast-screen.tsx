@@ -18,14 +18,14 @@ import { SeverityBadge } from './severity-badge';
 import { useBroadcastLabels } from './use-broadcast-labels';
 import { useBroadcastReadMark } from './use-broadcast-read-mark';
 
-/** An broadcast can have several patients, so the selection changes only if it is none of them. */
+/** A broadcast can have several patients, so the selection changes only if it is none of them. */
 function useSelectRecipient({ patientIds }: Broadcast): void {
   const selectedId = useSelectedPatient().id;
   const [patientId] = patientIds;
   useSelectItemPatient(patientId && !patientIds.includes(selectedId) ? { patientId } : undefined);
 }
 
-function AlertDetails({ broadcast }: { broadcast: Broadcast }) {
+function BroadcastDetails({ broadcast }: { broadcast: Broadcast }) {
   const { t } = useTranslation();
   const { publisher, publishedTime, expiryTime } = useBroadcastLabels(broadcast);
   useSelectRecipient(broadcast);
@@ -63,7 +63,7 @@ export function BroadcastScreen({ route, navigation }: ScreenProps<'Alert'>) {
   return (
     <PatientScreen title={t('alerts.detailTitle')} footer={<EmergencyLine />}>
       <QueryContent query={query}>
-        {(broadcast) => (broadcast ? <AlertDetails broadcast={broadcast} /> : endedState)}
+        {(broadcast) => (broadcast ? <BroadcastDetails broadcast={broadcast} /> : endedState)}
       </QueryContent>
     </PatientScreen>
   );
