@@ -6,13 +6,13 @@ import type { Database } from '../database';
 import { isStatementRefused } from '../errors';
 import { bind, defineStatement } from '../statements';
 
-const MAX_BATCH_SIZE = 100;
+const DEFAULT_MAX_BATCH_SIZE = 100;
 
 /** The PostgreSQL type of each parameter that the SQL names with `bind`. */
-export type ParameterTypes = Record<string, string>;
+export type ParameterTypes<Name extends string = string> = Record<Name, string>;
 
-/** Sent as JSON: a missing parameter is NULL, and an undeclared one is ignored. */
-export type ParameterValues = Record<string, unknown>;
+/** Sent as JSON, so undefined is NULL. An undeclared parameter is ignored. */
+export type ParameterValues<Name extends string = string> = Record<Name, unknown>;
 
 /** The SQL reads the table `input`, which has a row per call, numbered in `ordinality`. */
 interface BatchedStatement<Result> {
@@ -84,12 +84,15 @@ async function executeIsolatingErrors<Result>(
  * round trip, the start of a plan and a commit. Nothing is cached, and a statement starts after all
  * of its calls, so no result is stale.
  */
-export function defineBatch<Result>(createExecutor: (db: Database) => BatchExecutor<Result>) {
+export function defineBatch<Result>(
+  createExecutor: (db: Database) => BatchExecutor<Result>,
+  maxBatchSize = DEFAULT_MAX_BATCH_SIZE,
+) {
   const getLoader = defineStatement((db) => {
     const executeBatch = createExecutor(db);
     return new DataLoader<ParameterValues, Result>(
       (calls) => executeIsolatingErrors(executeBatch, calls),
-      { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
+      { cache: false, maxBatchSize, batchScheduleFn: setImmediate },
     );
   });
   return (db: Database, values: ParameterValues): Promise<Result> => getLoader(db).load(values);

@@ -15,9 +15,9 @@ export type ColumnChanges<Table extends PgTable> = Partial<
   Record<keyof Table['$inferSelect'], SQL | boolean | null>
 >;
 
-interface RowUpdate<Table extends TableWithId, Fields> {
+interface RowUpdate<Table extends TableWithId, Fields, Name extends string = string> {
   name: string;
-  parameterTypes: ParameterTypes;
+  parameterTypes: ParameterTypes<Name>;
   table: Table;
   rowId: SQL;
   condition: SQL;
@@ -49,9 +49,11 @@ function prepareUpdate<Table extends TableWithId, Fields extends SelectedFields>
  * is false. The shared statement waits for no row lock, so it cannot deadlock or delay the other
  * calls. A call that it has not applied runs again by itself, and waits.
  */
-export function defineBatchedUpdate<Table extends TableWithId, Fields extends SelectedFields>(
-  update: RowUpdate<Table, Fields>,
-) {
+export function defineBatchedUpdate<
+  Table extends TableWithId,
+  Fields extends SelectedFields,
+  Name extends string,
+>(update: RowUpdate<Table, Fields, Name>) {
   const { name, table, rowId } = update;
   // A statement can update a row only once. LIMIT makes the planner expect few calls.
   const unblockedCalls = sql`
@@ -64,7 +66,7 @@ export function defineBatchedUpdate<Table extends TableWithId, Fields extends Se
     prepareUpdate(db, { ...update, name: `${name}_single` }, sql`select * from input limit 1`),
   );
 
-  return async (db: Database, values: ParameterValues) => {
+  return async (db: Database, values: ParameterValues<Name>) => {
     const sharedResult = await updateShared(db, values);
     return sharedResult ?? getOnlyRow(await getSingleUpdate(db)([values]));
   };
