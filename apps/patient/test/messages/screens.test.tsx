@@ -292,6 +292,11 @@ describe('live sync', () => {
     expect(await screen.findByText('Reply 1')).toBeOnTheScreen();
   });
 
+  test('a history without a cursor to its older messages starts with a day heading', async () => {
+    await openThread([buildMessage(2)]);
+    expect(screen.getByText('Today')).toBeOnTheScreen();
+  });
+
   test('the read mark skips the rows of messages that are not loaded', async () => {
     const { server } = await openTwoPageThread();
     await setLastVisibleRow(2);

@@ -65,6 +65,7 @@ export function MessageList({ thread, timeline, olderCursor }: MessageListProps)
       <TimelineList
         timeline={timeline}
         practice={thread.practice}
+        hasOlderCursor={olderCursor !== null}
         onFirstVisibleIndexChange={setFirstVisibleIndex}
         onLastSeenIndexChange={setLastSeenIndex}
       />

@@ -15,7 +15,7 @@ export function getRowId({ id }: TimelineItem): string {
 
 interface MessageRowProps {
   item: TimelineItem;
-  /** Undefined for the thread's first message. A row on another day than this one has a heading. */
+  /** The row has a day heading unless this instant is on the day of `item`. */
   previousInstant: string | undefined;
   practice: Practice;
   formatter: DateFormatter;

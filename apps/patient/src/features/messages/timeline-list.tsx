@@ -25,6 +25,7 @@ function getRowKey(row: Row, index: number): string {
 interface TimelineListProps {
   timeline: TimelineItem[];
   practice: Practice;
+  hasOlderCursor: boolean;
   onFirstVisibleIndexChange: (index: number) => void;
   /** Reports only rows that stayed on screen long enough to be seen. */
   onLastSeenIndexChange: (index: number) => void;
@@ -35,7 +36,8 @@ interface TimelineListProps {
  * Prepending would make FlashList render and measure all of its rows twice.
  */
 export const TimelineList = memo(function TimelineList(props: TimelineListProps) {
-  const { timeline, practice, onFirstVisibleIndexChange, onLastSeenIndexChange } = props;
+  const { timeline, practice, hasOlderCursor, onFirstVisibleIndexChange, onLastSeenIndexChange } =
+    props;
   const formatter = useDateFormatter();
   const listRef = useRef<FlashListRef<Row>>(null);
   const rows = useMemo(
@@ -52,12 +54,12 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
 
   function renderRow({ item, index }: ListRenderItemInfo<Row>) {
     if (!item) return <PlaceholderRow />;
-    // The day of the oldest loaded message may have begun on an earlier page.
-    const previousInstant = index > 0 ? getItemInstant(rows[index - 1] ?? item) : undefined;
+    // The day of the oldest loaded message may begin on the page that loads next.
+    const previous = rows[index - 1] ?? (hasOlderCursor ? item : undefined);
     return (
       <MessageRow
         item={item}
-        previousInstant={previousInstant}
+        previousInstant={previous && getItemInstant(previous)}
         practice={practice}
         formatter={formatter}
       />
