@@ -2,7 +2,6 @@ import { mkdir, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { buildConsole } from './build-console';
 import { bundleServer } from './bundle-server';
-import { compressAssets } from './compress-assets';
 import { buildWebApp } from './export-app';
 
 const OUTPUT_DIRECTORY = resolve('apps/api/dist');

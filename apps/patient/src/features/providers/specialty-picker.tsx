@@ -93,7 +93,6 @@ export function SpecialtyPicker({ selected, onSelect, onDismiss }: SpecialtyPick
         <keyboard.AvoidingView
           role="radiogroup"
           aria-label={t('providers.specialty')}
-
           automaticOffset
           style={styles.list}
         >
