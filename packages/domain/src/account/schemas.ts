@@ -42,3 +42,4 @@ export const RemoteSignOutSchema = v.object({
 export type RemoteSignOut = v.InferOutput<typeof RemoteSignOutSchema>;
 
 export const ReauthenticationSchema = v.object({ currentPassword: PasswordSchema });
+export type Reauthentication = v.InferOutput<typeof ReauthenticationSchema>;

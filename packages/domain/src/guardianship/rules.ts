@@ -21,7 +21,7 @@ function getBirthdayInstant(terms: AgeTerms, age: number): string {
   return getStartOfDay(getBirthday(terms.dateOfBirth, age), terms.timeZone);
 }
 
-export function isAdult(terms: AgeTerms, now: Date): boolean {
+function isAdult(terms: AgeTerms, now: Date): boolean {
   return now >= new Date(getBirthdayInstant(terms, ADULT_AGE));
 }
 

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { PasswordChangeSchema } from '../auth/schemas';
 import { createRequiredTextSchema } from '../fields/text';
 import { TwoStepCodeSchema } from './code';
 
@@ -9,9 +8,6 @@ export const TwoStepStatusSchema = v.object({
   recoveryCodeCount: v.number(),
 });
 export type TwoStepStatus = v.InferOutput<typeof TwoStepStatusSchema>;
-
-export const TwoStepPasswordSchema = v.pick(PasswordChangeSchema, ['currentPassword']);
-export type TwoStepPassword = v.InferOutput<typeof TwoStepPasswordSchema>;
 
 export const TwoStepSetupSchema = v.object({
   secret: v.pipe(v.string(), v.description('In base32, for typing into an authenticator.')),

@@ -1,5 +1,5 @@
 import { Text } from '@mantine/core';
-import { type TwoStepPassword, TwoStepPasswordSchema } from '@portal/domain';
+import { type Reauthentication, ReauthenticationSchema } from '@portal/domain';
 import type { ComponentProps } from 'react';
 import { Form } from '../../forms/form';
 import { useSchemaForm } from '../../forms/use-schema-form';
@@ -7,7 +7,7 @@ import { PROFILE_QUERY_KEY } from '../../session/profile-query';
 import { CurrentPasswordInput } from '../../ui/current-password-input';
 
 interface PasswordConfirmationFormProps<Result> extends Omit<ComponentProps<typeof Form>, 'form'> {
-  submit: (body: TwoStepPassword) => Promise<Result>;
+  submit: (body: Reauthentication) => Promise<Result>;
   onSuccess?: (result: Result) => void;
 }
 
@@ -18,7 +18,7 @@ export function PasswordConfirmationForm<Result>({
   ...formProps
 }: PasswordConfirmationFormProps<Result>) {
   const form = useSchemaForm({
-    schema: TwoStepPasswordSchema,
+    schema: ReauthenticationSchema,
     initialValues: { currentPassword: '' },
     submit,
     invalidates: [PROFILE_QUERY_KEY],
