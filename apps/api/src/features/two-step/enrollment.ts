@@ -1,7 +1,7 @@
 import type {
+  Reauthentication,
   RecoveryCodes,
   TwoStepConfirmation,
-  TwoStepPassword,
   TwoStepSetup,
 } from '@portal/domain';
 import { eq } from 'drizzle-orm';
@@ -46,7 +46,7 @@ async function endOtherSessions(transaction: Database, scope: SessionScope) {
 export async function startSetup(
   services: EnrollmentServices,
   scope: SessionScope,
-  { currentPassword }: TwoStepPassword,
+  { currentPassword }: Reauthentication,
 ): Promise<TwoStepSetup> {
   await assertCurrentPassword(services, scope, currentPassword);
   if ((await getTwoStepStatus(services.db, scope)).enabled) throw createAlreadyEnabledError();
@@ -86,7 +86,7 @@ export async function enableTwoStep(
 export async function disableTwoStep(
   services: EnrollmentServices,
   scope: SessionScope,
-  { currentPassword }: TwoStepPassword,
+  { currentPassword }: Reauthentication,
 ): Promise<void> {
   const accountId = scope.actor.id;
   await assertCurrentPassword(services, scope, currentPassword);
@@ -110,7 +110,7 @@ export async function deleteCredential(transaction: Database, accountId: string)
 export async function replaceRecoveryCodes(
   services: EnrollmentServices,
   scope: SessionScope,
-  { currentPassword }: TwoStepPassword,
+  { currentPassword }: Reauthentication,
 ): Promise<RecoveryCodes> {
   const accountId = scope.actor.id;
   await assertCurrentPassword(services, scope, currentPassword);

@@ -1,8 +1,8 @@
 import { assertSuccess, readResponse } from '@portal/api-client';
 import {
+  type Reauthentication,
   RecoveryCodesSchema,
   type TwoStepConfirmation,
-  type TwoStepPassword,
   TwoStepSetupSchema,
   TwoStepStatusSchema,
 } from '@portal/domain';
@@ -26,15 +26,15 @@ export function useTwoStepRequests() {
   const { api, queryClient } = useAccount();
   const refetchStatus = () => queryClient.invalidateQueries({ queryKey: STATUS_QUERY_KEY });
   return {
-    startSetup: (body: TwoStepPassword) =>
+    startSetup: (body: Reauthentication) =>
       readResponse(TwoStepSetupSchema, api.POST('/two-step/setup', { body })),
     enableTwoStep: (body: TwoStepConfirmation) =>
       readResponse(RecoveryCodesSchema, api.POST('/two-step/enable', { body })).finally(
         refetchStatus,
       ),
-    disableTwoStep: (body: TwoStepPassword) =>
+    disableTwoStep: (body: Reauthentication) =>
       assertSuccess(api.POST('/two-step/disable', { body })).finally(refetchStatus),
-    replaceRecoveryCodes: (body: TwoStepPassword) =>
+    replaceRecoveryCodes: (body: Reauthentication) =>
       readResponse(RecoveryCodesSchema, api.POST('/two-step/recovery-codes', { body })).finally(
         refetchStatus,
       ),
