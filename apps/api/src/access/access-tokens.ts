@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@portal/domain';
 import { createSigner, createVerifier, TokenError } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import type { AccountKind } from '../db/schema/auth';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
+const MAX_CACHED_TOKENS = 10_000;
 
 export interface TokenSubject {
   kind: AccountKind;
@@ -32,6 +34,11 @@ export function createAccessTokens(key: Buffer): AccessTokens {
     algorithms: ['HS256'],
     ignoreExpiration: true,
   });
+  // Caches only the signature check. Expiry and the session are checked on every request.
+  const claimsByToken = new LRUCache<string, Claims>({
+    max: MAX_CACHED_TOKENS,
+    memoMethod: (token) => verifySignature(token),
+  });
 
   return {
     sign({ kind, accountId, sessionId }, now) {
@@ -41,7 +48,7 @@ export function createAccessTokens(key: Buffer): AccessTokens {
     },
     verify(token, now) {
       try {
-        const { aud, sub, sid, exp } = verifySignature(token);
+        const { aud, sub, sid, exp } = claimsByToken.memo(token);
         const isCurrent = now.getTime() < exp * SECOND_MS;
         return isCurrent ? { kind: aud, accountId: sub, sessionId: sid } : undefined;
       } catch (error) {
