@@ -20,6 +20,12 @@ async function createDirectoryReader(api) {
      from json_to_recordset($2) as provider (name text, specialty text)`,
     [clinic.practiceId, JSON.stringify(PROVIDERS)],
   );
+  await api.queryRows(
+    `insert into providers (id, practice_id, name, specialty, subscribed, active)
+     select 'pr_' || index, $1, 'Zamora ' || index, 'Urology', false, index in (100, 400)
+     from generate_series(100, 400) as index`,
+    [clinic.practiceId],
+  );
   await api.queryRows('analyze providers');
   return createAccount(clinic);
 }
@@ -35,11 +41,17 @@ test.for([
   ['a common name', 'Smith', ''],
   ['a rare name', 'Lindqvist', ''],
   ['a rare name in a specialty', 'Lindqvist', 'Cardiology'],
-  ['the last name in the directory', 'N3999', ''],
+  ['a unique name', 'N3999', ''],
 ])('the pages for %s hold every match once, in order', async ([, q, specialty], { reader }) => {
   const providers = await listAllItems(reader, `/providers?q=${q}&specialty=${specialty}&limit=99`);
 
   expect(providers).toMatchObject(
     PROVIDERS.filter((entry) => entry.name.includes(q) && entry.specialty.includes(specialty)),
   );
+});
+
+test('a provider is found after hundreds of inactive namesakes', async ({ reader }) => {
+  const { items } = await reader.get('/providers?q=Zamora');
+
+  expect(items).toMatchObject([{ name: 'Zamora 100' }, { name: 'Zamora 400' }]);
 });

@@ -1,5 +1,5 @@
 import type { Page, ProviderSearch, StaffProvider } from '@portal/domain';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { defineBatchedQueryVariants } from '../../db/batch/query';
 import type { Database } from '../../db/database';
 import { selectJson } from '../../db/json';
@@ -15,9 +15,10 @@ type Search = ProviderSearch & { includeInactive?: boolean };
 /**
  * - `scan` reads providers in name order until the page is full.
  * - `boundedScan` does the same but stops early, so it can fill the page only for common words.
- * - `trigramIndex` fetches and sorts every match, which is fast only for rare words.
+ * - `index` fetches every match from the trigram index, and sorts them.
+ * - `boundedIndex` sorts only the first matches, which suffice unless most of them are unlisted.
  */
-type Strategy = 'scan' | 'boundedScan' | 'trigramIndex';
+type Strategy = 'scan' | 'boundedScan' | 'index' | 'boundedIndex';
 
 interface Filters {
   hasSpecialty: boolean;
@@ -32,6 +33,7 @@ interface SearchVariant extends Filters {
 
 /** The index cannot serve LIKE ALL, so the first patterns are also separate conditions. */
 const INDEXED_PATTERN_NUMBERS = [1, 2, 3, 4];
+const MAX_SORTED_MATCHES = 200;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 const byName = defineKeyset('asc', [providers.sortName, 'text'], [providers.id, 'text']);
@@ -76,15 +78,31 @@ function buildScanCondition(filters: Filters): SQL | undefined {
   );
 }
 
-/** A subquery that replaces `providers`, so that only the rows of one page are joined. */
-function selectCandidates(variant: SearchVariant) {
-  const { strategy } = variant;
-  const condition =
-    strategy === 'trigramIndex' ? buildTrigramCondition(variant) : buildScanCondition(variant);
+function selectInNameOrder(source: SQLWrapper, condition?: SQL): SQL {
   return sql`
-    select * from ${providers} where ${and(condition, byName.isAfterCursor)}
-    order by ${nameOrder}
-    limit ${strategy === 'boundedScan' ? selectMaxScannedRows(variant) : noLimit}`;
+    select * from ${source} as providers where ${and(condition, byName.isAfterCursor)}
+    order by ${nameOrder}`;
+}
+
+/** A subquery that replaces `providers`, so that only the rows of one page are joined. */
+function selectCandidates(variant: SearchVariant): SQL {
+  const scanned = selectInNameOrder(providers, buildScanCondition(variant));
+  // OFFSET keeps the planner from scanning in name order to satisfy a LIMIT.
+  const matches = sql`(select * from ${providers} where ${buildTrigramCondition(variant)} offset 0)`;
+  const indexed = selectInNameOrder(matches);
+  switch (variant.strategy) {
+    case 'scan':
+      return sql`${scanned} limit ${noLimit}`;
+    case 'boundedScan':
+      return sql`${scanned} limit ${selectMaxScannedRows(variant)}`;
+    case 'index':
+      return sql`${indexed} limit ${noLimit}`;
+    case 'boundedIndex':
+      return sql`
+        select *, count(*) over () < ${MAX_SORTED_MATCHES} as has_every_match
+        from (${indexed} limit ${MAX_SORTED_MATCHES}) as providers
+        order by ${nameOrder}`;
+  }
 }
 
 const PARAMETER_TYPES = {
@@ -103,9 +121,11 @@ const selectPage = defineBatchedQueryVariants(
       variant.subscribed ? isSubscribed : undefined,
       variant.includeInactive ? undefined : isListed,
     );
+    const hasEveryMatch =
+      variant.strategy === 'boundedIndex' ? sql<boolean>`has_every_match` : sql<null>`null`;
     // LIMIT 1 forces a nested loop, which keeps the candidates' order and stops at a full page.
     return selectJson(
-      { ...providerColumns, position: byName.position },
+      { ...providerColumns, position: byName.position, hasEveryMatch },
       sql`from (${selectCandidates(variant)}) as providers, lateral (
           select * from ${practices} where ${practices.id} = ${providers.practiceId} limit 1
         ) as practices
@@ -146,6 +166,8 @@ export function searchProviders(db: Database, search: Search): Promise<Page<Staf
       const [unscanned] = await selectFirstUnscanned(filters)(db, parameters);
       if (!unscanned) return rows;
     }
-    return runQuery('trigramIndex');
+    const indexedRows = await runQuery('boundedIndex');
+    const isComplete = indexedRows.length > search.limit || indexedRows[0]?.hasEveryMatch;
+    return isComplete ? indexedRows : runQuery('index');
   });
 }
