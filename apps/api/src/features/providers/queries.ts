@@ -18,15 +18,19 @@ export const providerColumns = {
   specialty: providers.specialty,
   practiceId: providers.practiceId,
   subscribed: isSubscribed,
+  practice: practiceColumns,
+};
+
+export const staffProviderColumns = {
+  ...providerColumns,
   subscriptionEnabled: providers.subscribed,
   active: providers.active,
   version: providers.version,
-  practice: practiceColumns,
 };
 
 const selectProviderById = defineStatement((db) =>
   db
-    .select(providerColumns)
+    .select(staffProviderColumns)
     .from(providers)
     .innerJoin(practices, eq(practices.id, providers.practiceId))
     .where(eq(providers.id, bind('providerId')))

@@ -1,5 +1,7 @@
-import type { Page, ProviderSearch, StaffProvider } from '@portal/domain';
+import type { Page, ProviderSearch } from '@portal/domain';
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { SelectedFields } from 'drizzle-orm/pg-core';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { defineBatchedQueryVariants } from '../../db/batch/query';
 import type { Database } from '../../db/database';
 import { selectJson } from '../../db/json';
@@ -8,7 +10,7 @@ import { practices } from '../../db/schema/practices';
 import { providers } from '../../db/schema/providers';
 import { bind } from '../../db/statements';
 import { buildWordPatterns, foldText } from '../../db/text-search';
-import { isListed, isSubscribed, providerColumns } from './queries';
+import { isListed, isSubscribed, providerColumns, staffProviderColumns } from './queries';
 
 type Search = ProviderSearch & { includeInactive?: boolean };
 
@@ -112,27 +114,27 @@ const PARAMETER_TYPES = {
   ...byName.parameterTypes,
 } as const;
 
-const selectPage = defineBatchedQueryVariants(
-  'search_providers',
-  PARAMETER_TYPES,
-  (variant: SearchVariant) => {
-    const isMatch = and(
-      sql`${providers.searchText} like all(${foldedPatterns})`,
-      variant.subscribed ? isSubscribed : undefined,
-      variant.includeInactive ? undefined : isListed,
-    );
-    const hasEveryMatch =
-      variant.strategy === 'boundedIndex' ? sql<boolean>`has_every_match` : sql<null>`null`;
-    // LIMIT 1 forces a nested loop, which keeps the candidates' order and stops at a full page.
-    return selectJson(
-      { ...providerColumns, position: byName.position, hasEveryMatch },
-      sql`from (${selectCandidates(variant)}) as providers, lateral (
+function buildPageQuery<Columns extends SelectedFields>(columns: Columns, variant: SearchVariant) {
+  const hasEveryMatch =
+    variant.strategy === 'boundedIndex' ? sql<boolean>`has_every_match` : sql<null>`null`;
+  const isMatch = and(
+    sql`${providers.searchText} like all(${foldedPatterns})`,
+    variant.subscribed ? isSubscribed : undefined,
+    variant.includeInactive ? undefined : isListed,
+  );
+  // LIMIT 1 forces a nested loop, which keeps the candidates' order and stops at a full page.
+  const page = selectJson(
+    { ...columns, position: byName.position, hasEveryMatch },
+    sql`from (${selectCandidates(variant)}) as providers, lateral (
           select * from ${practices} where ${practices.id} = ${providers.practiceId} limit 1
         ) as practices
         where ${isMatch} ${buildPageClauses(byName)}`,
-    );
-  },
-);
+  );
+  // TypeScript cannot resolve Drizzle's result type for a type parameter.
+  return page as SQL<
+    SelectResultFields<Columns> & { position: string; hasEveryMatch: boolean | null }
+  >;
+}
 
 /** Returns no row if a bounded scan reaches the end of the directory. */
 const selectFirstUnscanned = defineBatchedQueryVariants(
@@ -146,28 +148,39 @@ const selectFirstUnscanned = defineBatchedQueryVariants(
     ),
 );
 
-export function searchProviders(db: Database, search: Search): Promise<Page<StaffProvider>> {
-  const { q, specialty, subscribed, practiceId, includeInactive = false } = search;
-  const patterns = buildWordPatterns(q);
-  const hasPractice = practiceId !== undefined;
-  const filters = { hasSpecialty: specialty !== '', hasPractice, subscribed, includeInactive };
+function defineSearch<Columns extends SelectedFields>(statementName: string, columns: Columns) {
+  const selectPage = defineBatchedQueryVariants(
+    statementName,
+    PARAMETER_TYPES,
+    (variant: SearchVariant) => buildPageQuery(columns, variant),
+  );
 
-  return byName.readPage(search, async (page) => {
-    const parameters = { patterns, specialty, practiceId, ...page };
-    const runQuery = (strategy: Strategy) => selectPage({ strategy, ...filters })(db, parameters);
+  return (db: Database, search: Search): Promise<Page<SelectResultFields<Columns>>> => {
+    const { q, specialty, subscribed, practiceId, includeInactive = false } = search;
+    const patterns = buildWordPatterns(q);
+    const hasPractice = practiceId !== undefined;
+    const filters = { hasSpecialty: specialty !== '', hasPractice, subscribed, includeInactive };
 
-    if (patterns.length === 0 || subscribed || hasPractice) return runQuery('scan');
-    // Text without a trigram would make the index return every row.
-    if (!LETTER_OR_DIGIT.test(q)) return [];
-    const rows = await runQuery('boundedScan');
-    if (rows.length > search.limit) return rows;
-    if (search.cursor) {
-      // The last page of a common word is not full either.
-      const [unscanned] = await selectFirstUnscanned(filters)(db, parameters);
-      if (!unscanned) return rows;
-    }
-    const indexedRows = await runQuery('boundedIndex');
-    const isComplete = indexedRows.length > search.limit || indexedRows[0]?.hasEveryMatch;
-    return isComplete ? indexedRows : runQuery('index');
-  });
+    return byName.readPage(search, async (page) => {
+      const parameters = { patterns, specialty, practiceId, ...page };
+      const runQuery = (strategy: Strategy) => selectPage({ strategy, ...filters })(db, parameters);
+
+      if (patterns.length === 0 || subscribed || hasPractice) return runQuery('scan');
+      // Text without a trigram would make the index return every row.
+      if (!LETTER_OR_DIGIT.test(q)) return [];
+      const rows = await runQuery('boundedScan');
+      if (rows.length > search.limit) return rows;
+      if (search.cursor) {
+        // The last page of a common word is not full either.
+        const [unscanned] = await selectFirstUnscanned(filters)(db, parameters);
+        if (!unscanned) return rows;
+      }
+      const indexedRows = await runQuery('boundedIndex');
+      const isComplete = indexedRows.length > search.limit || indexedRows[0]?.hasEveryMatch;
+      return isComplete ? indexedRows : runQuery('index');
+    });
+  };
 }
+
+export const searchProviders = defineSearch('search_providers', providerColumns);
+export const searchStaffProviders = defineSearch('search_staff_providers', staffProviderColumns);

@@ -8,7 +8,7 @@ import {
 import { requireStaff } from '../../access/staff-access';
 import { defineRoute, IdParamsSchema } from '../../http/route';
 import { addProvider } from './add-provider';
-import { searchProviders } from './search-providers';
+import { searchStaffProviders } from './search-providers';
 import { updateProvider } from './update-provider';
 
 export const staffProviderRoutes = [
@@ -20,7 +20,7 @@ export const staffProviderRoutes = [
     query: StaffProviderSearchSchema,
     response: createPageSchema(StaffProviderSchema),
     handle: ({ db }, { scope, query }) =>
-      searchProviders(db, { ...query, practiceId: scope.practiceId }),
+      searchStaffProviders(db, { ...query, practiceId: scope.practiceId }),
   }),
   defineRoute({
     method: 'POST',
